@@ -1,0 +1,1 @@
+export const CATALOGUE_ERROR_CODES = [] as const;

@@ -1,0 +1,3 @@
+export interface CatalogueProvider {
+  provider: string;
+}

@@ -1,0 +1,3 @@
+export interface ChannelConnector {
+  provider: string;
+}

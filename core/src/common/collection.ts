@@ -1,0 +1,51 @@
+import { cloneDeepWith } from "es-toolkit";
+
+/** A document under `companies/{companyId}`. `id` is the document id and is not stored as a field. */
+export interface CompanyRecord {
+  id: string;
+  companyId: string;
+}
+
+/** Binds a subcollection of `companies/{companyId}` to its record type. */
+export interface CollectionDefinition<T extends CompanyRecord> {
+  name: string;
+  /** Type marker; never set at run time. */
+  recordType?: T;
+}
+
+export function defineCollection<T extends CompanyRecord>(name: string): CollectionDefinition<T> {
+  return { name };
+}
+
+export function getCompanyPath(companyId: string): string {
+  return `companies/${companyId}`;
+}
+
+export function getCollectionPath(companyId: string, collection: { name: string }): string {
+  return `${getCompanyPath(companyId)}/${collection.name}`;
+}
+
+interface RecordConverter<T> {
+  toFirestore(record: object): Record<string, unknown>;
+  fromFirestore(snapshot: { id: string; data(): object }): T;
+}
+
+function isTimestamp(value: unknown): value is { toDate(): Date } {
+  return typeof (value as { toDate?: unknown } | null)?.toDate === "function";
+}
+
+/** Converter for the client and admin SDKs: maps the document id to `id` and Timestamps to Dates. */
+export function createRecordConverter<T extends { id: string }>(): RecordConverter<T> {
+  return {
+    toFirestore(record) {
+      const { id: _id, ...fields } = record as Record<string, unknown>;
+      return fields;
+    },
+    fromFirestore(snapshot) {
+      const fields = cloneDeepWith(snapshot.data(), (value) =>
+        isTimestamp(value) ? value.toDate() : undefined,
+      );
+      return { ...fields, id: snapshot.id } as T;
+    },
+  };
+}

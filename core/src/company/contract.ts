@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+import { companySetupSchema, invoiceSeriesSchema } from "./company";
+import type { Contract } from "../common/operation";
+
+export const companyContract = {
+  createCompany: {
+    access: "authenticated",
+    input: companySetupSchema,
+    output: z.object({ companyId: z.string() }),
+  },
+  updateInvoiceSeries: { access: "company.manage", input: invoiceSeriesSchema, output: z.void() },
+} satisfies Contract;

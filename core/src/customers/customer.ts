@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+import { type CompanyRecord, defineCollection } from "../common/collection";
+import { addressSchema, createTextSchema, optionalEmailSchema } from "../common/validation";
+
+export const customerFieldsSchema = z.object({
+  name: createTextSchema(120).min(1),
+  isBusiness: z.boolean(),
+  taxId: createTextSchema(30),
+  /** ISO 3166-1 alpha-2. */
+  country: z.string().regex(/^[A-Z]{2}$/),
+  email: optionalEmailSchema,
+  phone: createTextSchema(30),
+  address: addressSchema,
+  /** E-invoice routing id: an SdI recipient code or PEC address, a Leitweg-ID, or a French routing address. */
+  eInvoiceAddress: createTextSchema(254),
+});
+export type CustomerFields = z.infer<typeof customerFieldsSchema>;
+
+export interface Customer extends CompanyRecord, CustomerFields {
+  /** `deleted` marks a tombstone, kept so that replicas learn of the removal. */
+  status: "active" | "archived" | "deleted";
+  createdAt: Date;
+  updatedAt: Date;
+  version: number;
+}
+
+export const CUSTOMERS = defineCollection<Customer>("customers");

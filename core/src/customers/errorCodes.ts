@@ -1,0 +1,1 @@
+export const CUSTOMERS_ERROR_CODES = [] as const;

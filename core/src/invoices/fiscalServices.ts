@@ -1,0 +1,2 @@
+/** Deployment-level fiscal settings and senders. Every member is optional. */
+export type FiscalServices = Record<string, never>;

@@ -1,0 +1,3 @@
+export interface InvoicingConnector {
+  provider: string;
+}

@@ -1,0 +1,1 @@
+export const ORDERS_ERROR_CODES = [] as const;

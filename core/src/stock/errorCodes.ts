@@ -1,0 +1,1 @@
+export const STOCK_ERROR_CODES = ["insufficient-stock"] as const;

@@ -1,0 +1,40 @@
+import { getAvailableQuantity, type Part } from "./part";
+import { type CompanyRecord, defineCollection } from "../common/collection";
+import { DomainError } from "../common/errors";
+
+export const MOVE_REASONS = ["dismantle", "adjust", "return", "reserve", "sale", "cancel"] as const;
+export type MoveReason = (typeof MOVE_REASONS)[number];
+
+export interface StockMove extends CompanyRecord {
+  partId: string;
+  delta: number;
+  reservedDelta: number;
+  reason: MoveReason;
+  /** Id of the order, vehicle or credit note that caused the move. */
+  refId: string | null;
+  at: Date;
+  /** A user id, or `SYSTEM_ACTOR_ID` for channels and API keys. */
+  by: string;
+}
+
+export const STOCK_MOVES = defineCollection<StockMove>("stockMoves");
+
+export const SYSTEM_ACTOR_ID = "system";
+
+export type StockLevel = Pick<Part, "quantity" | "reserved">;
+
+/** Returns the level after `move`. Throws `insufficient-stock` unless 0 ≤ reserved ≤ quantity. */
+export function applyMove(
+  part: StockLevel & Pick<Part, "title">,
+  move: Pick<StockMove, "delta" | "reservedDelta">,
+): StockLevel {
+  const quantity = part.quantity + move.delta;
+  const reserved = part.reserved + move.reservedDelta;
+  if (reserved < 0 || reserved > quantity) {
+    throw new DomainError("insufficient-stock", {
+      title: part.title,
+      available: getAvailableQuantity(part),
+    });
+  }
+  return { quantity, reserved };
+}

@@ -1,0 +1,1 @@
+export const STOREFRONT_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const VEHICLES_ERROR_CODES = ["invalid-vin"] as const;

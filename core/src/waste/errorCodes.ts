@@ -1,0 +1,1 @@
+export const WASTE_ERROR_CODES = [] as const;
