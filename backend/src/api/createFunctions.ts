@@ -1,0 +1,30 @@
+import { FUNCTIONS_REGION } from "@bielora/core/common/region";
+import { type GlobalOptions, setGlobalOptions } from "firebase-functions/options";
+
+import type { DependenciesProvider } from "../dependencies";
+import { createCallables } from "./callables";
+import { createChannelFunctions } from "./channelFunctions";
+import { createInvoiceFunctions } from "./invoiceFunctions";
+import { createPhotoFunctions } from "./photoFunctions";
+import { createReportFunctions } from "./reportFunctions";
+import { createSchedules } from "./schedules";
+import { createStorefrontFunctions } from "./storefrontFunctions";
+import { createWasteFunctions } from "./wasteFunctions";
+
+/** Builds every Cloud Function, keyed by its deployed name. */
+export function createFunctions(
+  getDependencies: DependenciesProvider,
+  options: GlobalOptions = {},
+): Record<string, unknown> {
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", ...options });
+  return {
+    ...createCallables(getDependencies),
+    ...createSchedules(getDependencies),
+    ...createChannelFunctions(getDependencies),
+    ...createPhotoFunctions(getDependencies),
+    ...createStorefrontFunctions(getDependencies),
+    ...createInvoiceFunctions(getDependencies),
+    ...createWasteFunctions(getDependencies),
+    ...createReportFunctions(getDependencies),
+  };
+}

@@ -1,0 +1,32 @@
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
+
+import type { DependenciesProvider } from "../dependencies";
+import { CHANNEL_TASKS } from "./channelFunctions";
+import { INVOICE_TASKS } from "./invoiceFunctions";
+import { PHOTO_TASKS } from "./photoFunctions";
+import { REPORT_TASKS } from "./reportFunctions";
+import type { ScheduledTask } from "./scheduledTask";
+import { STOREFRONT_TASKS } from "./storefrontFunctions";
+import { WASTE_TASKS } from "./wasteFunctions";
+
+export const SCHEDULED_TASKS: ScheduledTask[] = [
+  ...CHANNEL_TASKS,
+  ...INVOICE_TASKS,
+  ...PHOTO_TASKS,
+  ...REPORT_TASKS,
+  ...STOREFRONT_TASKS,
+  ...WASTE_TASKS,
+];
+
+export function createSchedules(
+  getDependencies: DependenciesProvider,
+): Record<string, ScheduleFunction> {
+  return Object.fromEntries(
+    SCHEDULED_TASKS.map((task) => [
+      task.name,
+      onSchedule({ schedule: `every ${task.intervalMinutes} minutes`, timeoutSeconds: 540 }, () =>
+        task.run(getDependencies()),
+      ),
+    ]),
+  );
+}

@@ -1,0 +1,10 @@
+import type { companyContract } from "@bielora/core/company/contract";
+
+import { createCompany } from "./createCompany";
+import { updateInvoiceSeries } from "./updateInvoiceSeries";
+import type { Handlers } from "../../auth/context";
+
+export const companyHandlers: Handlers<typeof companyContract> = {
+  createCompany,
+  updateInvoiceSeries,
+};

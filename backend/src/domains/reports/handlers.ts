@@ -1,0 +1,5 @@
+import type { reportsContract } from "@bielora/core/reports/contract";
+
+import type { Handlers } from "../../auth/context";
+
+export const reportsHandlers: Handlers<typeof reportsContract> = {};

@@ -1,0 +1,5 @@
+import type { storefrontContract } from "@bielora/core/storefront/contract";
+
+import type { Handlers } from "../../auth/context";
+
+export const storefrontHandlers: Handlers<typeof storefrontContract> = {};

@@ -1,0 +1,59 @@
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import { execa } from "execa";
+
+import { assembleRules } from "./assembleRules";
+import { bundleFunctions } from "./bundleFunctions";
+import { findDevelopmentSources } from "./findDevelopmentSources";
+import { PROJECT_ROOT } from "./paths";
+import { runMain } from "./runMain";
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "dist");
+
+async function buildBackend(): Promise<string[]> {
+  const sources = await bundleFunctions(
+    "backend/src/index.ts",
+    path.join(OUTPUT_DIRECTORY, "functions"),
+  );
+  await writeFile(path.join(OUTPUT_DIRECTORY, "firestore.rules"), assembleRules());
+  return sources;
+}
+
+/** Exports the web, Android and iOS bundles and returns the source paths in their source maps. */
+async function buildApp(): Promise<string[]> {
+  const appDirectory = path.join(PROJECT_ROOT, "frontend");
+  // --clear: Metro's cache key omits the EXPO_PUBLIC_ settings that it inlines.
+  await execa(
+    "expo",
+    ["export", "--platform", "all", "--no-bytecode", "--source-maps", "--clear"],
+    {
+      cwd: appDirectory,
+      preferLocal: true,
+      stdio: "inherit",
+    },
+  );
+  const exportDirectory = path.join(appDirectory, "dist");
+  const sources: string[] = [];
+  for (const fileName of await readdir(exportDirectory, { recursive: true })) {
+    if (!fileName.endsWith(".js.map")) continue;
+    const mapPath = path.join(exportDirectory, fileName);
+    sources.push(...JSON.parse(await readFile(mapPath, "utf8")).sources);
+    await rm(mapPath);
+  }
+  if (sources.length === 0) throw new Error(`No source maps were found in ${exportDirectory}`);
+  return sources;
+}
+
+runMain(async () => {
+  const { values } = parseArgs({ options: { "backend-only": { type: "boolean" } } });
+  const sources = [...(await buildBackend()), ...(values["backend-only"] ? [] : await buildApp())];
+  const developmentSources = findDevelopmentSources(sources);
+  if (developmentSources.length > 0) {
+    throw new Error(
+      `A production bundle contains development code: ${developmentSources.join(", ")}`,
+    );
+  }
+  console.log(`Checked ${sources.length} bundled source files: none is from dev/ or test/.`);
+});
