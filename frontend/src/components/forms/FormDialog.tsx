@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useFormSubmission } from "../../hooks/useFormSubmission";
+import { Dialog } from "../feedback/Dialog";
+import { ErrorNotice } from "../feedback/Notice";
+import { Button } from "../ui/Button";
+
+interface FormDialogProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** The dialog closes when this resolves, and shows the error when it rejects. */
+  onSubmit(values: Values): Promise<unknown>;
+  onClose(): void;
+  submitLabel?: string;
+  children: ReactNode;
+}
+
+export function FormDialog<Values extends FieldValues>({
+  title,
+  form,
+  onSubmit,
+  onClose,
+  submitLabel,
+  children,
+}: FormDialogProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const submission = useFormSubmission(form, async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
+          <Button
+            label={submitLabel ?? t("common.save")}
+            isLoading={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      {children}
+      <ErrorNotice error={submission.error} />
+    </Dialog>
+  );
+}

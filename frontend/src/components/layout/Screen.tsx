@@ -1,0 +1,80 @@
+import { type ReactNode, useContext } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { usePalette } from "../../theme/theme";
+import { CONTENT_WIDTH, SPACING } from "../../theme/tokens";
+import { TabScreenContext } from "../navigation/TabScreenContext";
+
+export interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Pinned to the bottom, above the keyboard: the screen's main actions in a `ButtonRow`. */
+  footer?: ReactNode;
+  /** Set to false when the content is a `RecordList`, which scrolls by itself. */
+  isScrollable?: boolean;
+  width?: "form" | "page";
+}
+
+export function Screen({
+  children,
+  footer,
+  isScrollable = true,
+  width = "page",
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const palette = usePalette();
+  const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(TabScreenContext) && !isWide ? 0 : insets.bottom;
+  const column = [
+    styles.column,
+    { maxWidth: CONTENT_WIDTH[width], paddingHorizontal: isWide ? SPACING.xl : SPACING.lg },
+  ];
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: palette.background, paddingBottom: footer ? 0 : bottomInset },
+      ]}
+    >
+      <View style={column}>
+        <ScreenHeader {...headerProps} />
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.scrollContent]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill, styles.staticContent]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              backgroundColor: palette.card,
+              borderColor: palette.divider,
+              paddingBottom: bottomInset,
+            },
+          ]}
+        >
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: "100%", alignSelf: "center" },
+  scrollContent: { gap: SPACING.lg, paddingBottom: SPACING.xl },
+  staticContent: { gap: SPACING.md },
+  footer: { borderTopWidth: 1 },
+  footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
+});

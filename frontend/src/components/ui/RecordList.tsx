@@ -1,0 +1,65 @@
+import type { ErrorDetails } from "@bielora/core/common/errors";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../theme/tokens";
+import { ErrorState } from "../feedback/ErrorState";
+import { Skeleton } from "../feedback/Skeleton";
+
+interface RecordListProps<T> {
+  /** A `usePagedQuery` result, or any object of this shape. `data` is undefined while loading. */
+  source: {
+    data: readonly T[] | undefined;
+    error?: ErrorDetails | null;
+    retry?(): void;
+    loadMore?(): void;
+  };
+  renderRecord(record: T): ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  /** Removes the gap between rows, for table rows that draw their own divider. */
+  isDense?: boolean;
+}
+
+function RowGap(): ReactNode {
+  return <View style={styles.rowGap} />;
+}
+
+/** A virtualized list with loading, error and empty states. Use it in a non-scrolling `Screen`. */
+export function RecordList<T extends { id: string }>({
+  source,
+  renderRecord,
+  emptyState,
+  header,
+  isDense,
+}: RecordListProps<T>): ReactNode {
+  function renderPlaceholder(): ReactElement {
+    if (source.error) return <ErrorState error={source.error} onRetry={source.retry} />;
+    return source.data ? emptyState : <Skeleton />;
+  }
+
+  return (
+    <FlashList
+      data={source.data}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => renderRecord(item)}
+      ItemSeparatorComponent={isDense ? undefined : RowGap}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={renderPlaceholder()}
+      onEndReached={source.loadMore}
+      // New records and new search results must appear at the top instead of above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  header: { paddingBottom: SPACING.md },
+  rowGap: { height: SPACING.sm },
+});

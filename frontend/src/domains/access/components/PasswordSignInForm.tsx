@@ -1,0 +1,44 @@
+import { signInSchema } from "@bielora/core/access/credentials";
+import { signInWithEmailAndPassword } from "firebase/auth";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AccountEmailField } from "./AccountEmailField";
+import { ErrorNotice } from "../../../components/feedback/Notice";
+import { PasswordField } from "../../../components/forms/PasswordField";
+import { Button } from "../../../components/ui/Button";
+import { useFormSubmission } from "../../../hooks/useFormSubmission";
+import { useZodForm } from "../../../hooks/useZodForm";
+import { getServices } from "../../../services/services";
+import { waitForSignIn } from "../services/waitForSignIn";
+
+export function PasswordSignInForm(): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(signInSchema, { email: "", password: "" });
+  const submission = useFormSubmission(form, async ({ email, password }) => {
+    await signInWithEmailAndPassword(getServices().auth, email, password);
+    await waitForSignIn();
+  });
+  return (
+    <>
+      <AccountEmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t("access.password")}
+        autoComplete="current-password"
+        onSubmitEditing={submission.run}
+      />
+      <ErrorNotice error={submission.error} />
+      <Button
+        label={t("access.signIn.submit")}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
+      />
+    </>
+  );
+}

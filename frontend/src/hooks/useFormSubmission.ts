@@ -1,0 +1,11 @@
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
+
+/** Validates `form` and passes its values to `onSubmit`, with busy and error state. */
+export function useFormSubmission<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  onSubmit: (values: Values) => Promise<unknown>,
+): AsyncAction<[]> {
+  return useAsyncAction(() => form.handleSubmit(onSubmit)());
+}

@@ -1,0 +1,79 @@
+import type { ErrorDetails } from "@bielora/core/common/errors";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useIsOnline } from "./useIsOnline";
+import { useSession } from "./useSession";
+import { toDomainError } from "../services/errors";
+import { readSnapshot, writeSnapshot } from "../services/storage/snapshotCache";
+
+/** `data` is undefined while loading. */
+export interface RemoteData<T> {
+  data: T | undefined;
+  error: ErrorDetails | null;
+  retry(): void;
+}
+
+type Subscribe<T> = (onData: (data: T) => void, onError: (error: unknown) => void) => () => void;
+
+interface SubscriptionState<T> {
+  cacheKey: string | null;
+  data?: T;
+  error?: ErrorDetails;
+}
+
+const OFFLINE_ERROR: ErrorDetails = { code: "connection-required", params: {} };
+
+/**
+ * Subscribes to server data and shows the last cached value until the server answers.
+ * A null `key` disables it. A change of `revision` resubscribes and keeps the current data.
+ */
+export function useSubscription<T>(
+  key: string | null,
+  subscribe: Subscribe<T>,
+  revision: unknown = null,
+): RemoteData<T> {
+  const { userId, company } = useSession();
+  const isOnline = useIsOnline();
+  const cacheKey = key && `${userId}/${company.id}/${key}`;
+  const [state, setState] = useState<SubscriptionState<T>>({ cacheKey: null });
+  const [retryCount, setRetryCount] = useState(0);
+  const startSubscription = useEffectEvent(subscribe);
+
+  useEffect(() => {
+    if (!cacheKey) return;
+    let isActive = true;
+    void readSnapshot<T>(cacheKey).then((data) => {
+      if (isActive)
+        setState((current) => (current.cacheKey === cacheKey ? current : { cacheKey, data }));
+    });
+    const unsubscribe = startSubscription(
+      (data) => {
+        if (!isActive) return;
+        setState({ cacheKey, data });
+        void writeSnapshot(cacheKey, data);
+      },
+      async (thrown) => {
+        const error = toDomainError(thrown);
+        const data =
+          error.code === "connection-required" ? await readSnapshot<T>(cacheKey) : undefined;
+        if (isActive) setState(data === undefined ? { cacheKey, error } : { cacheKey, data });
+      },
+    );
+    return () => {
+      isActive = false;
+      unsubscribe();
+    };
+  }, [cacheKey, revision, retryCount]);
+
+  const { data, error } =
+    state.cacheKey === cacheKey ? state : { data: undefined, error: undefined };
+  const isUnavailable = cacheKey !== null && data === undefined && !isOnline;
+  return {
+    data,
+    error: error ?? (isUnavailable ? OFFLINE_ERROR : null),
+    retry() {
+      setState((current) => ({ ...current, error: undefined }));
+      setRetryCount((count) => count + 1);
+    },
+  };
+}

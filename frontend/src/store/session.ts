@@ -1,0 +1,38 @@
+import type { Member } from "@bielora/core/access/member";
+import { type Company, getCompanyLanguage } from "@bielora/core/company/company";
+import { create } from "zustand";
+
+import { getDeviceLanguage, setLanguage } from "../i18n/i18n";
+
+export interface ActiveSession {
+  status: "active";
+  userId: string;
+  member: Member;
+  company: Company;
+}
+
+export type Session =
+  | { status: "loading" }
+  | { status: "signedOut" }
+  /** Signed in, but the company is neither cached nor reachable. */
+  | { status: "unreachable" }
+  | { status: "noCompany"; email: string }
+  | ActiveSession;
+
+export const useSessionStore = create<Session>(() => ({ status: "loading" }));
+
+export function setSession(session: Session): void {
+  setLanguage(
+    session.status === "active"
+      ? (session.member.language ?? getCompanyLanguage(session.company))
+      : getDeviceLanguage(),
+  );
+  useSessionStore.setState(session, true);
+}
+
+export function requireActiveSession(session: Session = useSessionStore.getState()): ActiveSession {
+  if (session.status !== "active") {
+    throw new Error(`Expected session status "active", got "${session.status}"`);
+  }
+  return session;
+}
