@@ -1,0 +1,5 @@
+import type { CatalogueProvider } from "@bielora/core/catalogue/provider";
+
+export function createFakeCatalogueProviders(): CatalogueProvider[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+import type { DemoYard } from "./demoYard";
+
+export async function seedPhotos(_yard: DemoYard): Promise<void> {}

@@ -1,0 +1,42 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import path from "node:path";
+
+import { execa } from "execa";
+import express from "express";
+
+import { BASE_PORT } from "./stack";
+import { LOOPBACK_HOST } from "../../dev/endpoints";
+import { startFakesServer } from "../../dev/fakes/server";
+import { startEmulators } from "../../dev/runtime/emulators";
+import { PROJECT_ROOT } from "../../scripts/paths";
+
+/** Exports the dev entry's web bundle and serves it as a single-page app. */
+async function startAppServer(): Promise<Server> {
+  const devDirectory = path.join(PROJECT_ROOT, "dev");
+  await execa("expo", ["export", "--platform", "web", "--no-minify"], {
+    cwd: devDirectory,
+    preferLocal: true,
+  });
+  const root = path.join(devDirectory, "dist");
+  const server = express()
+    .use(express.static(root))
+    .use((_request, response) => response.sendFile("index.html", { root }))
+    .listen(BASE_PORT, LOOPBACK_HOST);
+  await once(server, "listening");
+  return server;
+}
+
+/** Starts the web app, the three emulators and the fakes. Scheduled tasks do not run. */
+export default async function startFullStack(): Promise<() => Promise<void>> {
+  const [appServer, fakesServer, emulators] = await Promise.all([
+    startAppServer(),
+    startFakesServer(BASE_PORT),
+    startEmulators({ basePort: BASE_PORT, includeFunctions: true }),
+  ]);
+  return async () => {
+    appServer.close();
+    fakesServer.close();
+    await emulators.stop();
+  };
+}
