@@ -13,7 +13,7 @@ runMain(async () => {
     );
   }
   await execa("vitest", ["run", "--project", "conformance", ...filters], {
-    env: { CONFORMANCE_DIRECTORY: path.resolve(directory) },
+    env: { ...process.env, CONFORMANCE_DIRECTORY: path.resolve(directory) },
     preferLocal: true,
     stdio: "inherit",
   });

@@ -88,7 +88,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "bielora-"));
   const cli = execa("firebase", cliArguments, {
     cwd: directory,
-    env: { TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
+    env: { ...process.env, TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
     // A second SIGINT skips the export, so the terminal's Ctrl-C must not reach the CLI as well.
     detached: true,
     stdin: "ignore",

@@ -55,7 +55,7 @@ export const SAMPLE_COMPANIES = {
   IT: {
     country: "IT",
     name: "Autodemolizioni del Naviglio S.r.l.",
-    taxId: "IT12345678903",
+    taxId: "IT12345670017",
     wasteLicence: "AUT-DEMO-0208",
     invoicePrefix: "FT",
     address: { street: "Via dell'Artigianato 12", postcode: "20142", city: "Milano" },

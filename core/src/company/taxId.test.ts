@@ -7,7 +7,7 @@ test.each([
   ["PT", "599999993"],
   ["ES", "B12345674"],
   ["FR", "FR11123456782"],
-  ["IT", "IT12345678903"],
+  ["IT", "IT12345670017"],
   ["IE", "IE1234567T"],
 ])("accepts the %s tax ID %s", (country, taxId) => {
   expect(isPlausibleTaxId(country, taxId)).toBe(true);
