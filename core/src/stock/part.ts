@@ -16,7 +16,10 @@ export const PART_SIDES = [
   "rearLeft",
   "rearRight",
 ] as const;
+export type PartSide = (typeof PART_SIDES)[number];
+
 export const PART_GRADES = ["A", "B", "C"] as const;
+export type PartGrade = (typeof PART_GRADES)[number];
 
 export const skuSchema = createTextSchema(50).min(1);
 export const quantitySchema = z.int().min(0).max(1_000_000);
