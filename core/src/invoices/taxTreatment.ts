@@ -1,2 +1,47 @@
+import { isEuCountry } from "../company/countries";
+import type { CustomerFields } from "../customers/customer";
+
 export const TAX_TREATMENTS = ["standard", "intraEu", "export", "margin", "reverseCharge"] as const;
 export type TaxTreatment = (typeof TAX_TREATMENTS)[number];
+
+/** The treatments that show no VAT, and so need a legal mention and a reason code. */
+export type SpecialTreatment = Exclude<TaxTreatment, "standard">;
+
+/** Null stands for a walk-in buyer. */
+export type TaxCustomer = Pick<CustomerFields, "country" | "isBusiness" | "taxId"> | null;
+
+/** Monaco is inside the French VAT territory. */
+function getVatCountry(country: string): string {
+  return country === "MC" ? "FR" : country;
+}
+
+/** Lists the treatments that can apply to a sale from `sellerCountry` to `customer`. */
+export function listTreatments(sellerCountry: string, customer: TaxCustomer): TaxTreatment[] {
+  const buyerCountry = getVatCountry(customer?.country ?? sellerCountry);
+  const isDomestic = buyerCountry === sellerCountry;
+  const isWithinEu = isEuCountry(sellerCountry) && isEuCountry(buyerCountry);
+  const isBusiness = customer?.isBusiness ?? false;
+  const isApplicable: Record<TaxTreatment, boolean> = {
+    standard: true,
+    intraEu: !isDomestic && isWithinEu && isBusiness,
+    export: !isDomestic && !isWithinEu,
+    margin: true,
+    reverseCharge: isDomestic && isWithinEu && isBusiness,
+  };
+  return TAX_TREATMENTS.filter((treatment) => isApplicable[treatment]);
+}
+
+/**
+ * Returns the default treatment of a line. The margin scheme excludes the intra-EU exemption but
+ * not the export exemption. Reverse charge covers scrap only, so it is never a part's default.
+ */
+export function suggestTreatment(
+  sellerCountry: string,
+  customer: TaxCustomer,
+  { isMarginEligible = false } = {},
+): TaxTreatment {
+  const treatments = listTreatments(sellerCountry, customer);
+  if (treatments.includes("export")) return "export";
+  if (isMarginEligible) return "margin";
+  return treatments.includes("intraEu") && customer?.taxId ? "intraEu" : "standard";
+}
