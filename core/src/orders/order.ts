@@ -1,3 +1,4 @@
+import { compact, sumBy, uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { type CompanyRecord, defineCollection } from "../common/collection";
@@ -5,12 +6,26 @@ import {
   amountCentsSchema,
   createTextSchema,
   documentIdSchema,
+  MAX_AMOUNT_CENTS,
   vatRateBpsSchema,
+  withErrorCode,
 } from "../common/validation";
+import type { CustomerFields } from "../customers/customer";
 import { TAX_TREATMENTS } from "../invoices/taxTreatment";
 
 export const ORDER_STATES = ["draft", "confirmed", "shipped", "cancelled"] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
+
+/** Values of `Order.channel` for sales that staff take themselves. */
+export const MANUAL_CHANNELS = ["counter", "phone", "email"] as const;
+
+/** `Order.channel` of an order placed with an e-commerce API key. */
+export const API_CHANNEL = "api";
+
+export const ORDER_FLAGS = ["unknown-sku", "insufficient-stock", "cancellation-requested"] as const;
+export type OrderFlag = (typeof ORDER_FLAGS)[number];
+
+export const MAX_ORDER_LINES = 100;
 
 export const orderLineSchema = z.object({
   /** Null for a free-text line, which moves no stock. */
@@ -23,24 +38,103 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const orderFieldsSchema = z.object({
-  /** Null for a walk-in sale. */
-  customerId: documentIdSchema.nullable(),
-  /** A manual source (`counter`, `phone`, `email`), `api`, or the id of a Channel. */
-  channel: documentIdSchema,
-  lines: z.array(orderLineSchema).min(1).max(100),
-  discountCents: amountCentsSchema,
-  shippingCents: amountCentsSchema,
-  pricesIncludeVat: z.boolean(),
-});
+export function getLineAmountCents(line: Pick<OrderLine, "qty" | "unitPriceCents">): number {
+  return line.qty * line.unitPriceCents;
+}
+
+/** The fields that a person edits while the order is a draft; `Order.version` guards them. */
+export const orderFieldsSchema = z
+  .object({
+    /** Null for a walk-in sale. */
+    customerId: documentIdSchema.nullable(),
+    /** One of `MANUAL_CHANNELS`, `API_CHANNEL`, or the id of a Channel. */
+    channel: documentIdSchema,
+    lines: z
+      .array(orderLineSchema)
+      .min(1, withErrorCode("order-lines-required"))
+      .max(MAX_ORDER_LINES),
+    discountCents: amountCentsSchema,
+    shippingCents: amountCentsSchema,
+    pricesIncludeVat: z.boolean(),
+  })
+  .refine((order) => order.discountCents <= sumBy(order.lines, getLineAmountCents), {
+    ...withErrorCode("discount-too-large"),
+    path: ["discountCents"],
+  })
+  .refine((order) => sumBy(order.lines, getLineAmountCents) <= MAX_AMOUNT_CENTS, {
+    ...withErrorCode("order-total-too-large"),
+    path: ["lines"],
+  });
 export type OrderFields = z.infer<typeof orderFieldsSchema>;
 
-export interface Order extends CompanyRecord, OrderFields {
+/** Both fields may be empty, for example when the buyer collects. */
+export const shipmentSchema = z.object({
+  carrier: createTextSchema(60),
+  trackingNumber: createTextSchema(80),
+});
+export type Shipment = z.infer<typeof shipmentSchema>;
+
+export interface Order extends CompanyRecord, OrderFields, Shipment {
+  /** The customer's name when the order was last saved. Empty for a walk-in sale. */
+  customerName: string;
+  /** The distinct part ids of `lines`, for `array-contains` queries. */
+  partIds: string[];
+  /** The order's id at its channel. Null for an order that staff entered. */
   externalId: string | null;
+  externalBuyerId: string | null;
+  /** The API key that placed the order. Only that key may read or cancel it. */
+  apiKeyId: string | null;
+  /** Delivery details as the channel sent them; they can differ from the matched customer's. */
+  recipient: Pick<CustomerFields, "name" | "phone" | "country" | "address"> | null;
   state: OrderState;
+  /** Why an incoming order needs a person's attention. */
+  flag: OrderFlag | null;
+  /** The stock numbers that caused an `unknown-sku` or `insufficient-stock` flag. */
+  flaggedSkus: string[];
+  /** The live invoice. Issuing sets it, and crediting that invoice in full clears it. */
+  invoiceId: string | null;
+  /** A user id, or `SYSTEM_ACTOR_ID` for an incoming order. */
+  createdBy: string;
   createdAt: Date;
+  confirmedAt: Date | null;
+  shippedAt: Date | null;
+  cancelledAt: Date | null;
   updatedAt: Date;
   version: number;
 }
 
 export const ORDERS = defineCollection<Order>("orders");
+
+export function getOrderPartIds(lines: Pick<OrderLine, "partId">[]): string[] {
+  return uniq(compact(lines.map((line) => line.partId)));
+}
+
+/** Returns the short reference that people quote for an order. */
+export function getOrderReference(order: Pick<Order, "id" | "externalId">): string {
+  return order.externalId ?? order.id.slice(0, 6).toUpperCase();
+}
+
+type OrderIdentity = Pick<Order, "id" | "companyId" | "customerName" | "createdBy" | "createdAt">;
+
+export function buildDraftOrder(fields: OrderFields, identity: OrderIdentity): Order {
+  return {
+    ...fields,
+    ...identity,
+    partIds: getOrderPartIds(fields.lines),
+    externalId: null,
+    externalBuyerId: null,
+    apiKeyId: null,
+    recipient: null,
+    state: "draft",
+    flag: null,
+    flaggedSkus: [],
+    invoiceId: null,
+    carrier: "",
+    trackingNumber: "",
+    confirmedAt: null,
+    shippedAt: null,
+    cancelledAt: null,
+    updatedAt: identity.createdAt,
+    version: 1,
+  };
+}

@@ -1,5 +1,10 @@
 import type { ordersContract } from "@bielora/core/orders/contract";
 
+import { cancelOrder, confirmOrder, shipOrder } from "./orderActions";
 import type { Handlers } from "../../auth/context";
 
-export const ordersHandlers: Handlers<typeof ordersContract> = {};
+export const ordersHandlers: Handlers<typeof ordersContract> = {
+  confirmOrder,
+  shipOrder,
+  cancelOrder,
+};

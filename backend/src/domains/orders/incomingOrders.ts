@@ -1,0 +1,143 @@
+import { hash } from "node:crypto";
+
+import { DomainError } from "@bielora/core/common/errors";
+import { createTextSchema, documentIdSchema, parseInput } from "@bielora/core/common/validation";
+import type { Company } from "@bielora/core/company/company";
+import {
+  findStockProblem,
+  getBuyerFields,
+  type IncomingOrder,
+  sanitizeText,
+} from "@bielora/core/orders/incomingOrder";
+import { buildDraftOrder, type Order, orderFieldsSchema, ORDERS } from "@bielora/core/orders/order";
+import { isActionAllowed } from "@bielora/core/orders/orderState";
+import { getPartId } from "@bielora/core/stock/part";
+import { pick, uniq } from "es-toolkit";
+import { z } from "zod";
+
+import { cancelInTransaction } from "./orderActions";
+import {
+  readPartsById,
+  writeNewOrder,
+  writeOrderChanges,
+  writeTransition,
+} from "./writeTransition";
+import type { CompanyContext } from "../../auth/context";
+import { getCollection, getCompanyReference, readRequired } from "../../db/references";
+import { findCustomerIdByEmail, readBuyer, writeNewCustomer } from "../customers/matchBuyer";
+
+export interface OrderSource {
+  /** A Channel id, or `API_CHANNEL`. */
+  channel: string;
+  /** With `API_CHANNEL`: each key has its own namespace of external ids. */
+  apiKeyId?: string;
+}
+
+const externalIdSchema = z.object({ externalId: createTextSchema(200).min(1) });
+
+export function getIncomingOrderId(source: OrderSource, externalId: string): string {
+  const key = JSON.stringify([source.channel, source.apiKeyId ?? null, externalId]);
+  return hash("sha256", key).slice(0, 32);
+}
+
+function assertOrderAccepted(company: Company, incoming: IncomingOrder): void {
+  parseInput(externalIdSchema, incoming);
+  if (company.closedAt) throw new DomainError("not-found");
+  if (incoming.currency !== company.currency) {
+    throw new DomainError("order-currency-mismatch", {
+      currency: incoming.currency,
+      companyCurrency: company.currency,
+    });
+  }
+}
+
+function getValidPartIds(incoming: IncomingOrder): string[] {
+  return uniq(incoming.lines.map((line) => getPartId(line.sku))).filter(
+    (partId) => documentIdSchema.safeParse(partId).success,
+  );
+}
+
+/**
+ * Stores an incoming order, matches or creates its customer, and reserves all of its lines. With an
+ * unknown stock number or short stock it reserves nothing and leaves a flagged draft.
+ * Idempotent: a repeat of `externalId` returns the stored order with `isNew` false.
+ */
+export async function receiveOrder(
+  context: CompanyContext,
+  source: OrderSource,
+  incoming: IncomingOrder,
+): Promise<{ order: Order; isNew: boolean }> {
+  const [company, matchedCustomerId] = await Promise.all([
+    readRequired(getCompanyReference(context)),
+    findCustomerIdByEmail(context, incoming.customer.email),
+  ]);
+  assertOrderAccepted(company, incoming);
+  const orderId = getIncomingOrderId(source, incoming.externalId);
+  const buyerFields = getBuyerFields(incoming, company.country);
+
+  return context.firestore.runTransaction(async (transaction) => {
+    const [orderSnapshot, partsById, buyer] = await Promise.all([
+      transaction.get(getCollection(context, ORDERS).doc(orderId)),
+      readPartsById(context, transaction, getValidPartIds(incoming)),
+      readBuyer(context, transaction, buyerFields, matchedCustomerId),
+    ]);
+    const storedOrder = orderSnapshot.data();
+    if (storedOrder) return { order: storedOrder, isNew: false };
+
+    const fields = parseInput(orderFieldsSchema, {
+      ...incoming,
+      customerId: buyer.id,
+      channel: source.channel,
+      lines: incoming.lines.map((line) => {
+        const part = partsById.get(getPartId(line.sku));
+        return {
+          ...line,
+          partId: part?.id ?? null,
+          title: part?.title ?? sanitizeText(line.title || line.sku || incoming.externalId, 200),
+          vatRateBps: company.defaultVatRateBps,
+          treatment: "standard",
+        };
+      }),
+    });
+    const draft: Order = {
+      ...buildDraftOrder(fields, {
+        id: orderId,
+        companyId: company.id,
+        customerName: buyer.fields.name,
+        createdBy: context.actorId,
+        createdAt: context.getNow(),
+      }),
+      ...pick(incoming, ["externalId", "externalBuyerId"]),
+      ...findStockProblem(incoming.lines, partsById),
+      apiKeyId: source.apiKeyId ?? null,
+      recipient: buyerFields.address.street
+        ? pick(buyerFields, ["name", "phone", "country", "address"])
+        : null,
+    };
+    if (buyer.isNew) writeNewCustomer(context, transaction, buyer);
+    writeNewOrder(context, transaction, draft);
+    if (draft.flag) return { order: draft, isNew: true };
+    const { order } = writeTransition(context, transaction, { order: draft, partsById }, "confirm");
+    return { order, isNew: true };
+  });
+}
+
+/**
+ * Cancels an incoming order and releases its stock. An order that is shipped or has a live invoice
+ * keeps its state and is flagged `cancellation-requested`. Returns null for an unknown order.
+ */
+export function cancelIncomingOrder(
+  context: CompanyContext,
+  source: OrderSource,
+  externalId: string,
+): Promise<Order | null> {
+  const reference = getCollection(context, ORDERS).doc(getIncomingOrderId(source, externalId));
+  return context.firestore.runTransaction(async (transaction) => {
+    const order = (await transaction.get(reference)).data();
+    if (!order || order.state === "cancelled") return order ?? null;
+    if (!isActionAllowed(order, "cancel") || order.invoiceId) {
+      return writeOrderChanges(context, transaction, order, { flag: "cancellation-requested" });
+    }
+    return cancelInTransaction(context, transaction, order);
+  });
+}

@@ -1,0 +1,72 @@
+import { DomainError } from "@bielora/core/common/errors";
+import { parseInput } from "@bielora/core/common/validation";
+import {
+  getOrderPartIds,
+  type Order,
+  orderFieldsSchema,
+  ORDERS,
+  type Shipment,
+} from "@bielora/core/orders/order";
+import { ORDER_TRANSITIONS, type OrderAction } from "@bielora/core/orders/orderState";
+import type { Transaction } from "firebase-admin/firestore";
+
+import { readPartsById, writeOrderChanges, writeTransition } from "./writeTransition";
+import type { CompanyContext } from "../../auth/context";
+import { getCollection, readRequired } from "../../db/references";
+
+/** Calls `applyAction` in a transaction, unless the order is already in the target state of `action`. */
+function runOrderAction(
+  context: CompanyContext,
+  orderId: string,
+  action: OrderAction,
+  applyAction: (transaction: Transaction, order: Order) => Promise<unknown>,
+): Promise<void> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const order = await readRequired(getCollection(context, ORDERS).doc(orderId), transaction);
+    if (order.state !== ORDER_TRANSITIONS[action].to) await applyAction(transaction, order);
+  });
+}
+
+export function confirmOrder(
+  context: CompanyContext,
+  { orderId, version }: { orderId: string; version: number },
+): Promise<void> {
+  return runOrderAction(context, orderId, "confirm", async (transaction, order) => {
+    if (order.version !== version) throw new DomainError("version-conflict");
+    // Security rules cannot iterate over a list, so a draft's lines are first validated here.
+    const { lines } = parseInput(orderFieldsSchema, order);
+    const partsById = await readPartsById(context, transaction, getOrderPartIds(lines));
+    writeTransition(context, transaction, { order, partsById }, "confirm");
+  });
+}
+
+export function shipOrder(
+  context: CompanyContext,
+  { orderId, ...shipment }: { orderId: string } & Shipment,
+): Promise<void> {
+  return runOrderAction(context, orderId, "ship", async (transaction, order) => {
+    const partsById = await readPartsById(context, transaction, order.partIds);
+    writeTransition(context, transaction, { order, partsById }, "ship");
+    writeOrderChanges(context, transaction, order, shipment);
+  });
+}
+
+/** Reads the parts that `order` has reserved, then cancels it. Must precede the transaction's writes. */
+export async function cancelInTransaction(
+  context: CompanyContext,
+  transaction: Transaction,
+  order: Order,
+): Promise<Order> {
+  const reservedPartIds = order.state === "confirmed" ? order.partIds : [];
+  const partsById = await readPartsById(context, transaction, reservedPartIds);
+  return writeTransition(context, transaction, { order, partsById }, "cancel").order;
+}
+
+export function cancelOrder(
+  context: CompanyContext,
+  { orderId }: { orderId: string },
+): Promise<void> {
+  return runOrderAction(context, orderId, "cancel", (transaction, order) =>
+    cancelInTransaction(context, transaction, order),
+  );
+}
