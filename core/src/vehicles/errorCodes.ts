@@ -1,1 +1,11 @@
-export const VEHICLES_ERROR_CODES = ["invalid-vin"] as const;
+export const VEHICLES_ERROR_CODES = [
+  "invalid-vin",
+  "duplicate-vehicle",
+  "vehicle-not-depolluted",
+  "vehicle-closed",
+  "certificate-exists",
+  "certificate-data-missing",
+  "certificate-state-issued",
+  "date-in-future",
+  "date-before-entry",
+] as const;

@@ -1,1 +1,7 @@
-export const WASTE_ERROR_CODES = [] as const;
+export const WASTE_ERROR_CODES = [
+  "step-already-recorded",
+  "waste-code-not-valid",
+  "load-exceeds-balance",
+  "entry-already-corrected",
+  "entry-follows-vehicle",
+] as const;

@@ -1,0 +1,28 @@
+import type { Vehicle, VehicleState } from "./vehicle";
+import { DomainError } from "../common/errors";
+
+type VehicleEvent = "recordStep" | "completeChecklist" | "takePart" | "close";
+
+/** The next state for each allowed event. States only move forward. */
+const VEHICLE_TRANSITIONS: Record<VehicleState, Partial<Record<VehicleEvent, VehicleState>>> = {
+  received: { recordStep: "depolluting" },
+  depolluting: { recordStep: "depolluting", completeChecklist: "depolluted" },
+  depolluted: { recordStep: "depolluted", takePart: "dismantling", close: "closed" },
+  dismantling: { recordStep: "dismantling", takePart: "dismantling", close: "closed" },
+  closed: {},
+};
+
+/** Returns the state after `event`. Throws `vehicle-closed` or `vehicle-not-depolluted`. */
+export function getNextVehicleState(state: VehicleState, event: VehicleEvent): VehicleState {
+  const nextState = VEHICLE_TRANSITIONS[state][event];
+  if (nextState) return nextState;
+  throw new DomainError(state === "closed" ? "vehicle-closed" : "vehicle-not-depolluted");
+}
+
+export function canTakePart({ state }: Pick<Vehicle, "state">): boolean {
+  return "takePart" in VEHICLE_TRANSITIONS[state];
+}
+
+export function isAwaitingDepollution({ state }: Pick<Vehicle, "state">): boolean {
+  return state === "received" || state === "depolluting";
+}
