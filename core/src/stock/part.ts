@@ -22,7 +22,8 @@ export const PART_GRADES = ["A", "B", "C"] as const;
 export type PartGrade = (typeof PART_GRADES)[number];
 
 export const skuSchema = createTextSchema(50).min(1);
-export const quantitySchema = z.int().min(0).max(1_000_000);
+export const MAX_QUANTITY = 1_000_000;
+export const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 
 /** The descriptive fields that a person edits; `Part.version` guards them. */
 export const partFieldsSchema = z.object({
@@ -67,6 +68,8 @@ export interface Part extends CompanyRecord, PartFields {
   sku: string;
   quantity: number;
   reserved: number;
+  /** Derived by `getReferenceKeys`, for `array-contains` queries. Write it with `oeRef` and `iamRefs`. */
+  referenceKeys: string[];
   /** Photo ids; the first is the cover. */
   photos: string[];
   /** `deleted` marks a tombstone, kept so that replicas and API clients learn of the removal. */

@@ -2,29 +2,28 @@ import { randomUUID } from "node:crypto";
 
 import type { CompanyContext } from "@bielora/backend/auth/context";
 import { getCollection } from "@bielora/backend/db/references";
-import { DEFAULT_PART_FIELDS, getPartId, type Part, PARTS } from "@bielora/core/stock/part";
+import { buildNewPart } from "@bielora/core/stock/newPart";
+import { type Part, PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { chunk } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 
-function buildPart({ companyId, getNow }: CompanyContext, overrides: Partial<Part>): Part {
-  const { sku = `T-${randomUUID().slice(0, 8).toUpperCase()}`, quantity = 1 } = overrides;
+function buildRecords(
+  { companyId, actorId, getNow }: CompanyContext,
+  overrides: Partial<Part>,
+): ReturnType<typeof buildNewPart> {
+  const {
+    sku = `T-${randomUUID().slice(0, 8).toUpperCase()}`,
+    quantity = 1,
+    reserved = 0,
+  } = overrides;
+  const { part, openingMove } = buildNewPart(
+    { sku, quantity, fields: { title: "Alternator", priceCents: 8950, ...overrides } },
+    { companyId, actorId, moveId: randomUUID(), now: overrides.createdAt ?? getNow() },
+  );
   return {
-    ...DEFAULT_PART_FIELDS,
-    id: getPartId(sku),
-    companyId,
-    sku,
-    title: "Alternator",
-    priceCents: 8950,
-    quantity,
-    reserved: 0,
-    photos: [],
-    status: "active",
-    lastMoveId: quantity > 0 ? randomUUID() : null,
-    createdAt: getNow(),
-    updatedAt: getNow(),
-    version: 1,
-    ...overrides,
+    part: { ...part, ...overrides },
+    openingMove: openingMove && { ...openingMove, reservedDelta: reserved },
   };
 }
 
@@ -33,30 +32,20 @@ export async function insertParts(
   context: CompanyContext,
   entries: Partial<Part>[],
 ): Promise<Part[]> {
-  const parts = entries.map((overrides) => buildPart(context, overrides));
-  for (const page of chunk(parts, 250)) {
+  const records = entries.map((overrides) => buildRecords(context, overrides));
+  for (const page of chunk(records, 250)) {
     const batch = context.firestore.batch();
-    for (const part of page) {
+    for (const { part, openingMove } of page) {
       batch.set(getCollection(context, PARTS).doc(part.id), {
         ...part,
         updatedAt: FieldValue.serverTimestamp(),
       });
-      if (!part.lastMoveId) continue;
-      batch.set(getCollection(context, STOCK_MOVES).doc(part.lastMoveId), {
-        id: part.lastMoveId,
-        companyId: part.companyId,
-        partId: part.id,
-        delta: part.quantity,
-        reservedDelta: part.reserved,
-        reason: part.vehicleId ? "dismantle" : "adjust",
-        refId: part.vehicleId,
-        at: part.createdAt,
-        by: context.actorId,
-      });
+      if (openingMove)
+        batch.set(getCollection(context, STOCK_MOVES).doc(openingMove.id), openingMove);
     }
     await batch.commit();
   }
-  return parts;
+  return records.map(({ part }) => part);
 }
 
 export async function insertPart(
