@@ -13,7 +13,7 @@ export default defineConfig({
       {
         test: {
           name: "unit",
-          include: ["{core,connectors,backend,dev,scripts}/**/*.test.ts"],
+          include: ["{core,connectors,backend,dev,scripts,test/connectors}/**/*.test.ts"],
           testTimeout: 60_000,
         },
       },

@@ -6,7 +6,7 @@ import { CATALOGS } from "./catalogs";
 
 function getPlaceholdersByKey(catalog) {
   return mapValues(flattenObject(catalog), (text) =>
-    uniq([...text.matchAll(/{{\s*(\w+)/g)].map((match) => match[1])).sort(),
+    uniq([...String(text).matchAll(/{{\s*(\w+)/g)].map((match) => match[1])).sort(),
   );
 }
 
