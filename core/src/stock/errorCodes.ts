@@ -1,1 +1,5 @@
-export const STOCK_ERROR_CODES = ["insufficient-stock"] as const;
+export const STOCK_ERROR_CODES = [
+  "insufficient-stock",
+  "stock-number-in-use",
+  "too-many-labels",
+] as const;
