@@ -1,1 +1,14 @@
-export const CHANNELS_ERROR_CODES = [] as const;
+import { PROVIDER_ERROR_CODES } from "./providerErrorCodes";
+
+export const CHANNELS_ERROR_CODES = [
+  ...PROVIDER_ERROR_CODES,
+  "channel-conditions-required",
+  "channel-currency-mismatch",
+  "channel-not-connected",
+  "channel-still-enabled",
+  "channel-limit-reached",
+  "channel-invoicing-exists",
+  "connection-provider-missing",
+  "connection-address-fixed",
+  "connection-authorization-expired",
+] as const;
