@@ -1,7 +1,12 @@
 import { z } from "zod";
 
 import { type CompanyRecord, defineCollection } from "../common/collection";
-import { amountCentsSchema, createTextSchema, documentIdSchema } from "../common/validation";
+import {
+  amountCentsSchema,
+  createTextSchema,
+  documentIdSchema,
+  withErrorCode,
+} from "../common/validation";
 
 export const PART_CONDITIONS = ["used", "new", "reman"] as const;
 export type PartCondition = (typeof PART_CONDITIONS)[number];
@@ -30,7 +35,9 @@ export const partFieldsSchema = z.object({
   title: createTextSchema(200).min(1),
   condition: z.enum(PART_CONDITIONS),
   oeRef: createTextSchema(60),
-  iamRefs: z.array(createTextSchema(60).min(1)).max(50),
+  iamRefs: z
+    .array(createTextSchema(60).min(1).regex(/^.*$/, withErrorCode("invalid-characters")))
+    .max(50),
   vehicleId: documentIdSchema.nullable(),
   location: createTextSchema(60),
   priceCents: amountCentsSchema,
