@@ -1,7 +1,12 @@
 import { z } from "zod";
 
 import { type CompanyRecord, defineCollection } from "../common/collection";
-import { addressSchema, createTextSchema, optionalEmailSchema } from "../common/validation";
+import {
+  addressSchema,
+  createTextSchema,
+  EMPTY_ADDRESS,
+  optionalEmailSchema,
+} from "../common/validation";
 
 export const customerFieldsSchema = z.object({
   name: createTextSchema(120).min(1),
@@ -26,3 +31,16 @@ export interface Customer extends CompanyRecord, CustomerFields {
 }
 
 export const CUSTOMERS = defineCollection<Customer>("customers");
+
+export function buildEmptyCustomerFields(country: string): CustomerFields {
+  return {
+    name: "",
+    isBusiness: false,
+    taxId: "",
+    country,
+    email: "",
+    phone: "",
+    address: EMPTY_ADDRESS,
+    eInvoiceAddress: "",
+  };
+}

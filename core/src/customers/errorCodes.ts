@@ -1,1 +1,1 @@
-export const CUSTOMERS_ERROR_CODES = [] as const;
+export const CUSTOMERS_ERROR_CODES = ["customer-deleted"] as const;

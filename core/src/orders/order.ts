@@ -12,6 +12,7 @@ import {
 } from "../common/validation";
 import type { CustomerFields } from "../customers/customer";
 import { TAX_TREATMENTS } from "../invoices/taxTreatment";
+import { getLineAmount } from "../invoices/totals";
 
 export const ORDER_STATES = ["draft", "confirmed", "shipped", "cancelled"] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
@@ -38,10 +39,6 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export function getLineAmountCents(line: Pick<OrderLine, "qty" | "unitPriceCents">): number {
-  return line.qty * line.unitPriceCents;
-}
-
 /** The fields that a person edits while the order is a draft; `Order.version` guards them. */
 export const orderFieldsSchema = z
   .object({
@@ -57,11 +54,11 @@ export const orderFieldsSchema = z
     shippingCents: amountCentsSchema,
     pricesIncludeVat: z.boolean(),
   })
-  .refine((order) => order.discountCents <= sumBy(order.lines, getLineAmountCents), {
+  .refine((order) => order.discountCents <= sumBy(order.lines, getLineAmount), {
     ...withErrorCode("discount-too-large"),
     path: ["discountCents"],
   })
-  .refine((order) => sumBy(order.lines, getLineAmountCents) <= MAX_AMOUNT_CENTS, {
+  .refine((order) => sumBy(order.lines, getLineAmount) <= MAX_AMOUNT_CENTS, {
     ...withErrorCode("order-total-too-large"),
     path: ["lines"],
   });

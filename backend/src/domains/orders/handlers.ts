@@ -1,10 +1,11 @@
 import type { ordersContract } from "@bielora/core/orders/contract";
 
-import { cancelOrder, confirmOrder, shipOrder } from "./orderActions";
+import { cancelOrder, confirmOrder, dismissOrderFlag, shipOrder } from "./orderActions";
 import type { Handlers } from "../../auth/context";
 
 export const ordersHandlers: Handlers<typeof ordersContract> = {
   confirmOrder,
   shipOrder,
   cancelOrder,
+  dismissOrderFlag,
 };

@@ -33,10 +33,11 @@ export function confirmOrder(
 ): Promise<void> {
   return runOrderAction(context, orderId, "confirm", async (transaction, order) => {
     if (order.version !== version) throw new DomainError("version-conflict");
-    // Security rules cannot iterate over a list, so a draft's lines are first validated here.
+    // Security rules cannot iterate over a list, so `lines` and `partIds` are untrusted until here.
     const { lines } = parseInput(orderFieldsSchema, order);
-    const partsById = await readPartsById(context, transaction, getOrderPartIds(lines));
-    writeTransition(context, transaction, { order, partsById }, "confirm");
+    const partIds = getOrderPartIds(lines);
+    const partsById = await readPartsById(context, transaction, partIds);
+    writeTransition(context, transaction, { order, partsById }, "confirm", { lines, partIds });
   });
 }
 
@@ -46,8 +47,7 @@ export function shipOrder(
 ): Promise<void> {
   return runOrderAction(context, orderId, "ship", async (transaction, order) => {
     const partsById = await readPartsById(context, transaction, order.partIds);
-    writeTransition(context, transaction, { order, partsById }, "ship");
-    writeOrderChanges(context, transaction, order, shipment);
+    writeTransition(context, transaction, { order, partsById }, "ship", shipment);
   });
 }
 
@@ -69,4 +69,14 @@ export function cancelOrder(
   return runOrderAction(context, orderId, "cancel", (transaction, order) =>
     cancelInTransaction(context, transaction, order),
   );
+}
+
+export function dismissOrderFlag(
+  context: CompanyContext,
+  { orderId }: { orderId: string },
+): Promise<void> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const order = await readRequired(getCollection(context, ORDERS).doc(orderId), transaction);
+    writeOrderChanges(context, transaction, order, { flag: null, flaggedSkus: [] });
+  });
 }

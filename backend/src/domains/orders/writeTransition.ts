@@ -1,5 +1,5 @@
 import { DomainError } from "@bielora/core/common/errors";
-import { getOrderPartIds, type Order, ORDERS } from "@bielora/core/orders/order";
+import { type Order, ORDERS } from "@bielora/core/orders/order";
 import { type OrderAction, planTransition } from "@bielora/core/orders/orderState";
 import { type Part, PARTS } from "@bielora/core/stock/part";
 import { compact } from "es-toolkit";
@@ -10,7 +10,7 @@ import { type CompanyScope, getCollection } from "../../db/references";
 import { writeStockMove } from "../stock/writeStockMove";
 
 /** An order and the parts on its lines, as one transaction sees them. */
-export interface OrderWithParts {
+interface OrderWithParts {
   order: Order;
   partsById: Map<string, Part>;
 }
@@ -55,6 +55,7 @@ export function writeTransition(
   transaction: Transaction,
   { order, partsById }: OrderWithParts,
   action: OrderAction,
+  otherChanges: Partial<Order> = {},
 ): OrderWithParts {
   const { changes, moves } = planTransition(order, action, context.getNow());
   const updatedPartsById = new Map(partsById);
@@ -66,10 +67,8 @@ export function writeTransition(
     }
     updatedPartsById.set(partId, writeStockMove(context, transaction, part, move));
   }
-  // Security rules cannot check a draft's `partIds` against its lines, so the server rewrites them.
-  const partIds = getOrderPartIds(order.lines);
   return {
-    order: writeOrderChanges(context, transaction, order, { ...changes, partIds }),
+    order: writeOrderChanges(context, transaction, order, { ...otherChanges, ...changes }),
     partsById: updatedPartsById,
   };
 }

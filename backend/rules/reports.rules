@@ -1,0 +1,3 @@
+match /companies/{companyId}/salesMonths/{month} {
+  allow read: if hasRole(companyId, ['admin']);
+}
