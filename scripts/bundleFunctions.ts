@@ -7,7 +7,16 @@ import { build } from "esbuild";
 import { PROJECT_ROOT } from "./paths";
 import backendPackage from "../backend/package.json";
 
-const EXTERNAL_PACKAGES = ["firebase-admin", "firebase-functions", "express", "cors"] as const;
+// Installed at deployment instead of bundled: the Firebase SDKs with the HTTP packages that they
+// already depend on, and packages that read their own files at run time.
+const EXTERNAL_PACKAGES = [
+  "firebase-admin",
+  "firebase-functions",
+  "express",
+  "cors",
+  "pdfkit",
+  "@expo-google-fonts/inter",
+] as const;
 
 /**
  * Bundles an entry point, whose default export maps names to functions, into a deployable

@@ -44,5 +44,5 @@ function createDependencies(): Dependencies {
 }
 
 export default createFunctions(once(createDependencies), {
-  secrets: [defineSecret("SECRET_KEY"), defineSecret("SMTP_URL")],
+  secrets: [defineSecret("SECRET_KEY"), defineSecret("SMTP_URL"), defineSecret("PT_SIGNING_KEY")],
 });
