@@ -1,0 +1,57 @@
+import { expect, test } from "vitest";
+
+import { buildCountCommands, buildCountLines, setCountedQuantity } from "./binCount";
+import type { Part } from "./part";
+
+const BIN = "A-1";
+const MOVE_COMMAND = { type: "patchPart", input: { partId: "P", changes: { location: BIN } } };
+
+function buildPart(overrides: Partial<Part> = {}) {
+  return { id: "P", location: BIN, quantity: 2, reserved: 0, ...overrides } as Part;
+}
+
+function buildSetCommand(quantity: number) {
+  return {
+    type: "setQuantity",
+    input: { partId: "P", quantity, expectedQuantity: 2, reason: "adjust" },
+  };
+}
+
+function countPart(part: Part, countedQuantity: number) {
+  return buildCountCommands(
+    BIN,
+    buildCountLines(BIN, [part], setCountedQuantity({}, part, countedQuantity)),
+  );
+}
+
+test("a matching count posts nothing", () => {
+  expect(countPart(buildPart(), 2)).toEqual([]);
+});
+
+test("a part that was not scanned is set to 0", () => {
+  expect(buildCountCommands(BIN, buildCountLines(BIN, [buildPart()], {}))).toEqual([
+    buildSetCommand(0),
+  ]);
+});
+
+test("a part found complete in the wrong bin is moved", () => {
+  expect(countPart(buildPart({ location: "B-2" }), 2)).toEqual([MOVE_COMMAND]);
+});
+
+test("a surplus found in the wrong bin is moved and posted", () => {
+  expect(countPart(buildPart({ location: "B-2" }), 3)).toEqual([MOVE_COMMAND, buildSetCommand(3)]);
+});
+
+test("one stray unit does not write off the stock of another bin", () => {
+  expect(countPart(buildPart({ location: "B-2" }), 1)).toEqual([]);
+});
+
+test("a count below the reserved quantity posts nothing", () => {
+  expect(countPart(buildPart({ reserved: 2 }), 1)).toEqual([]);
+});
+
+test("a sale after the scan keeps the quantity that was expected at the scan", () => {
+  const count = setCountedQuantity({}, buildPart(), 3);
+  const lines = buildCountLines(BIN, [buildPart({ quantity: 1 })], count);
+  expect(buildCountCommands(BIN, lines)).toEqual([buildSetCommand(3)]);
+});
