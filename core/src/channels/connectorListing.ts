@@ -4,7 +4,16 @@ import type { Vehicle } from "../vehicles/vehicle";
 
 type PublicPartFields = Pick<
   Part,
-  "sku" | "title" | "condition" | "oeRef" | "iamRefs" | "side" | "grade" | "brand" | "weightGrams"
+  | "sku"
+  | "title"
+  | "partType"
+  | "condition"
+  | "oeRef"
+  | "iamRefs"
+  | "side"
+  | "grade"
+  | "brand"
+  | "weightGrams"
 >;
 
 /** A part as one channel shows it. It has no cost, notes, bin, plate or VIN. */

@@ -17,7 +17,6 @@ export const PROVIDER_ERROR_CODES = [
   "listing-needs-category",
   "listing-needs-vehicle",
   "listing-needs-brand",
-  "listing-needs-attribute",
   "listing-model-unknown",
   "listing-limit-reached",
 ] as const;
