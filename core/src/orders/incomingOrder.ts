@@ -1,10 +1,13 @@
-import { uniq } from "es-toolkit";
+import { pick, uniq } from "es-toolkit";
 
-import type { Order } from "./order";
+import { buildDraftOrder, type Order, orderFieldsSchema } from "./order";
 import { getQuantitiesByPartId } from "./orderState";
-import { EMPTY_ADDRESS, optionalEmailSchema } from "../common/validation";
+import { EMPTY_ADDRESS, optionalEmailSchema, parseInput } from "../common/validation";
+import type { Company } from "../company/company";
 import { type CustomerFields, customerFieldsSchema } from "../customers/customer";
+import { suggestTreatment } from "../invoices/taxTreatment";
 import { getAvailableQuantity, getPartId, type Part } from "../stock/part";
+import { SYSTEM_ACTOR_ID } from "../stock/stockMove";
 
 /** An order received from a marketplace, the storefront or the e-commerce API. */
 export interface IncomingOrder {
@@ -20,8 +23,15 @@ export interface IncomingOrder {
   discountCents: number;
 }
 
+export interface OrderSource {
+  /** A Channel id, or `API_CHANNEL`. */
+  channel: string;
+  /** With `API_CHANNEL`: each key has its own namespace of external ids. */
+  apiKeyId?: string;
+}
+
 /** Fits a provider's text to a field, so that an overlong or malformed value cannot lose a sale. */
-export function sanitizeText(text: string | undefined, maxLength: number): string {
+function sanitizeText(text: string | undefined, maxLength: number): string {
   return (text ?? "")
     .trim()
     .slice(0, maxLength)
@@ -53,7 +63,7 @@ export function getBuyerFields(order: IncomingOrder, defaultCountry: string): Cu
 }
 
 /** Returns the flag that keeps `lines` from being reserved, or null if all of them can be. */
-export function findStockProblem(
+function findStockProblem(
   lines: IncomingOrder["lines"],
   partsById: Map<string, Part>,
 ): Pick<Order, "flag" | "flaggedSkus"> | null {
@@ -72,4 +82,52 @@ export function findStockProblem(
   );
   if (shortParts.length === 0) return null;
   return { flag: "insufficient-stock", flaggedSkus: shortParts.map((part) => part.sku) };
+}
+
+interface IncomingDraftSources {
+  orderId: string;
+  source: OrderSource;
+  company: Company;
+  customer: CustomerFields & { id: string };
+  partsById: Map<string, Part>;
+  now: Date;
+}
+
+/** Builds the draft of `incoming`, flagged unless every line can be reserved. */
+export function buildIncomingDraft(
+  incoming: IncomingOrder,
+  { orderId, source, company, customer, partsById, now }: IncomingDraftSources,
+): Order {
+  const buyer = getBuyerFields(incoming, company.country);
+  const recipient = buyer.address.street
+    ? pick(buyer, ["name", "phone", "country", "address"])
+    : null;
+  // A VAT exemption requires that the goods are delivered to the customer's country.
+  const taxCustomer = recipient?.country === customer.country ? customer : null;
+
+  const lines = incoming.lines.map((line) => {
+    const part = partsById.get(getPartId(line.sku));
+    return {
+      ...line,
+      partId: part?.id ?? null,
+      title: part?.title ?? (sanitizeText(line.title || line.sku, 200) || incoming.externalId),
+      vatRateBps: company.defaultVatRateBps,
+      treatment: suggestTreatment(company.country, taxCustomer),
+    };
+  });
+  const fields = { ...incoming, customerId: customer.id, channel: source.channel, lines };
+  return {
+    ...buildDraftOrder(parseInput(orderFieldsSchema, fields), {
+      id: orderId,
+      companyId: company.id,
+      customerName: customer.name,
+      createdBy: SYSTEM_ACTOR_ID,
+      createdAt: now,
+    }),
+    ...findStockProblem(incoming.lines, partsById),
+    externalId: incoming.externalId,
+    externalBuyerId: incoming.externalBuyerId,
+    apiKeyId: source.apiKeyId ?? null,
+    recipient,
+  };
 }

@@ -4,15 +4,15 @@ import { DomainError } from "@bielora/core/common/errors";
 import { createTextSchema, documentIdSchema, parseInput } from "@bielora/core/common/validation";
 import type { Company } from "@bielora/core/company/company";
 import {
-  findStockProblem,
+  buildIncomingDraft,
   getBuyerFields,
   type IncomingOrder,
-  sanitizeText,
+  type OrderSource,
 } from "@bielora/core/orders/incomingOrder";
-import { buildDraftOrder, type Order, orderFieldsSchema, ORDERS } from "@bielora/core/orders/order";
+import { type Order, ORDERS } from "@bielora/core/orders/order";
 import { isActionAllowed } from "@bielora/core/orders/orderState";
 import { getPartId } from "@bielora/core/stock/part";
-import { pick, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { cancelInTransaction } from "./orderActions";
@@ -25,13 +25,6 @@ import {
 import type { CompanyContext } from "../../auth/context";
 import { getCollection, getCompanyReference, readRequired } from "../../db/references";
 import { findCustomerIdByEmail, readBuyer, writeNewCustomer } from "../customers/matchBuyer";
-
-export interface OrderSource {
-  /** A Channel id, or `API_CHANNEL`. */
-  channel: string;
-  /** With `API_CHANNEL`: each key has its own namespace of external ids. */
-  apiKeyId?: string;
-}
 
 const externalIdSchema = z.object({ externalId: createTextSchema(200).min(1) });
 
@@ -84,36 +77,14 @@ export async function receiveOrder(
     const storedOrder = orderSnapshot.data();
     if (storedOrder) return { order: storedOrder, isNew: false };
 
-    const fields = parseInput(orderFieldsSchema, {
-      ...incoming,
-      customerId: buyer.id,
-      channel: source.channel,
-      lines: incoming.lines.map((line) => {
-        const part = partsById.get(getPartId(line.sku));
-        return {
-          ...line,
-          partId: part?.id ?? null,
-          title: part?.title ?? sanitizeText(line.title || line.sku || incoming.externalId, 200),
-          vatRateBps: company.defaultVatRateBps,
-          treatment: "standard",
-        };
-      }),
+    const draft = buildIncomingDraft(incoming, {
+      orderId,
+      source,
+      company,
+      customer: { id: buyer.id, ...buyer.fields },
+      partsById,
+      now: context.getNow(),
     });
-    const draft: Order = {
-      ...buildDraftOrder(fields, {
-        id: orderId,
-        companyId: company.id,
-        customerName: buyer.fields.name,
-        createdBy: context.actorId,
-        createdAt: context.getNow(),
-      }),
-      ...pick(incoming, ["externalId", "externalBuyerId"]),
-      ...findStockProblem(incoming.lines, partsById),
-      apiKeyId: source.apiKeyId ?? null,
-      recipient: buyerFields.address.street
-        ? pick(buyerFields, ["name", "phone", "country", "address"])
-        : null,
-    };
     if (buyer.isNew) writeNewCustomer(context, transaction, buyer);
     writeNewOrder(context, transaction, draft);
     if (draft.flag) return { order: draft, isNew: true };

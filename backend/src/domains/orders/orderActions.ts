@@ -13,6 +13,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { readPartsById, writeOrderChanges, writeTransition } from "./writeTransition";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection, readRequired } from "../../db/references";
+import { queueShipmentNotice } from "../channels/queueShipmentNotice";
 
 /** Calls `applyAction` in a transaction, unless the order is already in the target state of `action`. */
 function runOrderAction(
@@ -48,6 +49,7 @@ export function shipOrder(
   return runOrderAction(context, orderId, "ship", async (transaction, order) => {
     const partsById = await readPartsById(context, transaction, order.partIds);
     writeTransition(context, transaction, { order, partsById }, "ship", shipment);
+    queueShipmentNotice(context, transaction, order, shipment);
   });
 }
 
