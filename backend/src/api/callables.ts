@@ -20,6 +20,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   "not-found": "not-found",
   "invalid-input": "invalid-argument",
   "rate-limited": "resource-exhausted",
+  "server-busy": "aborted",
 };
 
 function getTokenClaims({ auth }: CallableRequest): TokenClaims | null {

@@ -1,6 +1,8 @@
+import { DomainError } from "@bielora/core/common/errors";
 import type { Contract, Operation } from "@bielora/core/common/operation";
 import { parseInput } from "@bielora/core/common/validation";
 import { type CallableName, CONTRACTS, type Contracts } from "@bielora/core/contracts";
+import { GrpcStatus } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { authorizeRequest, type Handlers, type RequestContext } from "../auth/context";
@@ -55,5 +57,12 @@ export async function dispatchOperation(
   const operation = contract[request.operation] as Operation;
   const handler = handlers[request.operation] as Handler;
   const authorizedContext = await authorizeRequest(context, operation.access);
-  return handler(authorizedContext, parseInput(operation.input, request.input));
+  try {
+    return await handler(authorizedContext, parseInput(operation.input, request.input));
+  } catch (error) {
+    // Firestore gives up on a transaction that keeps losing its locks; nothing was written.
+    if ((error as { code?: unknown }).code === GrpcStatus.ABORTED)
+      throw new DomainError("server-busy");
+    throw error;
+  }
 }

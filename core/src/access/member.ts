@@ -2,8 +2,9 @@ import { z } from "zod";
 
 import type { Role } from "./permissions";
 import { type CompanyRecord, defineCollection } from "../common/collection";
-import { LANGUAGES } from "../common/language";
+import { type Language, LANGUAGES } from "../common/language";
 import { createTextSchema } from "../common/validation";
+import { type Company, getCompanyLanguage } from "../company/company";
 
 /** The Member fields that their own user may write. A null `language` means the company's. */
 export const profileSchema = z.object({
@@ -27,3 +28,16 @@ export interface Member extends CompanyRecord, Profile {
 }
 
 export const MEMBERS = defineCollection<Member>("members");
+
+export function getMemberLanguage(
+  member: Pick<Member, "language">,
+  company: Pick<Company, "country">,
+): Language {
+  return member.language ?? getCompanyLanguage(company);
+}
+
+/** True if `memberId` is the only active admin among `members`. */
+export function isLastAdmin(members: readonly Member[], memberId: string): boolean {
+  const admins = members.filter((member) => member.status === "active" && member.role === "admin");
+  return admins.length === 1 && admins[0]?.id === memberId;
+}

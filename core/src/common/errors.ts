@@ -22,6 +22,7 @@ const COMMON_ERROR_CODES = [
   "version-conflict",
   "connection-required",
   "rate-limited",
+  "server-busy",
   "unexpected",
   "required",
   "invalid-value",

@@ -1,5 +1,5 @@
-import type { Member } from "@bielora/core/access/member";
-import { type Company, getCompanyLanguage } from "@bielora/core/company/company";
+import { getMemberLanguage, type Member } from "@bielora/core/access/member";
+import type { Company } from "@bielora/core/company/company";
 import { create } from "zustand";
 
 import { getDeviceLanguage, setLanguage } from "../i18n/i18n";
@@ -24,7 +24,7 @@ export const useSessionStore = create<Session>(() => ({ status: "loading" }));
 export function setSession(session: Session): void {
   setLanguage(
     session.status === "active"
-      ? (session.member.language ?? getCompanyLanguage(session.company))
+      ? getMemberLanguage(session.member, session.company)
       : getDeviceLanguage(),
   );
   useSessionStore.setState(session, true);

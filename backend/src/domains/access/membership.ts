@@ -30,6 +30,7 @@ export function writeActiveMember(
   transaction: Transaction,
   user: UserRecord,
   role: Role,
+  language: Member["language"] = null,
 ): void {
   const { companyId } = scope;
   const email = user.email ?? "";
@@ -44,13 +45,34 @@ export function writeActiveMember(
     displayName: (user.displayName || email.replace(/@.*/, "")).slice(0, 100),
     email,
     phone: null,
-    language: null,
+    language,
     role,
     status: "active",
     minAuthTime: 0,
     createdAt: FieldValue.serverTimestamp(),
     updatedAt: FieldValue.serverTimestamp(),
   });
+}
+
+/** Ends a membership. The Member stays, so that the company's records still name their author. */
+export function writeRemovedMember(
+  scope: CompanyScope,
+  transaction: Transaction,
+  userId: string,
+): void {
+  transaction.delete(getMembershipReference(scope.firestore, userId));
+  transaction.update(getCollection(scope, MEMBERS).doc(userId), {
+    status: "removed",
+    email: "",
+    phone: null,
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+/** Reads the active and invited members. */
+export async function readTeam(scope: CompanyScope, transaction: Transaction): Promise<Member[]> {
+  const query = getCollection(scope, MEMBERS).where("status", "in", ["active", "invited"]);
+  return (await transaction.get(query)).docs.map((document) => document.data());
 }
 
 export async function findActiveMember(
