@@ -1,13 +1,9 @@
 import { z } from "zod";
 
 import { type CompanyRecord, defineCollection } from "../common/collection";
-import {
-  amountCentsSchema,
-  calendarDateSchema,
-  createTextSchema,
-  withErrorCode,
-} from "../common/validation";
+import { amountCentsSchema, createTextSchema, withErrorCode } from "../common/validation";
 import type { DepollutionSteps } from "../waste/depollution";
+import { eventDateSchema } from "../waste/eventDate";
 import { shipmentSchema } from "../waste/shipment";
 
 export const VEHICLE_STATES = [
@@ -59,13 +55,13 @@ export const vehicleFieldsSchema = z.object({
   year: z.int().min(1900).max(2100),
   fuel: z.enum(FUELS),
   massKg: z.int().min(1).max(50_000),
-  entryDate: calendarDateSchema,
+  entryDate: eventDateSchema,
   ...intakeFieldsSchema.shape,
 });
 export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
 
 export const hulkSchema = z.object({
-  sentDate: calendarDateSchema,
+  sentDate: eventDateSchema,
   massKg: vehicleFieldsSchema.shape.massKg,
   isWeighed: z.boolean(),
   shipment: shipmentSchema,

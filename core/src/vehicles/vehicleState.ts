@@ -1,5 +1,7 @@
 import type { Vehicle, VehicleState } from "./vehicle";
 import { DomainError } from "../common/errors";
+import { getOpenSteps, isDepollutionStep } from "../waste/depollution";
+import type { WasteEntryFields } from "../waste/wasteEntry";
 
 type VehicleEvent = "recordStep" | "completeChecklist" | "takePart" | "close";
 
@@ -25,4 +27,17 @@ export function canTakePart({ state }: Pick<Vehicle, "state">): boolean {
 
 export function isAwaitingDepollution({ state }: Pick<Vehicle, "state">): boolean {
   return state === "received" || state === "depolluting";
+}
+
+type DepollutionProgress = Pick<Vehicle, "state" | "steps">;
+
+/** Returns the state and step map after a waste entry is recorded. */
+export function applyStep(
+  vehicle: DepollutionProgress,
+  { step, status }: Pick<WasteEntryFields, "step" | "status">,
+): DepollutionProgress {
+  const steps = isDepollutionStep(step) ? { ...vehicle.steps, [step]: status } : vehicle.steps;
+  const completesChecklist = isAwaitingDepollution(vehicle) && getOpenSteps(steps).length === 0;
+  const event = completesChecklist ? "completeChecklist" : "recordStep";
+  return { steps, state: getNextVehicleState(vehicle.state, event) };
 }

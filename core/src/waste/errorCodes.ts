@@ -3,5 +3,6 @@ export const WASTE_ERROR_CODES = [
   "waste-code-not-valid",
   "load-exceeds-balance",
   "entry-already-corrected",
-  "entry-follows-vehicle",
+  "entry-not-correctable",
+  "shares-exceed-total",
 ] as const;

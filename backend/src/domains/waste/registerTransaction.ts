@@ -1,0 +1,67 @@
+import {
+  applyChanges,
+  createEmptyTotals,
+  REGISTER_TOTALS,
+  REGISTER_TOTALS_ID,
+  type RegisterChange,
+  type RegisterEntry,
+  type RegisterTotals,
+  WASTE_REGISTER,
+} from "@bielora/core/waste/register";
+import type { Query, Transaction } from "firebase-admin/firestore";
+
+import type { CompanyContext } from "../../auth/context";
+import { type CompanyScope, getCollection } from "../../db/references";
+
+/** Every writer of a company's register contends for its totals document. */
+const MAX_ATTEMPTS = 15;
+
+export interface RegisterWriter {
+  transaction: Transaction;
+  getTotals(): RegisterTotals;
+  /** Numbers and creates the entries. Firestore allows no read after the first call. */
+  append(changes: readonly RegisterChange[]): RegisterEntry[];
+}
+
+export async function readRecords<T>(transaction: Transaction, query: Query<T>): Promise<T[]> {
+  return (await transaction.get(query)).docs.map((document) => document.data());
+}
+
+export async function readTotals(
+  scope: CompanyScope,
+  transaction: Transaction,
+): Promise<RegisterTotals> {
+  const snapshot = await transaction.get(
+    getCollection(scope, REGISTER_TOTALS).doc(REGISTER_TOTALS_ID),
+  );
+  return snapshot.data() ?? createEmptyTotals(scope.companyId);
+}
+
+/** The only way to write the register. Numbers, entries and totals commit together. */
+export function runRegisterTransaction(
+  context: CompanyContext,
+  update: (register: RegisterWriter) => Promise<unknown>,
+): Promise<void> {
+  return context.firestore.runTransaction(
+    async (transaction) => {
+      const initialTotals = await readTotals(context, transaction);
+      let totals = initialTotals;
+      await update({
+        transaction,
+        getTotals: () => totals,
+        append(changes) {
+          const result = applyChanges(totals, changes, context.getNow());
+          totals = result.totals;
+          for (const entry of result.entries) {
+            transaction.create(getCollection(context, WASTE_REGISTER).doc(entry.id), entry);
+          }
+          return result.entries;
+        },
+      });
+      if (totals.lastNumber !== initialTotals.lastNumber) {
+        transaction.set(getCollection(context, REGISTER_TOTALS).doc(totals.id), totals);
+      }
+    },
+    { maxAttempts: MAX_ATTEMPTS },
+  );
+}
