@@ -1,1 +1,1 @@
-export const OFFLINE_ERROR_CODES = [] as const;
+export const OFFLINE_ERROR_CODES = ["storage-full", "queue-full", "earlier-edit-rejected"] as const;

@@ -1,1 +1,1 @@
-export const PHOTOS_ERROR_CODES = [] as const;
+export const PHOTOS_ERROR_CODES = ["camera-denied", "photo-unreadable", "too-many-photos"] as const;

@@ -1,16 +1,11 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Image } from "expo-image";
 
-const KEY_PREFIX = "cache/";
+import { cacheBackend } from "./cacheBackend";
+import { resetSnapshotIndex } from "./snapshotCache";
 
-export function readCache(key: string): Promise<string | null> {
-  return AsyncStorage.getItem(KEY_PREFIX + key);
-}
-
-export function writeCache(key: string, value: string): Promise<void> {
-  return AsyncStorage.setItem(KEY_PREFIX + key, value);
-}
-
+/** Removes the replicas, snapshots and downloaded photos. Unsent commands and photos stay. */
 export async function clearCache(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  resetSnapshotIndex();
+  await cacheBackend.removeKeys(await cacheBackend.getKeys());
+  await Image.clearDiskCache();
 }

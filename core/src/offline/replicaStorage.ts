@@ -1,0 +1,140 @@
+import { chunk, range, uniq } from "es-toolkit";
+
+import type { KeyValueStorage } from "./ports";
+import type { DeviceScope } from "./queuedCommand";
+import type { Checkpoint, Replica } from "./replica";
+import type { ReplicatedRecord } from "./replicatedCollections";
+import { decodeRecords, encodeRecords } from "./serialization";
+
+/** Raise it when stored records can no longer be read: devices then download their copy again. */
+const FORMAT_VERSION = 1;
+const KEY_PREFIX = "replica/";
+
+/** About 60 kB of typical parts, and under Android's 2 MB per value with the largest. */
+const RECORDS_PER_CHUNK = 200;
+const CHUNKS_PER_BATCH = 10;
+
+/** Written after the chunks, so it never claims more than they hold. */
+interface Manifest extends Checkpoint {
+  recordCount: number;
+}
+
+function getKeyPrefix({ userId, companyId }: DeviceScope, collectionName: string): string {
+  return `${KEY_PREFIX}v${FORMAT_VERSION}/${userId}/${companyId}/${collectionName}/`;
+}
+
+/** Removes the replicas of other users, companies, format versions and collections. */
+export async function removeOtherReplicas(
+  storage: KeyValueStorage,
+  scope: DeviceScope,
+  collectionNames: string[],
+): Promise<void> {
+  const ownPrefixes = collectionNames.map((name) => getKeyPrefix(scope, name));
+  const keys = (await storage.getKeys()).filter(
+    (key) => key.startsWith(KEY_PREFIX) && !ownPrefixes.some((prefix) => key.startsWith(prefix)),
+  );
+  await storage.removeKeys(keys);
+}
+
+/** Persists a replica as numbered chunks and a manifest. */
+export class ReplicaStorage {
+  /** Once storage is full, nothing more is saved until the app restarts. */
+  isFull = false;
+  private storedManifest: string | null = null;
+  private hasSaved = false;
+  private readonly replica: Replica;
+  private readonly storage: KeyValueStorage;
+  private readonly keyPrefix: string;
+  private readonly manifestKey: string;
+
+  constructor(replica: Replica, storage: KeyValueStorage, scope: DeviceScope) {
+    this.replica = replica;
+    this.storage = storage;
+    this.keyPrefix = getKeyPrefix(scope, replica.collectionName);
+    this.manifestKey = `${this.keyPrefix}manifest`;
+  }
+
+  /** Loads what can be read. If records are missing, the checkpoint stays at the start. */
+  async loadReplica(signal: AbortSignal): Promise<void> {
+    try {
+      this.storedManifest = await this.readManifest();
+      let isContiguous = true;
+      for (const chunkIndexes of chunk(await this.listChunkIndexes(), CHUNKS_PER_BATCH)) {
+        const values = await this.storage.getValues(this.getChunkKeys(chunkIndexes));
+        if (signal.aborted) return;
+        values.forEach((value, position) => {
+          isContiguous &&=
+            this.replica.records.length === chunkIndexes[position]! * RECORDS_PER_CHUNK;
+          if (value) this.replica.mergeRecords(decodeRecords<ReplicatedRecord>(JSON.parse(value)));
+        });
+      }
+      if (!isContiguous || !this.storedManifest) return;
+      this.replica.dirtyIndexes.clear();
+      const manifest: Manifest = JSON.parse(this.storedManifest);
+      if (this.replica.records.length >= manifest.recordCount) {
+        this.replica.advanceCheckpoint(manifest);
+      }
+    } catch (error) {
+      console.warn(`Could not load the replica at ${this.keyPrefix}:`, error);
+    }
+  }
+
+  /** Writes the changed chunks. Only one tab may call it, and one call at a time. */
+  async saveReplica(signal: AbortSignal): Promise<void> {
+    if (this.isFull) return;
+    try {
+      // A tab that saved since this one loaded has its own order of records.
+      const isForeign = !this.hasSaved && (await this.readManifest()) !== this.storedManifest;
+      this.hasSaved = true;
+      await this.writeChanges(isForeign, signal);
+    } catch {
+      await this.evictChunks();
+    }
+  }
+
+  /** Frees space by removing the last chunks. Resolves to false when none was left. */
+  async evictChunks(): Promise<boolean> {
+    this.isFull = true;
+    const chunkIndexes = (await this.listChunkIndexes()).slice(-CHUNKS_PER_BATCH);
+    await this.storage.removeKeys(this.getChunkKeys(chunkIndexes));
+    return chunkIndexes.length > 0;
+  }
+
+  private async writeChanges(shouldWriteAll: boolean, signal: AbortSignal): Promise<void> {
+    const { records, dirtyIndexes, checkpoint } = this.replica;
+    const manifest = JSON.stringify({ ...checkpoint, recordCount: records.length });
+    const recordIndexes = shouldWriteAll ? range(records.length) : [...dirtyIndexes];
+    const chunkIndexes = uniq(recordIndexes.map((index) => Math.floor(index / RECORDS_PER_CHUNK)));
+    dirtyIndexes.clear();
+
+    for (const batch of chunk(chunkIndexes, CHUNKS_PER_BATCH)) {
+      if (signal.aborted || this.isFull) return;
+      await this.storage.setEntries(batch.map((chunkIndex) => this.buildChunkEntry(chunkIndex)));
+    }
+    if (signal.aborted || this.isFull || manifest === this.storedManifest) return;
+    await this.storage.setEntries([[this.manifestKey, manifest]]);
+    this.storedManifest = manifest;
+  }
+
+  private buildChunkEntry(chunkIndex: number): [string, string] {
+    const start = chunkIndex * RECORDS_PER_CHUNK;
+    const records = this.replica.records.slice(start, start + RECORDS_PER_CHUNK);
+    return [this.keyPrefix + chunkIndex, JSON.stringify(encodeRecords(records))];
+  }
+
+  private getChunkKeys(chunkIndexes: number[]): string[] {
+    return chunkIndexes.map((chunkIndex) => this.keyPrefix + chunkIndex);
+  }
+
+  private async listChunkIndexes(): Promise<number[]> {
+    return (await this.storage.getKeys())
+      .filter((key) => key.startsWith(this.keyPrefix) && key !== this.manifestKey)
+      .map((key) => Number(key.slice(this.keyPrefix.length)))
+      .sort((first, second) => first - second);
+  }
+
+  private async readManifest(): Promise<string | null> {
+    const [manifest = null] = await this.storage.getValues([this.manifestKey]);
+    return manifest;
+  }
+}

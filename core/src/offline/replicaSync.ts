@@ -1,0 +1,119 @@
+import { delay, noop } from "es-toolkit";
+
+import type { ChangesPage } from "./contract";
+import type { ChangesSnapshot, SyncServer } from "./ports";
+import type { Replica } from "./replica";
+import type { ReplicatedRecord } from "./replicatedCollections";
+import { RetryTimer } from "./retryTimer";
+import { decodeRecords } from "./serialization";
+
+/** A server timestamp is taken before its commit, so a write can appear up to this much later. */
+export const CURSOR_OVERLAP_MS = 10_000;
+
+/** More changes than this are downloaded in pages, which cost the device far less. */
+export const LISTENER_LIMIT = 200;
+
+export interface DownloadProgress {
+  receivedCount: number;
+  totalCount: number;
+}
+
+/**
+ * Keeps a replica current. A listener delivers the newest changes past the cursor. When it is full
+ * it may have omitted older ones, so those are downloaded and it restarts from the new cursor.
+ */
+export class ReplicaSync {
+  /** Set while a download of several pages runs. */
+  progress: DownloadProgress | null = null;
+  /** Aborted when the connection is lost or restarted. */
+  private connection = new AbortController();
+  private stopListener: () => void = noop;
+  private readonly retryTimer = new RetryTimer();
+  private readonly replica: Replica;
+  private readonly server: SyncServer;
+  private readonly onUpdate: () => void;
+
+  constructor(replica: Replica, server: SyncServer, onUpdate: () => void) {
+    this.replica = replica;
+    this.server = server;
+    this.onUpdate = onUpdate;
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.retryTimer.reset();
+    if (isOnline) this.connect(0);
+    else this.disconnect();
+  }
+
+  private disconnect(): void {
+    this.connection.abort();
+    this.stopListener();
+    this.progress = null;
+  }
+
+  private connect(downloadDelayMs: number): void {
+    this.disconnect();
+    this.connection = new AbortController();
+    const { signal } = this.connection;
+    let download: Promise<void> | undefined;
+    const scheduleRetry = (): void => {
+      if (!signal.aborted) this.retryTimer.schedule(() => this.connect(0));
+    };
+    this.stopListener = this.server.watchChanges({
+      collectionName: this.replica.collectionName,
+      sinceMs: this.replica.checkpoint.cursorMs,
+      limit: LISTENER_LIMIT,
+      onError: scheduleRetry,
+      onSnapshot: (snapshot) => {
+        this.applySnapshot(snapshot);
+        if (snapshot.size < LISTENER_LIMIT) return;
+        download ??= this.downloadChanges(downloadDelayMs, signal).catch(scheduleRetry);
+      },
+    });
+  }
+
+  private applySnapshot({ changedRecords, size, isCurrent }: ChangesSnapshot): void {
+    this.replica.mergeRecords(changedRecords);
+    if (isCurrent && size < LISTENER_LIMIT) {
+      const latestMs = Math.max(0, ...changedRecords.map(({ updatedAt }) => updatedAt.getTime()));
+      this.replica.advanceCheckpoint({ cursorMs: latestMs - CURSOR_OVERLAP_MS, isComplete: true });
+    }
+    this.onUpdate();
+  }
+
+  private async downloadChanges(delayMs: number, signal: AbortSignal): Promise<void> {
+    if (delayMs > 0) await delay(delayMs);
+    if (signal.aborted) return;
+    const { replica, server } = this;
+    const request = {
+      collectionName: replica.collectionName,
+      sinceMs: replica.checkpoint.cursorMs,
+    };
+    let page: ChangesPage | null = await server.listChanges({ ...request, pageToken: null });
+    const finalCursorMs = page.readTimeMs - CURSOR_OVERLAP_MS;
+    const totalCount = page.totalCount ?? 0;
+    let receivedCount = 0;
+
+    while (page && !signal.aborted) {
+      const pageToken: ChangesPage["nextPageToken"] = page.nextPageToken;
+      // Requested first, so that the server reads the next page while the device indexes this one.
+      const nextPage: Promise<ChangesPage> | null =
+        pageToken && server.listChanges({ ...request, pageToken });
+      const records = decodeRecords<ReplicatedRecord>(page.records);
+      replica.mergeRecords(records);
+      receivedCount += records.length;
+      const pageCursorMs = pageToken ? pageToken.seconds * 1000 - 1 : finalCursorMs;
+      replica.advanceCheckpoint({
+        cursorMs: Math.min(pageCursorMs, finalCursorMs),
+        isComplete: !pageToken,
+      });
+      this.progress = pageToken && { receivedCount, totalCount };
+      this.onUpdate();
+      page = await nextPage;
+    }
+    if (signal.aborted) return;
+    this.retryTimer.reset();
+    // A bulk write inside the overlap fills the new listener at once; waiting lets it pass.
+    this.connect(CURSOR_OVERLAP_MS);
+  }
+}

@@ -1,0 +1,37 @@
+const NON_ASCII = /[\u0080-\uffff]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Letters that Unicode decomposition does not reduce to ASCII. */
+const TRANSLITERATIONS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+};
+const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join("")}]`, "g");
+
+// Digits and Latin, Greek and Cyrillic letters.
+const WORDS = /[a-z0-9\u0370-\u052f]+/g;
+const SEPARATORS = /[^a-z0-9\u0370-\u052f]+/g;
+
+function foldText(text: string): string {
+  const lowercase = text.toLowerCase();
+  if (!NON_ASCII.test(lowercase)) return lowercase;
+  return lowercase
+    .normalize("NFD")
+    .replace(COMBINING_MARKS, "")
+    .replace(TRANSLITERATED_LETTERS, (letter) => TRANSLITERATIONS[letter] ?? letter);
+}
+
+/** Splits `text` into lowercase words without accents. */
+export function tokenizeText(text: string): string[] {
+  return foldText(text).match(WORDS) ?? [];
+}
+
+/** Removes case, accents, spaces and punctuation: "1K0 615-301" becomes "1k0615301". */
+export function compactText(text: string): string {
+  return foldText(text).replace(SEPARATORS, "");
+}

@@ -1,0 +1,139 @@
+import { memoize, uniqBy } from "es-toolkit";
+
+import { compactText } from "./normalizeText";
+import { SearchIndex, type SearchResult } from "./searchIndex";
+import { LANGUAGES } from "../common/language";
+import { getAvailableQuantity, type Part, type PartCondition, type PartSide } from "../stock/part";
+import { getPartTypeName, getSideName } from "../stock/partNames";
+import type { Vehicle } from "../vehicles/vehicle";
+
+/** An empty or false value does not filter. */
+export interface PartFilters {
+  condition?: PartCondition | null;
+  /** A whole bin name, in any case. */
+  location?: string | null;
+  make?: string | null;
+  model?: string | null;
+  vehicleId?: string | null;
+  partType?: string | null;
+  isAvailable?: boolean;
+  isUnpriced?: boolean;
+  isUnlisted?: boolean;
+  /** Searches archived parts instead of active ones. */
+  isArchived?: boolean;
+}
+
+export interface PartFacets {
+  locations: string[];
+  makes: string[];
+  models: string[];
+}
+
+interface Donor extends Pick<Vehicle, "plate" | "make" | "model"> {
+  text: string;
+  tags: string[];
+}
+
+/** Returns the part type's name in every language, as one searchable text. */
+export const getPartTypeText = memoize((partType: string | null) =>
+  LANGUAGES.map((language) => getPartTypeName(partType, language)).join(" "),
+);
+
+const getSideText = memoize((side: PartSide | null) =>
+  side ? LANGUAGES.map((language) => getSideName(side, language)).join(" ") : "",
+);
+
+const LOCATION_TAG_PREFIX = "location:";
+
+/** Serves both indexing and searching: a part is tagged with the filters that it satisfies. */
+function getTags(filters: PartFilters): string[] {
+  const tags: string[] = [];
+  if (filters.condition) tags.push(filters.condition);
+  if (filters.location) tags.push(LOCATION_TAG_PREFIX + filters.location.trim().toUpperCase());
+  if (filters.make) tags.push(`make:${compactText(filters.make)}`);
+  if (filters.model) tags.push(`model:${compactText(filters.model)}`);
+  if (filters.vehicleId) tags.push(getVehicleTag(filters.vehicleId));
+  if (filters.partType) tags.push(`type:${filters.partType}`);
+  if (filters.isAvailable) tags.push("available");
+  if (filters.isUnpriced) tags.push("unpriced");
+  if (filters.isUnlisted) tags.push("unlisted");
+  return tags;
+}
+
+function getVehicleTag(vehicleId: string): string {
+  return `vehicle:${vehicleId}`;
+}
+
+function sortNames(names: string[]): string[] {
+  return names.sort(new Intl.Collator(undefined, { numeric: true }).compare);
+}
+
+/** Searches parts by their own fields and by those of their donor vehicle. */
+export class PartSearch {
+  private readonly index = new SearchIndex<Part>();
+  private readonly donorById = new Map<string | null, Donor>();
+
+  setPart(part: Part): void {
+    const donor = this.donorById.get(part.vehicleId);
+    const ownTags = getTags({
+      condition: part.condition,
+      location: part.location,
+      vehicleId: part.vehicleId,
+      partType: part.partType,
+      isAvailable: getAvailableQuantity(part) > 0,
+      isUnpriced: part.priceCents === 0,
+      isUnlisted: part.isUnlisted,
+    });
+    this.index.setItem(part.id, part, {
+      text: part.title,
+      sharedTexts: [
+        getPartTypeText(part.partType),
+        getSideText(part.side),
+        part.brand,
+        part.location,
+        donor?.text ?? "",
+      ].filter(Boolean),
+      references: [part.sku, part.oeRef, part.location, donor?.plate ?? ""].concat(part.iamRefs),
+      tags: ownTags.concat(part.status, donor?.tags ?? []),
+      sortKey: part.createdAt.getTime(),
+    });
+  }
+
+  deletePart(partId: string): void {
+    this.index.deleteItem(partId);
+  }
+
+  setVehicle({ id, plate, make, model, year }: Vehicle): void {
+    const text = `${make} ${model} ${year} ${plate}`;
+    if (this.donorById.get(id)?.text === text) return;
+    this.donorById.set(id, { plate, make, model, text, tags: getTags({ make, model }) });
+    for (const part of this.index.getTaggedItems(getVehicleTag(id))) this.setPart(part);
+  }
+
+  /** Equally ranked parts come newest first. */
+  search(query: string, filters: PartFilters = {}): SearchResult<Part> {
+    const status = filters.isArchived ? "archived" : "active";
+    return this.index.search(query, [...getTags(filters), status]);
+  }
+
+  /** Returns the values that at least one part has. A `make` limits the models to that make's. */
+  getFacets(make?: string | null): PartFacets {
+    const tags = new Set(this.index.getTags());
+    const locations = [...tags]
+      .filter((tag) => tag.startsWith(LOCATION_TAG_PREFIX))
+      .map((tag) => this.index.getTaggedItems(tag)[0]!.location);
+    const donors = [...this.donorById]
+      .filter(([id]) => id && tags.has(getVehicleTag(id)))
+      .map(([, donor]) => donor);
+    const makeTags = getTags({ make });
+    const makes = donors.map((donor) => donor.make);
+    const models = donors
+      .filter((donor) => makeTags.every((tag) => donor.tags.includes(tag)))
+      .map((donor) => donor.model);
+    return {
+      locations: sortNames(locations),
+      makes: sortNames(uniqBy(makes, compactText)),
+      models: sortNames(uniqBy(models, compactText)),
+    };
+  }
+}

@@ -1,0 +1,64 @@
+import { Bitset } from "./bitset";
+
+const ROWS_PER_BLOCK = 256;
+
+/** Up to this many candidates, testing each is faster than scanning every block. */
+const MAX_TESTED_CANDIDATES = 5000;
+
+interface Block {
+  text: string;
+  /** The offset in `text` at which each row ends. */
+  endOffsets: number[];
+}
+
+/** Substring search over normalized references, by native `indexOf` on blocks of joined rows. */
+export class ReferenceIndex {
+  /** Each row's references, every one between spaces. */
+  private readonly rowTexts: string[] = [];
+  /** Built on demand, and dropped when one of its rows changes. */
+  private readonly blocks: (Block | undefined)[] = [];
+
+  setRow(row: number, references: string[]): void {
+    this.rowTexts[row] = ["", ...references, ""].join(" ");
+    this.blocks[Math.floor(row / ROWS_PER_BLOCK)] = undefined;
+  }
+
+  /** Returns the `candidates` with a reference equal to `reference`. */
+  findExactMatches(reference: string, candidates: Bitset): Bitset {
+    return this.findPartialMatches(` ${reference} `, candidates);
+  }
+
+  /** Returns the `candidates` with a reference that contains `needle`. */
+  findPartialMatches(needle: string, candidates: Bitset): Bitset {
+    const { rowTexts } = this;
+    const matches = new Bitset(rowTexts.length);
+    if (candidates.getSize() <= MAX_TESTED_CANDIDATES) {
+      matches.addAll(candidates.toArray().filter((row) => rowTexts[row]!.includes(needle)));
+      return matches;
+    }
+    for (let blockIndex = 0; blockIndex * ROWS_PER_BLOCK < rowTexts.length; blockIndex++) {
+      matches.addAll(this.scanBlock(blockIndex, needle));
+    }
+    return matches.intersectWith(candidates);
+  }
+
+  private scanBlock(blockIndex: number, needle: string): number[] {
+    const firstRow = blockIndex * ROWS_PER_BLOCK;
+    const { text, endOffsets } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
+    const rows: number[] = [];
+    let rowInBlock = 0;
+    let offset = text.indexOf(needle);
+    while (offset !== -1) {
+      while (endOffsets[rowInBlock]! <= offset) rowInBlock++;
+      rows.push(firstRow + rowInBlock);
+      offset = text.indexOf(needle, endOffsets[rowInBlock]);
+    }
+    return rows;
+  }
+
+  private buildBlock(firstRow: number): Block {
+    const texts = this.rowTexts.slice(firstRow, firstRow + ROWS_PER_BLOCK);
+    let endOffset = 0;
+    return { text: texts.join(""), endOffsets: texts.map((text) => (endOffset += text.length)) };
+  }
+}

@@ -1,0 +1,83 @@
+import { tokenizeText } from "./normalizeText";
+import { PostingList } from "./postingList";
+
+const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
+
+/** Numbers and shorter words are one edit away from too many others. */
+const CORRECTABLE_WORD = /^[a-z]{4,30}$/;
+
+/** From this length a token also matches inside a word: "spiegel" finds "aussenspiegel". */
+const MIN_INFIX_LENGTH = 4;
+
+/** Returns the strings one insertion, deletion, substitution or transposition away from `word`. */
+function generateEdits(word: string): string[] {
+  const edits: string[] = [];
+  for (let index = 0; index <= word.length; index++) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    const rest = tail.slice(1);
+    edits.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    for (const letter of ALPHABET) edits.push(head + letter + tail, head + letter + rest);
+  }
+  return edits;
+}
+
+/** Maps words to the posting lists of the rows that contain them. */
+export class Vocabulary {
+  /** The first list is the word's own; the others belong to shared texts that contain the word. */
+  private readonly listsByWord = new Map<string, [PostingList, ...PostingList[]]>();
+  private readonly listBySharedText = new Map<string, PostingList>();
+  /** Every word between spaces, so that the engine's native `indexOf` does the scanning. */
+  private joinedWords = " ";
+
+  getWordList(word: string): PostingList {
+    return this.registerWord(word)[0];
+  }
+
+  /** A shared text is tokenized once, however many rows contain it. */
+  getSharedTextList(text: string): PostingList {
+    const existingList = this.listBySharedText.get(text);
+    if (existingList) return existingList;
+    const list = new PostingList();
+    this.listBySharedText.set(text, list);
+    for (const word of new Set(tokenizeText(text))) this.registerWord(word).push(list);
+    return list;
+  }
+
+  findExactMatches(token: string): PostingList[] {
+    return this.listsByWord.get(token) ?? [];
+  }
+
+  /** Includes the exact matches. */
+  findPartialMatches(token: string): PostingList[] {
+    const { joinedWords } = this;
+    const needle = token.length < MIN_INFIX_LENGTH ? ` ${token}` : token;
+    const lists = new Set<PostingList>();
+    let offset = joinedWords.indexOf(needle);
+    while (offset !== -1) {
+      const start = joinedWords.lastIndexOf(" ", offset) + 1;
+      const end = joinedWords.indexOf(" ", start);
+      for (const list of this.findExactMatches(joinedWords.slice(start, end))) lists.add(list);
+      offset = joinedWords.indexOf(needle, end);
+    }
+    return [...lists];
+  }
+
+  findTypoMatches(token: string): PostingList[] {
+    if (!CORRECTABLE_WORD.test(token)) return [];
+    const words = generateEdits(token).filter(
+      (edit) => this.listsByWord.has(edit) && edit !== token,
+    );
+    return [...new Set(words)].flatMap((word) => this.findExactMatches(word));
+  }
+
+  private registerWord(word: string): [PostingList, ...PostingList[]] {
+    let lists = this.listsByWord.get(word);
+    if (!lists) {
+      lists = [new PostingList()];
+      this.listsByWord.set(word, lists);
+      this.joinedWords += `${word} `;
+    }
+    return lists;
+  }
+}
