@@ -22,6 +22,8 @@ export const customerFieldsSchema = z.object({
 });
 export type CustomerFields = z.infer<typeof customerFieldsSchema>;
 
+export type IdentifiedCustomer = CustomerFields & { id: string };
+
 export interface Customer extends CompanyRecord, CustomerFields {
   /** `deleted` marks a tombstone, kept so that replicas learn of the removal. */
   status: "active" | "archived" | "deleted";
@@ -43,4 +45,13 @@ export function buildEmptyCustomerFields(country: string): CustomerFields {
     address: EMPTY_ADDRESS,
     eInvoiceAddress: "",
   };
+}
+
+const E_INVOICE_ADDRESS_COUNTRIES = ["DE", "FR", "IT"] as const;
+
+/** Returns `companyCountry` if its e-invoices are routed by `eInvoiceAddress`. */
+export function findEInvoiceCountry(
+  companyCountry: string,
+): (typeof E_INVOICE_ADDRESS_COUNTRIES)[number] | undefined {
+  return E_INVOICE_ADDRESS_COUNTRIES.find((country) => country === companyCountry);
 }

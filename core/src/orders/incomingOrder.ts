@@ -4,7 +4,11 @@ import { buildDraftOrder, type Order, orderFieldsSchema } from "./order";
 import { getQuantitiesByPartId } from "./orderState";
 import { EMPTY_ADDRESS, optionalEmailSchema, parseInput } from "../common/validation";
 import type { Company } from "../company/company";
-import { type CustomerFields, customerFieldsSchema } from "../customers/customer";
+import {
+  type CustomerFields,
+  customerFieldsSchema,
+  type IdentifiedCustomer,
+} from "../customers/customer";
 import { suggestTreatment } from "../invoices/taxTreatment";
 import { getAvailableQuantity, getPartId, type Part } from "../stock/part";
 import { SYSTEM_ACTOR_ID } from "../stock/stockMove";
@@ -88,7 +92,7 @@ interface IncomingDraftSources {
   orderId: string;
   source: OrderSource;
   company: Company;
-  customer: CustomerFields & { id: string };
+  customer: IdentifiedCustomer;
   partsById: Map<string, Part>;
   now: Date;
 }

@@ -4,6 +4,9 @@ import type { SalesMonth } from "./revenue";
 
 const REPORT_MONTH_COUNT = 12;
 
+/** The number of calendar years, the current one included, that reports can show. */
+export const MAX_REPORT_YEARS = 6;
+
 /** Returns the month (`YYYY-MM`) that is `offset` months after `month`. */
 function addMonths(month: string, offset: number): string {
   const date = new Date(`${month}-01T00:00:00Z`);
@@ -21,7 +24,7 @@ export function getPeriodEndingIn(lastMonth: string): ReportPeriod {
   return { firstMonth: addMonths(lastMonth, 1 - REPORT_MONTH_COUNT), lastMonth };
 }
 
-export interface SalesReport {
+interface SalesReport {
   netCents: number;
   /** Every month of the period, oldest first. */
   months: { month: string; netCents: number }[];

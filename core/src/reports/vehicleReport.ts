@@ -10,6 +10,7 @@ import type { Vehicle } from "../vehicles/vehicle";
 
 /** Sales and stock are without VAT. */
 export interface VehicleResult {
+  id: string;
   vehicle: Vehicle;
   soldCents: number;
   /** Asking price of the available parts. A reserved part may already be invoiced, so it is left out. */
@@ -48,6 +49,7 @@ export function buildVehicleReport(
         company.pricesIncludeVat,
       );
       return {
+        id: vehicle.id,
         vehicle,
         soldCents,
         stockCents: netCents,

@@ -1,0 +1,73 @@
+import { describe, expect, test } from "vitest";
+
+import { orderFieldsSchema } from "./order";
+import {
+  addLine,
+  applyCustomerTreatment,
+  buildEmptyOrderFields,
+  buildLine,
+  previewTotals,
+} from "./orderLines";
+
+const seller = { country: "DE", defaultVatRateBps: 1900, pricesIncludeVat: false } as const;
+const terms = { seller, customer: null, pricesIncludeVat: false };
+const mirror = { id: "A-1", title: "Mirror", priceCents: 4250 };
+const mirrorLine = buildLine(terms, mirror);
+const order = { ...buildEmptyOrderFields(seller), lines: [mirrorLine] };
+const frenchGarage = { country: "FR", isBusiness: true, taxId: "FR11123456782" };
+
+describe("buildLine", () => {
+  test("uses the part's price and the seller's VAT rate", () => {
+    expect(mirrorLine).toMatchObject({ qty: 1, unitPriceCents: 4250, vatRateBps: 1900 });
+  });
+
+  test("adds VAT to a net price for an order whose prices include VAT", () => {
+    expect(buildLine({ ...terms, pricesIncludeVat: true }, mirror).unitPriceCents).toBe(5058);
+  });
+});
+
+describe("addLine", () => {
+  test("increments the quantity of a part that is already on the order", () => {
+    expect(addLine([mirrorLine], mirrorLine)).toEqual([{ ...mirrorLine, qty: 2 }]);
+  });
+
+  test("never merges free-text lines", () => {
+    expect(addLine([buildLine(terms, null)], buildLine(terms, null))).toHaveLength(2);
+  });
+});
+
+describe("applyCustomerTreatment", () => {
+  test.each([
+    { before: "standard", customer: frenchGarage, expected: "intraEu" },
+    { before: "intraEu", customer: null, expected: "standard" },
+    { before: "margin", customer: frenchGarage, expected: "margin" },
+    {
+      before: "reverseCharge",
+      customer: { ...frenchGarage, country: "DE" },
+      expected: "reverseCharge",
+    },
+    { before: "reverseCharge", customer: null, expected: "standard" },
+  ] as const)("turns $before into $expected", ({ before, customer, expected }) => {
+    const lines = applyCustomerTreatment([{ ...mirrorLine, treatment: before }], "DE", customer);
+    expect(lines).toMatchObject([{ treatment: expected }]);
+  });
+});
+
+describe("previewTotals", () => {
+  test("totals a line that has no title yet", () => {
+    expect(previewTotals({ ...order, lines: [{ ...mirrorLine, title: "" }] })?.totalCents).toBe(
+      5058,
+    );
+  });
+
+  test.each([NaN, null, 0.5])("is null for the quantity %s", (qty) => {
+    expect(previewTotals({ ...order, lines: [{ ...mirrorLine, qty }] })).toBeNull();
+  });
+});
+
+test("a discount cannot exceed the sum of the lines", () => {
+  expect(orderFieldsSchema.safeParse({ ...order, discountCents: 4250 }).success).toBe(true);
+  expect(
+    orderFieldsSchema.safeParse({ ...order, discountCents: 4251 }).error?.issues,
+  ).toMatchObject([{ message: "discount-too-large", path: ["discountCents"] }]);
+});
