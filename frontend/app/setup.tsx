@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../src/components/navigation/NotFoundScreen";
+export { OnboardingScreen as default } from "../src/domains/access/screens/OnboardingScreen";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../src/components/navigation/NotFoundScreen";
+export { UnreachableScreen as default } from "../src/domains/access/screens/UnreachableScreen";

@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
+import { waitForFieldTasks } from "./fieldTasks";
 import { type AsyncAction, useAsyncAction } from "./useAsyncAction";
 
 /** Validates `form` and passes its values to `onSubmit`, with busy and error state. */
@@ -7,5 +8,8 @@ export function useFormSubmission<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onSubmit: (values: Values) => Promise<unknown>,
 ): AsyncAction<[]> {
-  return useAsyncAction(() => form.handleSubmit(onSubmit)());
+  return useAsyncAction(async () => {
+    await waitForFieldTasks(form.control);
+    await form.handleSubmit(onSubmit)();
+  });
 }

@@ -36,7 +36,10 @@ export function TextField<Values extends FieldValues>({
         {...boxProps}
         ref={ref}
         value={value ?? ""}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          onChange(text);
+          boxProps.onChangeText?.(text);
+        }}
         onBlur={onBlur}
         error={fieldState.invalid}
       />

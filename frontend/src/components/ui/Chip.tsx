@@ -13,6 +13,7 @@ interface ChipProps {
   onPress(): void;
   role?: "radio" | "checkbox" | "button";
   icon?: IconName;
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -21,6 +22,7 @@ export function Chip({
   onPress,
   role = "checkbox",
   icon,
+  isStretched,
 }: ChipProps): ReactNode {
   const palette = usePalette();
   const colors = isSelected
@@ -33,7 +35,11 @@ export function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: colors.fill, borderColor: colors.border }]}
+      style={[
+        styles.chip,
+        isStretched && styles.stretched,
+        { backgroundColor: colors.fill, borderColor: colors.border },
+      ]}
     >
       <View style={styles.content}>
         {icon && <Icon source={icon} size={18} color={colors.text} />}
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  stretched: { flexGrow: 1 },
   content: {
     flexDirection: "row",
     alignItems: "center",

@@ -13,6 +13,8 @@ interface ChipGroupProps<Value> {
   onChange(value: Value): void;
   /** Keeps the chips on one scrolling line, for list filters. Otherwise they wrap. */
   isScrollable?: boolean;
+  /** Makes the chips share the full width, as a segmented switch. */
+  isStretched?: boolean;
 }
 
 /** A single choice among a few options. */
@@ -22,6 +24,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
+  isStretched,
 }: ChipGroupProps<Value>): ReactNode {
   const chips = (
     <View
@@ -33,6 +36,7 @@ export function ChipGroup<Value>({
         <Chip
           key={String(option.value)}
           role="radio"
+          isStretched={isStretched}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -3,27 +3,28 @@ import { signInWithEmailAndPassword } from "firebase/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AccountEmailField } from "./AccountEmailField";
+import { AccountEmailField, type SharedEmailProps } from "./AccountEmailField";
 import { ErrorNotice } from "../../../components/feedback/Notice";
 import { PasswordField } from "../../../components/forms/PasswordField";
 import { Button } from "../../../components/ui/Button";
 import { useFormSubmission } from "../../../hooks/useFormSubmission";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { getServices } from "../../../services/services";
-import { waitForSignIn } from "../services/waitForSignIn";
+import { waitForSessionChange } from "../services/waitForSessionChange";
 
-export function PasswordSignInForm(): ReactNode {
+export function PasswordSignInForm({ initialEmail, onEmailChange }: SharedEmailProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(signInSchema, { email: "", password: "" });
+  const form = useZodForm(signInSchema, { email: initialEmail, password: "" });
   const submission = useFormSubmission(form, async ({ email, password }) => {
     await signInWithEmailAndPassword(getServices().auth, email, password);
-    await waitForSignIn();
+    await waitForSessionChange("signedOut");
   });
   return (
     <>
       <AccountEmailField
         control={form.control}
         name="email"
+        onChangeText={onEmailChange}
         onSubmitEditing={() => form.setFocus("password")}
       />
       <PasswordField
