@@ -52,6 +52,8 @@ export interface InvoiceContent extends Totals {
   supplyDate: string;
   dueDate: string;
   paymentMethod: PaymentMethod;
+  /** True if the buyer had paid in full when the invoice was issued. */
+  isPrepaid: boolean;
   seller: Seller;
   /** Null for a walk-in sale. */
   buyer: Buyer | null;
@@ -69,29 +71,47 @@ export interface InvoiceContent extends Totals {
   original: { number: string; issueDate: string } | null;
 }
 
-/** A link of the Spanish hash chain or the Portuguese signature chain. */
+export interface DocumentNumber {
+  /** `prefix-YYYY-NNNNN`, or the outside software's number. Empty while the state is `draft`. */
+  number: string;
+  /** The number as printed and reported. Differs from `number` only in Portugal. */
+  legalNumber: string;
+  /** `prefix-YYYY`. Empty, with a null `sequence`, when outside software issues the document. */
+  series: string;
+  sequence: number | null;
+}
+
+export type NumberedInvoice = InvoiceContent & DocumentNumber;
+
+export interface ChainLink {
+  sellerTaxId: string;
+  number: string;
+  issueDate: string;
+  hash: string;
+}
+
+/** A record of the Spanish hash chain or the Portuguese signature chain. */
 export interface FiscalRecord {
   hash: string;
   /** Local time with its UTC offset: `2027-01-01T00:10:00+01:00`. */
   recordedAt: string;
-  previous: { sellerTaxId: string; number: string; issueDate: string; hash: string } | null;
+  previous: ChainLink | null;
   qrText: string;
   /** Printed directly above and below the QR code. */
   qrHeading: string;
   qrCaption: string;
-  /** Portugal only. */
-  atcud: string | null;
-  keyVersion: string | null;
+  /** Portugal only. `statement` names the software's certificate and is printed on every page. */
+  signature: { atcud: string; keyVersion: string; statement: string } | null;
 }
 
 /** Progress of a document that outside invoicing software issues. */
 export interface ExternalIssue {
-  channelId: string;
+  providerId: string;
   providerName: string;
-  status: "pending" | "failed" | "issued";
   documentId: string | null;
   /** The provider's own status text, such as the SdI delivery state. */
   providerStatus: string | null;
+  /** Consecutive failed attempts. */
   attempts: number;
   nextAttemptAt: Date | null;
 }
@@ -99,16 +119,19 @@ export interface ExternalIssue {
 /** Progress of a Verifactu record at the Spanish tax agency. */
 export type SubmissionStatus = "pending" | "accepted" | "acceptedWithErrors" | "rejected";
 
+export interface FiscalStatus {
+  /** False where the law needs certified software and the deployment has no certificate. */
+  isFiscal: boolean;
+  fiscalRecord: FiscalRecord | null;
+  submissionStatus: SubmissionStatus | null;
+}
+
+/** The part of an invoice from which its PDF and XML files are built. */
+export type IssuedInvoice = NumberedInvoice & FiscalStatus;
+
 /** An invoice or a credit note. All of a credit note's totals are negative. */
-export interface Invoice extends CompanyRecord, InvoiceContent {
+export interface Invoice extends CompanyRecord, IssuedInvoice {
   state: InvoiceState;
-  /** `prefix-YYYY-NNNNN`, or the outside software's number. Empty while `state` is `draft`. */
-  number: string;
-  /** The number as printed and reported. Differs from `number` only in Portugal. */
-  legalNumber: string;
-  /** `prefix-YYYY`. Empty when outside software issues the document. */
-  series: string;
-  sequence: number | null;
   creditOf: string | null;
   /** Per line, the quantity that credit notes have taken back so far. */
   creditedQuantities: number[];
@@ -117,15 +140,13 @@ export interface Invoice extends CompanyRecord, InvoiceContent {
   /** True once goods of this document have gone back into stock. */
   isRestocked: boolean;
   payment: { date: string; method: PaymentMethod } | null;
-  /** False where the law needs certified software and the deployment has no certificate. */
-  isFiscal: boolean;
-  fiscalRecord: FiscalRecord | null;
-  submissionStatus: SubmissionStatus | null;
   external: ExternalIssue | null;
   /** The latest failure at the outside software or the tax agency. `hasFailure` is its query key. */
   failure: ErrorDetails | null;
   hasFailure: boolean;
   lastEmail: { to: string; sentAt: Date } | null;
+  /** See `listSearchTerms`. */
+  searchTerms: string[];
   createdBy: string;
   createdAt: Date;
   updatedAt: Date;
