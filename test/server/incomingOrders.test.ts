@@ -197,6 +197,17 @@ describe("cancellation", () => {
     });
   });
 
+  test("flags an order that has a live invoice", async () => {
+    const { id: orderId, externalId } = await sendOrder({
+      customer: { name: "Canal Motors", email: "", address: yard.company.address },
+    });
+    await yard.sales.call("invoices", "issueInvoice", { orderId });
+    expect(await cancelIncomingOrder(yard, SOURCE, externalId)).toMatchObject({
+      state: "confirmed",
+      flag: "cancellation-requested",
+    });
+  });
+
   test("does not find another channel's order", async () => {
     const { externalId } = await sendOrder();
     expect(await cancelIncomingOrder(yard, { channel: "other" }, externalId)).toBeNull();

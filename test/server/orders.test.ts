@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getCollection, readRequired } from "@bielora/backend/db/references";
 import { type Order, ORDERS } from "@bielora/core/orders/order";
 import { type Part, PARTS } from "@bielora/core/stock/part";
@@ -160,6 +162,26 @@ describe("cancel", () => {
     await cancelOrder(order);
     expect(await readOrder(order)).toMatchObject({ state: "cancelled" });
     expect(await readMoves(order)).toEqual([]);
+  });
+
+  test("is rejected until the order's invoice is credited in full", async () => {
+    const { order } = await insertWheelOrder({ state: "confirmed" });
+    const { invoiceId } = await yard.sales.call("invoices", "issueInvoice", { orderId: order.id });
+    const creditOneWheel = () =>
+      yard.sales.call("invoices", "issueCreditNote", {
+        invoiceId,
+        creditNoteId: randomUUID(),
+        quantities: [1],
+        reason: "Cancelled",
+        shouldRestock: false,
+      });
+
+    await creditOneWheel();
+    await expect(cancelOrder(order)).rejects.toMatchObject({ code: "order-has-invoice" });
+    await creditOneWheel();
+    await cancelOrder(order);
+
+    expect(await readOrder(order)).toMatchObject({ state: "cancelled" });
   });
 
   test("rejects a shipped order", async () => {

@@ -7,4 +7,5 @@ export const ORDERS_ERROR_CODES = [
   "order-has-invoice",
   "order-part-unavailable",
   "order-currency-mismatch",
+  "counter-sale-already-completed",
 ] as const;

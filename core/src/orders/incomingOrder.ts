@@ -1,6 +1,7 @@
 import { pick, uniq } from "es-toolkit";
 
 import { buildDraftOrder, type Order, orderFieldsSchema } from "./order";
+import { buildLine, type LineSeller } from "./orderLines";
 import { getQuantitiesByPartId } from "./orderState";
 import { EMPTY_ADDRESS, optionalEmailSchema, parseInput } from "../common/validation";
 import type { Company } from "../company/company";
@@ -9,7 +10,6 @@ import {
   customerFieldsSchema,
   type IdentifiedCustomer,
 } from "../customers/customer";
-import { suggestTreatment } from "../invoices/taxTreatment";
 import { getAvailableQuantity, getPartId, type Part } from "../stock/part";
 import { SYSTEM_ACTOR_ID } from "../stock/stockMove";
 
@@ -91,7 +91,7 @@ function findStockProblem(
 interface IncomingDraftSources {
   orderId: string;
   source: OrderSource;
-  company: Company;
+  company: Company & LineSeller;
   customer: IdentifiedCustomer;
   partsById: Map<string, Part>;
   now: Date;
@@ -109,14 +109,18 @@ export function buildIncomingDraft(
   // A VAT exemption requires that the goods are delivered to the customer's country.
   const taxCustomer = recipient?.country === customer.country ? customer : null;
 
-  const lines = incoming.lines.map((line) => {
-    const part = partsById.get(getPartId(line.sku));
+  const terms = {
+    seller: company,
+    customer: taxCustomer,
+    pricesIncludeVat: incoming.pricesIncludeVat,
+  };
+  const lines = incoming.lines.map(({ sku, title, qty, unitPriceCents }) => {
+    const part = partsById.get(getPartId(sku)) ?? null;
     return {
-      ...line,
-      partId: part?.id ?? null,
-      title: part?.title ?? (sanitizeText(line.title || line.sku, 200) || incoming.externalId),
-      vatRateBps: company.defaultVatRateBps,
-      treatment: suggestTreatment(company.country, taxCustomer),
+      ...buildLine(terms, part),
+      title: part?.title ?? (sanitizeText(title || sku, 200) || incoming.externalId),
+      qty,
+      unitPriceCents,
     };
   });
   const fields = { ...incoming, customerId: customer.id, channel: source.channel, lines };

@@ -88,7 +88,7 @@ export interface Order extends CompanyRecord, OrderFields, Shipment {
   flag: OrderFlag | null;
   /** The stock numbers that caused an `unknown-sku` or `insufficient-stock` flag. */
   flaggedSkus: string[];
-  /** The live invoice. Issuing sets it, and crediting that invoice in full clears it. */
+  /** Issuing sets it. A full credit without restocking clears it, so the order can be invoiced again. */
   invoiceId: string | null;
   /** A user id, or `SYSTEM_ACTOR_ID` for an incoming order. */
   createdBy: string;

@@ -3,15 +3,20 @@ import { describe, expect, test } from "vitest";
 import { orderFieldsSchema } from "./order";
 import {
   addLine,
-  applyCustomerTreatment,
+  getTreatmentForCustomer,
   buildEmptyOrderFields,
   buildLine,
   previewTotals,
 } from "./orderLines";
 
-const seller = { country: "DE", defaultVatRateBps: 1900, pricesIncludeVat: false } as const;
+const seller = {
+  country: "DE",
+  defaultVatRateBps: 1900,
+  pricesIncludeVat: false,
+  usesMarginScheme: false,
+} as const;
 const terms = { seller, customer: null, pricesIncludeVat: false };
-const mirror = { id: "A-1", title: "Mirror", priceCents: 4250 };
+const mirror = { id: "A-1", title: "Mirror", priceCents: 4250, condition: "used" } as const;
 const mirrorLine = buildLine(terms, mirror);
 const order = { ...buildEmptyOrderFields(seller), lines: [mirrorLine] };
 const frenchGarage = { country: "FR", isBusiness: true, taxId: "FR11123456782" };
@@ -19,6 +24,14 @@ const frenchGarage = { country: "FR", isBusiness: true, taxId: "FR11123456782" }
 describe("buildLine", () => {
   test("uses the part's price and the seller's VAT rate", () => {
     expect(mirrorLine).toMatchObject({ qty: 1, unitPriceCents: 4250, vatRateBps: 1900 });
+  });
+
+  test.each([
+    ["used", "margin"],
+    ["new", "standard"],
+  ] as const)("under the margin scheme, a %s part is %s", (condition, expected) => {
+    const marginTerms = { ...terms, seller: { ...seller, usesMarginScheme: true } };
+    expect(buildLine(marginTerms, { ...mirror, condition }).treatment).toBe(expected);
   });
 
   test("adds VAT to a net price for an order whose prices include VAT", () => {
@@ -36,21 +49,22 @@ describe("addLine", () => {
   });
 });
 
-describe("applyCustomerTreatment", () => {
+describe("getTreatmentForCustomer", () => {
+  const germanGarage = { ...frenchGarage, country: "DE" };
   test.each([
-    { before: "standard", customer: frenchGarage, expected: "intraEu" },
-    { before: "intraEu", customer: null, expected: "standard" },
-    { before: "margin", customer: frenchGarage, expected: "margin" },
-    {
-      before: "reverseCharge",
-      customer: { ...frenchGarage, country: "DE" },
-      expected: "reverseCharge",
+    { customer: null, treatment: "standard", newCustomer: frenchGarage, expected: "intraEu" },
+    { customer: frenchGarage, treatment: "intraEu", newCustomer: null, expected: "standard" },
+    { customer: null, treatment: "margin", newCustomer: frenchGarage, expected: "margin" },
+    { customer: germanGarage, treatment: "reverseCharge", newCustomer: null, expected: "standard" },
+  ] as const)(
+    "turns $treatment into $expected",
+    ({ customer, treatment, newCustomer, expected }) => {
+      const line = { ...mirrorLine, treatment };
+      expect(getTreatmentForCustomer({ ...terms, customer }, line, mirror, newCustomer)).toBe(
+        expected,
+      );
     },
-    { before: "reverseCharge", customer: null, expected: "standard" },
-  ] as const)("turns $before into $expected", ({ before, customer, expected }) => {
-    const lines = applyCustomerTreatment([{ ...mirrorLine, treatment: before }], "DE", customer);
-    expect(lines).toMatchObject([{ treatment: expected }]);
-  });
+  );
 });
 
 describe("previewTotals", () => {

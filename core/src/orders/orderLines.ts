@@ -2,15 +2,32 @@ import { z } from "zod";
 
 import { type OrderFields, orderFieldsSchema, type OrderLine, orderLineSchema } from "./order";
 import type { Company } from "../company/company";
-import { listTreatments, suggestTreatment, type TaxCustomer } from "../invoices/taxTreatment";
+import type { InvoicingSettings } from "../invoices/invoicingSettings";
+import {
+  listTreatments,
+  suggestTreatment,
+  type TaxCustomer,
+  type TaxTreatment,
+} from "../invoices/taxTreatment";
 import { computeTotals, splitVat, type Totals } from "../invoices/totals";
 import type { Part } from "../stock/part";
 
+export type LineSeller = Pick<Company, "country" | "defaultVatRateBps" | "pricesIncludeVat"> &
+  Pick<InvoicingSettings, "usesMarginScheme">;
+
 interface LineTerms {
-  seller: Pick<Company, "country" | "defaultVatRateBps" | "pricesIncludeVat">;
+  seller: LineSeller;
   customer: TaxCustomer;
   /** The order's price basis. An incoming order's can differ from the seller's. */
   pricesIncludeVat: boolean;
+}
+
+/** Null stands for a free-text line. */
+type LinePart = Pick<Part, "id" | "title" | "priceCents" | "condition"> | null;
+
+function suggestLineTreatment({ seller, customer }: LineTerms, part: LinePart): TaxTreatment {
+  const isMarginEligible = seller.usesMarginScheme && part?.condition === "used";
+  return suggestTreatment(seller.country, customer, { isMarginEligible });
 }
 
 export function buildEmptyOrderFields(company: Pick<Company, "pricesIncludeVat">): OrderFields {
@@ -25,10 +42,8 @@ export function buildEmptyOrderFields(company: Pick<Company, "pricesIncludeVat">
 }
 
 /** Builds a line for one unit of `part`, or an empty free-text line if `part` is null. */
-export function buildLine(
-  { seller, customer, pricesIncludeVat }: LineTerms,
-  part: Pick<Part, "id" | "title" | "priceCents"> | null,
-): OrderLine {
+export function buildLine(terms: LineTerms, part: LinePart): OrderLine {
+  const { seller, pricesIncludeVat } = terms;
   const price = splitVat(part?.priceCents ?? 0, seller.defaultVatRateBps, seller.pricesIncludeVat);
   return {
     partId: part?.id ?? null,
@@ -36,7 +51,7 @@ export function buildLine(
     qty: 1,
     unitPriceCents: price.netCents + (pricesIncludeVat ? price.vatCents : 0),
     vatRateBps: seller.defaultVatRateBps,
-    treatment: suggestTreatment(seller.country, customer),
+    treatment: suggestLineTreatment(terms, part),
   };
 }
 
@@ -50,18 +65,17 @@ export function addLine(lines: OrderLine[], newLine: OrderLine): OrderLine[] {
   );
 }
 
-/** Suggests each line's treatment again for `customer`, keeping a manual choice that still applies. */
-export function applyCustomerTreatment(
-  lines: OrderLine[],
-  sellerCountry: string,
-  customer: TaxCustomer,
-): OrderLine[] {
-  const allowsReverseCharge = listTreatments(sellerCountry, customer).includes("reverseCharge");
-  return lines.map((line) => {
-    if (line.treatment === "reverseCharge" && allowsReverseCharge) return line;
-    const isMarginEligible = line.treatment === "margin";
-    return { ...line, treatment: suggestTreatment(sellerCountry, customer, { isMarginEligible }) };
-  });
+/** Returns a line's treatment for `newCustomer`. A manual choice stays for as long as it applies. */
+export function getTreatmentForCustomer(
+  terms: LineTerms,
+  { treatment }: OrderLine,
+  part: LinePart,
+  newCustomer: TaxCustomer,
+): TaxTreatment {
+  const isManualChoice = treatment !== suggestLineTreatment(terms, part);
+  const isApplicable = listTreatments(terms.seller.country, newCustomer).includes(treatment);
+  if (isManualChoice && isApplicable) return treatment;
+  return suggestLineTreatment({ ...terms, customer: newCustomer }, part);
 }
 
 const pricedOrderSchema = z.object({

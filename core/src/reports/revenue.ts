@@ -1,10 +1,11 @@
 import { sumBy } from "es-toolkit";
 
-import { getCalendarDate } from "../common/calendar";
 import { type CompanyRecord, defineCollection } from "../common/collection";
-import type { Invoice, InvoiceLine } from "../invoices/invoice";
-import { allocateLineRevenue } from "../invoices/netLines";
-import { computeTotals } from "../invoices/totals";
+import type { Company } from "../company/company";
+import { allocateCents } from "../invoices/allocateCents";
+import type { Invoice, InvoiceContent } from "../invoices/invoice";
+import { buildInvoiceContent } from "../invoices/invoiceContent";
+import { DEFAULT_INVOICING_SETTINGS } from "../invoices/invoicingSettings";
 import type { Order } from "../orders/order";
 import type { Part } from "../stock/part";
 
@@ -39,60 +40,42 @@ export function getMonth(calendarDate: string): string {
   return calendarDate.slice(0, "YYYY-MM".length);
 }
 
-interface Sale {
-  netCents: number;
-  lines: Pick<InvoiceLine, "vehicleId" | "netCents">[];
-}
-
-function splitByVehicle(sale: Sale, calendarDate: string, channel: string): RevenueEntry[] {
-  const donorLines = sale.lines.filter((line) => line.vehicleId !== null);
-  const remainderCents = sale.netCents - sumBy(donorLines, (line) => line.netCents);
-  return [...donorLines, { vehicleId: null, netCents: remainderCents }]
-    .filter(({ netCents }) => netCents !== 0)
-    .map(({ vehicleId, netCents }) => ({
-      month: getMonth(calendarDate),
-      channel,
-      vehicleId,
-      netCents,
-    }));
-}
-
-function getUninvoicedSale(order: Order, partsById: Map<string, Part>): Sale {
-  const totals = computeTotals(order);
-  const lines = order.lines.map((line) => ({
-    ...line,
-    vehicleId: partsById.get(line.partId ?? "")?.vehicleId ?? null,
-    sku: "",
-    unitCostCents: 0,
+function splitByVehicle(document: InvoiceContent, channel: string): RevenueEntry[] {
+  const { lines, margin } = document;
+  // The net amount of a margin-scheme line still contains the VAT on its margin.
+  const marginVatShares = allocateCents(
+    margin.vatCents,
+    lines.map((line) => (line.treatment === "margin" ? Math.abs(line.netCents) : 0)),
+  );
+  const lineAmounts = lines.map(({ vehicleId, netCents }, index) => ({
+    vehicleId,
+    netCents: netCents - (marginVatShares[index] ?? 0),
   }));
-  return { ...totals, lines: allocateLineRevenue({ ...order, ...totals, lines }) };
+  const shippingCents = document.netCents - sumBy(lines, (line) => line.netCents);
+  return [...lineAmounts, { vehicleId: null, netCents: shippingCents }]
+    .filter((amount) => amount.netCents !== 0)
+    .map((amount) => ({ ...amount, month: getMonth(document.issueDate), channel }));
 }
 
 interface RevenueSources {
+  company: Company;
   order: Order;
   /** Every invoice and credit note of the order. */
   invoices: Invoice[];
-  partsById: Map<string, Part>;
-  timeZone: string;
+  parts: Map<string, Part>;
 }
 
 /**
  * Returns an order's revenue: its issued invoices and credit notes, each on its issue date.
- * A shipped order that has none counts on its shipping date.
+ * A shipped order that has none counts as if it had been invoiced on its shipping date.
  */
-export function getRevenueEntries({
-  order,
-  invoices,
-  partsById,
-  timeZone,
-}: RevenueSources): RevenueEntry[] {
+export function getRevenueEntries({ invoices, ...records }: RevenueSources): RevenueEntry[] {
+  const { channel, shippedAt } = records.order;
   const issuedInvoices = invoices.filter((invoice) => invoice.state !== "draft");
   if (issuedInvoices.length > 0) {
-    return issuedInvoices.flatMap((invoice) =>
-      splitByVehicle(invoice, invoice.issueDate, order.channel),
-    );
+    return issuedInvoices.flatMap((invoice) => splitByVehicle(invoice, channel));
   }
-  if (!order.shippedAt) return [];
-  const shippingDate = getCalendarDate(order.shippedAt, timeZone);
-  return splitByVehicle(getUninvoicedSale(order, partsById), shippingDate, order.channel);
+  if (!shippedAt) return [];
+  const invoiceRecords = { ...records, settings: DEFAULT_INVOICING_SETTINGS, customer: null };
+  return splitByVehicle(buildInvoiceContent(invoiceRecords, {}, shippedAt), channel);
 }

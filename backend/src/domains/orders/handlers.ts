@@ -1,5 +1,6 @@
 import type { ordersContract } from "@bielora/core/orders/contract";
 
+import { completeCounterSale } from "./completeCounterSale";
 import { cancelOrder, confirmOrder, dismissOrderFlag, shipOrder } from "./orderActions";
 import type { Handlers } from "../../auth/context";
 
@@ -8,4 +9,5 @@ export const ordersHandlers: Handlers<typeof ordersContract> = {
   shipOrder,
   cancelOrder,
   dismissOrderFlag,
+  completeCounterSale,
 };

@@ -4,6 +4,10 @@ import { DomainError } from "@bielora/core/common/errors";
 import { createTextSchema, documentIdSchema, parseInput } from "@bielora/core/common/validation";
 import type { Company } from "@bielora/core/company/company";
 import {
+  INVOICING_SETTINGS,
+  INVOICING_SETTINGS_ID,
+} from "@bielora/core/invoices/invoicingSettings";
+import {
   buildIncomingDraft,
   getBuyerFields,
   type IncomingOrder,
@@ -60,8 +64,9 @@ export async function receiveOrder(
   source: OrderSource,
   incoming: IncomingOrder,
 ): Promise<{ order: Order; isNew: boolean }> {
-  const [company, matchedCustomerId] = await Promise.all([
+  const [company, settingsSnapshot, matchedCustomerId] = await Promise.all([
     readRequired(getCompanyReference(context)),
+    getCollection(context, INVOICING_SETTINGS).doc(INVOICING_SETTINGS_ID).get(),
     findCustomerIdByEmail(context, incoming.customer.email),
   ]);
   assertOrderAccepted(company, incoming);
@@ -80,7 +85,7 @@ export async function receiveOrder(
     const draft = buildIncomingDraft(incoming, {
       orderId,
       source,
-      company,
+      company: { ...company, usesMarginScheme: settingsSnapshot.data()?.usesMarginScheme ?? false },
       customer: { id: buyer.id, ...buyer.fields },
       partsById,
       now: context.getNow(),

@@ -55,7 +55,7 @@ function addToSalesMonths(
  * It reads the current state, so triggers may repeat and arrive in any order.
  */
 export async function refreshOrderRevenue(scope: CompanyScope, orderId: string): Promise<void> {
-  const { timeZone } = await readRequired(getCompanyReference(scope));
+  const company = await readRequired(getCompanyReference(scope));
   const revenueReference = getCollection(scope, ORDER_REVENUES).doc(orderId);
   await scope.firestore.runTransaction(async (transaction) => {
     const [order, invoiceSnapshot, revenueSnapshot] = await Promise.all([
@@ -64,8 +64,8 @@ export async function refreshOrderRevenue(scope: CompanyScope, orderId: string):
       transaction.get(revenueReference),
     ]);
     const invoices = invoiceSnapshot.docs.map((document) => document.data());
-    const partsById = await readPartsById(scope, transaction, order.partIds);
-    const entries = getRevenueEntries({ order, invoices, partsById, timeZone });
+    const parts = await readPartsById(scope, transaction, order.partIds);
+    const entries = getRevenueEntries({ company, order, invoices, parts });
     const previousEntries = revenueSnapshot.data()?.entries ?? [];
     if (isEqual(entries, previousEntries)) return;
 
