@@ -17,7 +17,7 @@ type LabelledVehicle = Pick<Vehicle, "id" | "plate" | "vin" | "make" | "model" |
 
 export function buildPartLabel(
   part: Pick<Part, "sku" | "title">,
-  donor: Pick<Vehicle, "vin"> | undefined,
+  donor: Pick<Vehicle, "vin"> | null,
 ): Label {
   return {
     target: { kind: "part", sku: part.sku },

@@ -1,6 +1,11 @@
 import { expect, test } from "vitest";
 
-import { buildCountCommands, buildCountLines, setCountedQuantity } from "./binCount";
+import {
+  addScannedUnit,
+  buildCountCommands,
+  buildCountLines,
+  setCountedQuantity,
+} from "./binCount";
 import type { Part } from "./part";
 
 const BIN = "A-1";
@@ -54,4 +59,13 @@ test("a sale after the scan keeps the quantity that was expected at the scan", (
   const count = setCountedQuantity({}, buildPart(), 3);
   const lines = buildCountLines(BIN, [buildPart({ quantity: 1 })], count);
   expect(buildCountCommands(BIN, lines)).toEqual([buildSetCommand(3)]);
+});
+
+test("a label scanned twice does not create stock", () => {
+  const part = buildPart({ quantity: 1 });
+  expect(addScannedUnit(addScannedUnit({}, part), part).P?.countedQuantity).toBe(1);
+});
+
+test("a scanned part that is recorded as sold out counts as one", () => {
+  expect(addScannedUnit({}, buildPart({ quantity: 0 })).P?.countedQuantity).toBe(1);
 });

@@ -22,6 +22,13 @@ export function setCountedQuantity(count: BinCount, part: Part, countedQuantity:
   return { ...count, [part.id]: { countedQuantity, expectedQuantity } };
 }
 
+/** Stops at the recorded quantity, so that a label scanned twice cannot create stock. */
+export function addScannedUnit(count: BinCount, part: Part): BinCount {
+  const { countedQuantity = 0, expectedQuantity = part.quantity } = count[part.id] ?? {};
+  if (countedQuantity >= Math.max(expectedQuantity, 1)) return count;
+  return setCountedQuantity(count, part, countedQuantity + 1);
+}
+
 /** Lists the bin's recorded stock and the other parts found in it. Uncounted parts count as 0. */
 export function buildCountLines(
   location: string,
@@ -30,7 +37,7 @@ export function buildCountLines(
 ): CountLine[] {
   return parts.flatMap((part) => {
     const entry = count[part.id] ?? { countedQuantity: 0, expectedQuantity: part.quantity };
-    const isMisplaced = part.location !== location;
+    const isMisplaced = part.location.toUpperCase() !== location.toUpperCase();
     const isListed = entry.countedQuantity > 0 || (!isMisplaced && part.quantity > 0);
     return isListed ? [{ ...entry, id: part.id, part, isMisplaced }] : [];
   });

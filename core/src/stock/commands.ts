@@ -110,31 +110,34 @@ const createPart = defineCommand({
   },
 });
 
-/** Saves the part form. `typedQuantity` is null when the user left the quantity field alone. */
+/** Saves the part form. The input holds only what the user changed. */
 const updatePart = defineCommand({
   input: z.object({
     partId: documentIdSchema,
     expectedVersion: z.int().min(1),
-    fields: partFieldsSchema,
-    photos: photoIdsSchema,
+    fields: partFieldsSchema.partial(),
+    photos: photoIdsSchema.optional(),
     typedQuantity: typedQuantitySchema.nullable(),
   }),
   getReads: ({ partId, expectedVersion, fields }) => [
     { collection: PARTS, id: partId, expectedVersion },
-    ...getDonorReads(fields.vehicleId),
+    ...getDonorReads(fields.vehicleId ?? null),
   ],
   getWrites({ partId, fields, photos, typedQuantity }, context) {
     const part = requirePart(context, partId);
+    const editedPart = { ...part, ...fields };
     const delta = typedQuantity ? getTypedDelta(part, typedQuantity) : 0;
     const changes = {
       ...fields,
-      photos,
-      referenceKeys: getReferenceKeys(fields),
+      photos: photos ?? part.photos,
+      referenceKeys: getReferenceKeys(editedPart),
       version: part.version + 1,
     };
     return [
       ...getPartWrites(context, part, { delta, reason: "adjust" }, changes),
-      ...(fields.vehicleId === part.vehicleId ? [] : getDonorWrites(context, fields.vehicleId)),
+      ...(editedPart.vehicleId === part.vehicleId
+        ? []
+        : getDonorWrites(context, editedPart.vehicleId)),
     ];
   },
 });

@@ -38,3 +38,7 @@ export function applyMove(
   }
   return { quantity, reserved };
 }
+
+export function formatDelta(delta: number): string {
+  return delta < 0 ? `−${-delta}` : `+${delta}`;
+}

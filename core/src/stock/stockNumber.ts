@@ -15,7 +15,8 @@ export const PREFIX_COUNTERS = defineCollection<PrefixCounter>("stockPrefixCount
 /** A device's own range of stock numbers. No other device has the same `prefix`. */
 export interface StockNumberSequence {
   prefix: string;
-  nextCounter: number;
+  /** The last counter that was used; 0 for a new prefix. */
+  counter: number;
 }
 
 /** Maps 0, 1, 2… to "AA", "AB", "AC"…, and to three letters after "ZZ". */
@@ -25,19 +26,16 @@ export function formatPrefix(index: number): string {
   return [...digits].map((digit) => PREFIX_ALPHABET[parseInt(digit, radix)]).join("");
 }
 
-/** Takes the next `count` numbers, skipping those for which `isUsed` is true (after an import). */
-export function takeStockNumbers(
+export function formatStockNumber({ prefix, counter }: StockNumberSequence): string {
+  return `${prefix}-${String(counter).padStart(MIN_COUNTER_DIGITS, "0")}`;
+}
+
+/** Advances to the next free number. An import can have used numbers of this prefix. */
+export function advanceSequence(
   sequence: StockNumberSequence,
-  count: number,
   isUsed: (sku: string) => boolean,
-): { skus: string[]; sequence: StockNumberSequence } {
-  const { prefix } = sequence;
-  let { nextCounter } = sequence;
-  const skus: string[] = [];
-  while (skus.length < count) {
-    const sku = `${prefix}-${String(nextCounter).padStart(MIN_COUNTER_DIGITS, "0")}`;
-    if (!isUsed(sku)) skus.push(sku);
-    nextCounter += 1;
-  }
-  return { skus, sequence: { prefix, nextCounter } };
+): StockNumberSequence {
+  const nextSequence = { ...sequence, counter: sequence.counter + 1 };
+  while (isUsed(formatStockNumber(nextSequence))) nextSequence.counter += 1;
+  return nextSequence;
 }

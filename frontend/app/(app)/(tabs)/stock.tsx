@@ -1,1 +1,4 @@
-export { MoreScreen as default } from "../../../src/components/navigation/MoreScreen";
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { StockListScreen } from "../../../src/domains/stock/screens/StockListScreen";
+
+export default withPermission("stock.read", StockListScreen);

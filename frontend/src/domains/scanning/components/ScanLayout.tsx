@@ -1,0 +1,78 @@
+import { DomainError } from "@bielora/core/common/errors";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ScanField } from "./ScanField";
+import { Notice } from "../../../components/feedback/Notice";
+import { Screen } from "../../../components/layout/Screen";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
+import { translateError } from "../../../i18n/i18n";
+import { toDomainError } from "../../../services/errors";
+import { playScanFeedback, resolveScan, type ScanResult } from "../services/resolveScan";
+
+const MAX_SHOWN_CODE_LENGTH = 50;
+
+export interface ScanTaskProps {
+  /** The control that switches between the tasks of the Scan screen. */
+  taskSwitch: ReactNode;
+}
+
+interface ScanLayoutProps extends ScanTaskProps {
+  /** Throws a `DomainError` to reject the scan. */
+  onResult(result: ScanResult): unknown;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const [text, setText] = useState("");
+  const [errorMessage, setErrorMessage] = useState("");
+
+  // Not a `useAsyncAction`, which would drop a scan that arrives while the previous one is saved.
+  async function handleScan(code: string): Promise<void> {
+    setText("");
+    try {
+      const result = await resolveScan(code);
+      if (!result)
+        throw new DomainError("unknown-code", { code: code.slice(0, MAX_SHOWN_CODE_LENGTH) });
+      await onResult(result);
+      setErrorMessage("");
+      playScanFeedback(true);
+    } catch (error) {
+      setErrorMessage(translateError(toDomainError(error)));
+      playScanFeedback(false);
+    }
+  }
+
+  return (
+    <Screen
+      title={t("common.navigation.scan")}
+      actions={[
+        {
+          icon: "printer-outline",
+          label: t("labels.bins.title"),
+          onPress: () => router.push("/labels"),
+        },
+      ]}
+      width="form"
+      isScrollable={false}
+      footer={footer}
+    >
+      {taskSwitch}
+      <ScanField
+        isContinuous
+        startsWithCamera={!isWide}
+        autoFocus={isWide}
+        label={t("scanning.field")}
+        value={text}
+        onChange={setText}
+        onScan={handleScan}
+      />
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      {children}
+    </Screen>
+  );
+}
