@@ -16,5 +16,6 @@ export const ACCESS_ERROR_CODES = [
   "email-not-verified",
   "last-admin",
   "company-has-members",
+  "company-has-channels",
   "company-still-open",
 ] as const;

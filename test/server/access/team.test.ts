@@ -1,5 +1,6 @@
 import { getCollection, getCompanyReference, readRequired } from "@bielora/backend/db/references";
 import { MEMBERS } from "@bielora/core/access/member";
+import { CHANNELS } from "@bielora/core/channels/channel";
 import { expect, test } from "vitest";
 
 import { getSignedInClaims, isPasswordAccepted, signInByCode } from "./support";
@@ -77,6 +78,14 @@ test("a company with other members cannot be closed", async () => {
   const { admin } = await createTestCompany();
   await expect(admin.call("access", "closeCompany", {})).rejects.toMatchObject({
     code: "company-has-members",
+  });
+});
+
+test("a company with an enabled channel cannot be closed", async () => {
+  const yard = await createSoleMemberCompany();
+  await getCollection(yard, CHANNELS).add({ kind: "website", enabled: true });
+  await expect(yard.admin.call("access", "closeCompany", {})).rejects.toMatchObject({
+    code: "company-has-channels",
   });
 });
 

@@ -1,4 +1,5 @@
 import { isLastAdmin, type Member, MEMBERS } from "@bielora/core/access/member";
+import { CHANNELS } from "@bielora/core/channels/channel";
 import { DomainError } from "@bielora/core/common/errors";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -17,6 +18,11 @@ export async function closeCompany(context: MemberContext): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const team = await readTeam(context, transaction);
     if (!hasSoleMember(team)) throw new DomainError("company-has-members");
+    // Listings would stay on sale at the providers, with nobody to receive their orders.
+    const enabledChannels = await transaction.get(
+      getCollection(context, CHANNELS).where("enabled", "==", true).limit(1),
+    );
+    if (!enabledChannels.empty) throw new DomainError("company-has-channels");
     for (const invitation of team.filter((member) => member.status === "invited")) {
       transaction.delete(getCollection(context, MEMBERS).doc(invitation.id));
     }
