@@ -5,7 +5,7 @@ import { writeVehicle } from "@bielora/backend/domains/vehicles/writeVehicle";
 import { buildVehicle, EMPTY_INTAKE_FIELDS, type Vehicle } from "@bielora/core/vehicles/vehicle";
 import { chunk } from "es-toolkit";
 
-export function buildSampleVehicle(
+function buildSampleVehicle(
   { companyId, actorId, getNow }: CompanyContext,
   overrides: Partial<Vehicle> = {},
 ): Vehicle {
