@@ -1,3 +1,5 @@
+import { union } from "es-toolkit";
+
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
@@ -16,6 +18,7 @@ const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join
 // Digits and Latin, Greek and Cyrillic letters.
 const WORDS = /[a-z0-9\u0370-\u052f]+/g;
 const SEPARATORS = /[^a-z0-9\u0370-\u052f]+/g;
+const PUNCTUATED_CODE = /\d\S*[.,/_-]|[.,/_-]\S*\d/;
 
 function foldText(text: string): string {
   const lowercase = text.toLowerCase();
@@ -34,4 +37,20 @@ export function tokenizeText(text: string): string[] {
 /** Removes case, accents, spaces and punctuation: "1K0 615-301" becomes "1k0615301". */
 export function compactText(text: string): string {
   return foldText(text).replace(SEPARATORS, "");
+}
+
+/**
+ * Like `tokenizeText`, but punctuation does not split a code that contains a digit: "Bin A-12-3"
+ * gives "bin" and "a123".
+ */
+export function tokenizeKeepingCodes(text: string): string[] {
+  return text
+    .split(/\s+/)
+    .flatMap((segment) => (/\d/.test(segment) ? [compactText(segment)] : tokenizeText(segment)));
+}
+
+/** Returns the tokens of both tokenizers, so that a query finds `text` through either. */
+export function getIndexedWords(text: string): string[] {
+  const words = tokenizeText(text);
+  return PUNCTUATED_CODE.test(text) ? union(words, tokenizeKeepingCodes(text)) : words;
 }

@@ -1,37 +1,40 @@
 import { Bitset } from "./bitset";
 
 /** From this length, merging a cached bitset is faster than setting each row's bit. */
-const MIN_CACHED_LENGTH = 2000;
+const MIN_CACHED_LENGTH = 5000;
 
 /** The rows of a search index that contain one word or tag. */
 export class PostingList {
-  private readonly rows: number[] = [];
+  readonly rows: number[] = [];
   private cachedBitset: Bitset | null = null;
-
-  getRows(): readonly number[] {
-    return this.rows;
-  }
 
   addRow(row: number): void {
     this.rows.push(row);
-    this.cachedBitset?.add(row);
+    this.cachedBitset = null;
   }
 
   removeRow(row: number): void {
     this.rows.splice(this.rows.indexOf(row), 1);
-    this.cachedBitset?.delete(row);
+    this.cachedBitset = null;
   }
 
-  /** `target` must have a capacity of `rowCount`, the number of rows in the index. */
-  mergeInto(target: Bitset, rowCount: number): void {
-    if (this.rows.length < MIN_CACHED_LENGTH) {
-      target.addAll(this.rows);
-      return;
-    }
-    if (!this.cachedBitset) {
-      this.cachedBitset = new Bitset(rowCount);
-      this.cachedBitset.addAll(this.rows);
-    }
-    target.unionWith(this.cachedBitset);
+  /** The result is shared and must not be changed. `rowCount` is the size of the index. */
+  getBitset(rowCount: number): Bitset {
+    const bitset = this.cachedBitset ?? new Bitset(rowCount).addAll(this.rows);
+    if (this.rows.length >= MIN_CACHED_LENGTH) this.cachedBitset = bitset;
+    return bitset;
   }
+}
+
+export function mergePostingLists(lists: PostingList[], rowCount: number): Bitset {
+  const merged = new Bitset(rowCount);
+  for (const list of lists) {
+    if (list.rows.length < MIN_CACHED_LENGTH) merged.addAll(list.rows);
+    else merged.addSet(list.getBitset(rowCount));
+  }
+  return merged;
+}
+
+export function countPostings(lists: PostingList[]): number {
+  return lists.reduce((count, list) => count + list.rows.length, 0);
 }

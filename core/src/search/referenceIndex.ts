@@ -1,14 +1,26 @@
 import { Bitset } from "./bitset";
 
-const ROWS_PER_BLOCK = 256;
+const ROWS_PER_BLOCK = 1024;
 
 /** Up to this many candidates, testing each is faster than scanning every block. */
-const MAX_TESTED_CANDIDATES = 5000;
+const MAX_TESTED_CANDIDATES = 3000;
 
 interface Block {
   text: string;
   /** The offset in `text` at which each row ends. */
   endOffsets: number[];
+}
+
+/** Binary search for the first row that ends after `offset`. */
+function findRowAtOffset(endOffsets: number[], offset: number): number {
+  let low = 0;
+  let high = endOffsets.length - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (endOffsets[middle]! <= offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Substring search over normalized references, by native `indexOf` on blocks of joined rows. */
@@ -31,25 +43,23 @@ export class ReferenceIndex {
   /** Returns the `candidates` with a reference that contains `needle`. */
   findPartialMatches(needle: string, candidates: Bitset): Bitset {
     const { rowTexts } = this;
-    const matches = new Bitset(rowTexts.length);
-    if (candidates.getSize() <= MAX_TESTED_CANDIDATES) {
-      matches.addAll(candidates.toArray().filter((row) => rowTexts[row]!.includes(needle)));
-      return matches;
+    if (candidates.getSize(MAX_TESTED_CANDIDATES) <= MAX_TESTED_CANDIDATES) {
+      return candidates.filter((row) => rowTexts[row]!.includes(needle));
     }
+    const matches = new Bitset(rowTexts.length);
     for (let blockIndex = 0; blockIndex * ROWS_PER_BLOCK < rowTexts.length; blockIndex++) {
       matches.addAll(this.scanBlock(blockIndex, needle));
     }
-    return matches.intersectWith(candidates);
+    return matches.getIntersection(candidates);
   }
 
   private scanBlock(blockIndex: number, needle: string): number[] {
     const firstRow = blockIndex * ROWS_PER_BLOCK;
     const { text, endOffsets } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
     const rows: number[] = [];
-    let rowInBlock = 0;
     let offset = text.indexOf(needle);
     while (offset !== -1) {
-      while (endOffsets[rowInBlock]! <= offset) rowInBlock++;
+      const rowInBlock = findRowAtOffset(endOffsets, offset);
       rows.push(firstRow + rowInBlock);
       offset = text.indexOf(needle, endOffsets[rowInBlock]);
     }

@@ -26,7 +26,7 @@ export class RowOrder {
   /** Returns the first `limit` of `rows`, in order. */
   takeRows(rows: Bitset, limit: number): number[] {
     if (limit <= 0) return [];
-    if (rows.getSize() <= MAX_SORTED_ROWS) {
+    if (rows.getSize(MAX_SORTED_ROWS) <= MAX_SORTED_ROWS) {
       return rows.toArray().sort(this.compareRows).slice(0, limit);
     }
     const { reversedRows } = this;

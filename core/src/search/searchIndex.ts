@@ -1,17 +1,17 @@
-import { partition, sortBy } from "es-toolkit";
+import { partition, sumBy } from "es-toolkit";
 
 import { Bitset } from "./bitset";
-import { compactText, tokenizeText } from "./normalizeText";
-import { PostingList } from "./postingList";
+import { compactText, getIndexedWords, tokenizeKeepingCodes, tokenizeText } from "./normalizeText";
+import { countPostings, mergePostingLists, PostingList } from "./postingList";
+import { abbreviateReference, buildQueryTerms, type QueryTerm } from "./queryTerms";
 import { ReferenceIndex } from "./referenceIndex";
 import { RowOrder } from "./rowOrder";
 import { Vocabulary } from "./vocabulary";
 
 const MAX_QUERY_LENGTH = 200;
-const MAX_QUERY_TOKENS = 16;
 
-/** Shorter substrings occur inside most references. */
-const MIN_NEEDLE_LENGTH = 3;
+/** Testing one row against a set of lists takes about as long as merging this many postings. */
+const ROW_TEST_COST = 15;
 
 export interface SearchDocument {
   /** Matched by word, with one typo tolerated. */
@@ -32,25 +32,6 @@ export interface SearchResult<T> {
   getItems(limit?: number): T[];
 }
 
-/** A short token is searched together with a neighbor, as "aa" is in "1K0 615 301 AA". */
-function getReferenceNeedles(tokens: string[], index: number): string[] {
-  const token = tokens[index]!;
-  if (token.length >= MIN_NEEDLE_LENGTH) return [token];
-  const previous = tokens[index - 1] ?? "";
-  const next = tokens[index + 1] ?? "";
-  const pairs = [previous + token, token + next].filter(isNeedle);
-  return pairs.length > 0 ? pairs : [tokens.join("")].filter(isNeedle);
-}
-
-function isNeedle(text: string): boolean {
-  return text.length >= MIN_NEEDLE_LENGTH;
-}
-
-/** Indexed as a word, so that the first keystrokes of a reference already find it. */
-function abbreviateReference(reference: string): string {
-  return isNeedle(reference) ? `${reference.slice(0, MIN_NEEDLE_LENGTH - 1)}.` : reference;
-}
-
 /**
  * An incremental in-memory index. An item matches when each token of the query matches one of its
  * words or references. Exact references rank first, then whole-word matches, then the rest.
@@ -60,57 +41,55 @@ export class SearchIndex<T> {
   private readonly items: T[] = [];
   private readonly listsByRow: PostingList[][] = [];
   private readonly listByTag = new Map<string, PostingList>();
-  private readonly activeRows = new Bitset();
+  /** The rows that are not deleted. */
+  private readonly activeList = new PostingList();
   private readonly vocabulary = new Vocabulary();
   private readonly references = new ReferenceIndex();
   private readonly order = new RowOrder();
 
   setItem(id: string, item: T, document: SearchDocument): void {
+    const { vocabulary } = this;
     const row = this.rowById.get(id) ?? this.items.length;
     const references = (document.references ?? []).map(compactText).filter(Boolean);
-    const words = tokenizeText(document.text).concat(references.map(abbreviateReference));
-    const lists = words
-      .map((word) => this.vocabulary.getWordList(word))
+    const lists = getIndexedWords(document.text)
+      .map((word) => vocabulary.getWordList(word))
       .concat(
-        (document.sharedTexts ?? []).map((text) => this.vocabulary.getSharedTextList(text)),
+        (document.sharedTexts ?? []).map((text) => vocabulary.getSharedTextList(text)),
+        references.map((reference) => vocabulary.getWordList(abbreviateReference(reference))),
         (document.tags ?? []).map((tag) => this.getTagList(tag)),
+        this.activeList,
       );
     this.setRowLists(row, lists);
     this.rowById.set(id, row);
     this.items[row] = item;
-    this.activeRows.add(row);
     this.references.setRow(row, references);
     this.order.setKey(row, document.sortKey ?? 0);
   }
 
   deleteItem(id: string): void {
     const row = this.rowById.get(id);
-    if (row === undefined) return;
-    this.setRowLists(row, []);
-    this.activeRows.delete(row);
+    if (row !== undefined) this.setRowLists(row, []);
   }
 
   /** Returns the tags that at least one item has. */
   getTags(): string[] {
-    return [...this.listByTag].filter(([, list]) => list.getRows().length > 0).map(([tag]) => tag);
+    return [...this.listByTag].filter(([, list]) => list.rows.length > 0).map(([tag]) => tag);
   }
 
   /** Returns the items that have `tag`, in no particular order. */
   getTaggedItems(tag: string): T[] {
-    return (this.listByTag.get(tag)?.getRows() ?? []).map((row) => this.items[row]!);
+    return (this.listByTag.get(tag)?.rows ?? []).map((row) => this.items[row]!);
   }
 
   /** Searches the items that have all `tags`. An empty `query` matches each of them. */
   search(query: string, tags: string[] = []): SearchResult<T> {
-    const candidates = this.activeRows.clone();
-    for (const tag of tags) {
-      const list = this.listByTag.get(tag);
-      candidates.intersectWith(this.mergeLists(list ? [list] : []));
-    }
-    const tokens = tokenizeText(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_TOKENS);
-    const ranks = tokens.length > 0 ? this.rankMatches(tokens, candidates) : [candidates];
+    const tagLists = tags.map((tag) => this.listByTag.get(tag) ?? new PostingList());
+    const candidates = (tags.length > 0 ? tagLists : [this.activeList])
+      .map((list) => list.getBitset(this.items.length))
+      .reduce((intersection, rows) => intersection.getIntersection(rows));
+    const ranks = this.findRanks(query.slice(0, MAX_QUERY_LENGTH), candidates);
     return {
-      totalCount: ranks.reduce((count, rank) => count + rank.getSize(), 0),
+      totalCount: sumBy(ranks, (rank) => rank.getSize()),
       getItems: (limit = Infinity) => {
         let rows: number[] = [];
         for (const rank of ranks)
@@ -121,57 +100,83 @@ export class SearchIndex<T> {
   }
 
   /** Returns disjoint sets of matching rows, the best rank first. */
-  private rankMatches(tokens: string[], candidates: Bitset): Bitset[] {
-    const { vocabulary, references } = this;
-    // Each set holds the rows in which every token so far matched at least that well.
-    const referenceRows = candidates.clone();
-    const exactRows = candidates.clone();
-    const partialRows = candidates.clone();
-    const typoRows = candidates.clone();
-
-    const terms = tokens.map((token, index) => {
-      const wordRows = this.mergeLists(vocabulary.findPartialMatches(token));
-      const needles = getReferenceNeedles(tokens, index);
-      return { token, needles, wordRows, rowCount: wordRows.getSize() };
-    });
-    // The rarest term goes first, so that later ones test few references.
-    for (const { token, needles, wordRows, rowCount } of sortBy(terms, ["rowCount"])) {
-      const needleRows = new Bitset();
-      for (const needle of needles) {
-        needleRows.unionWith(references.findPartialMatches(needle, typoRows));
-      }
-      const partial = wordRows.unionWith(needleRows);
-      const corrected = this.mergeLists(vocabulary.findTypoMatches(token)).unionWith(partial);
-      const exact = this.mergeLists(vocabulary.findExactMatches(token));
-      referenceRows.intersectWith(needleRows);
-      exactRows.intersectWith(exact.unionWith(references.findExactMatches(token, needleRows)));
-      partialRows.intersectWith(rowCount > 0 ? partial : corrected);
-      typoRows.intersectWith(corrected);
+  private findRanks(query: string, candidates: Bitset): Bitset[] {
+    const tokens = tokenizeKeepingCodes(query);
+    const compactQuery = tokens.join("");
+    if (compactQuery === "") return [candidates];
+    // Nearly every item has a word that starts with any one character, so that only ranks.
+    if (compactQuery.length === 1) {
+      const exactRows = this.filterByLists(
+        candidates,
+        this.vocabulary.findExactMatches(compactQuery),
+      );
+      return [exactRows, candidates.getDifference(exactRows)];
     }
 
-    // A known word is treated as a typo only when nothing else matches.
-    if (partialRows.getSize() === 0) return [typoRows];
-    const exactReferenceRows = references.findExactMatches(tokens.join(""), referenceRows);
-    return [
-      exactReferenceRows,
-      exactRows.subtract(exactReferenceRows),
-      partialRows.subtract(exactReferenceRows).subtract(exactRows),
-    ];
+    const terms = buildQueryTerms(this.vocabulary, tokens, "unknownWords");
+    const matches = this.matchTerms(terms, candidates);
+    const words = tokenizeText(query);
+    if (matches.rows.isEmpty() && words.length > 1) {
+      return [
+        this.matchTerms(buildQueryTerms(this.vocabulary, words, "allWords"), candidates).rows,
+      ];
+    }
+
+    const exactReferenceRows = this.references.findExactMatches(
+      compactQuery,
+      matches.referenceRows,
+    );
+    const otherRows = matches.rows.getDifference(exactReferenceRows);
+    let exactWordRows = otherRows;
+    for (const { token } of terms) {
+      const referenceRows = matches.referenceRows.getIntersection(exactWordRows);
+      exactWordRows = this.uniteRows([
+        this.filterByLists(exactWordRows, this.vocabulary.findExactMatches(token)),
+        this.references.findExactMatches(token, referenceRows),
+      ]);
+    }
+    return [exactReferenceRows, exactWordRows, otherRows.getDifference(exactWordRows)];
+  }
+
+  /** `referenceRows` are the matching rows in which some term was found in a reference. */
+  private matchTerms(
+    terms: QueryTerm[],
+    candidates: Bitset,
+  ): { rows: Bitset; referenceRows: Bitset } {
+    const needleMatches: Bitset[] = [];
+    let rows = candidates;
+    for (const { lists, needles } of terms) {
+      const termMatches = needles.map((needle) => this.references.findPartialMatches(needle, rows));
+      needleMatches.push(...termMatches);
+      rows = this.uniteRows([this.filterByLists(rows, lists), ...termMatches]);
+    }
+    const referenceRows = this.uniteRows(needleMatches).getIntersection(rows);
+    return { rows, referenceRows };
+  }
+
+  /** Returns the `candidates` that are in any of `lists`, by whichever method is cheaper. */
+  private filterByLists(candidates: Bitset, lists: PostingList[]): Bitset {
+    const maxTestedRows = countPostings(lists) / ROW_TEST_COST;
+    if (candidates.getSize(maxTestedRows) > maxTestedRows) {
+      return mergePostingLists(lists, this.items.length).getIntersection(candidates);
+    }
+    const listSet = new Set(lists);
+    return candidates.filter((row) => this.listsByRow[row]!.some((list) => listSet.has(list)));
+  }
+
+  private uniteRows(sets: Bitset[]): Bitset {
+    const nonEmptySets = sets.filter((rows) => !rows.isEmpty());
+    if (nonEmptySets.length === 1) return nonEmptySets[0]!;
+    return nonEmptySets.reduce((union, rows) => union.addSet(rows), new Bitset(this.items.length));
   }
 
   /** Touches only the lists that differ, because removal is linear in a list's length. */
   private setRowLists(row: number, lists: PostingList[]): void {
     const [kept, removed] = partition(this.listsByRow[row] ?? [], (list) => lists.includes(list));
-    const added = lists.filter((list) => !kept.includes(list));
+    const added = kept.length > 0 ? lists.filter((list) => !kept.includes(list)) : lists;
     for (const list of removed) list.removeRow(row);
     for (const list of added) list.addRow(row);
     this.listsByRow[row] = kept.concat(added);
-  }
-
-  private mergeLists(lists: PostingList[]): Bitset {
-    const rows = new Bitset(this.items.length);
-    for (const list of lists) list.mergeInto(rows, this.items.length);
-    return rows;
   }
 
   private getTagList(tag: string): PostingList {

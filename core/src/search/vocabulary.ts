@@ -1,4 +1,4 @@
-import { tokenizeText } from "./normalizeText";
+import { getIndexedWords } from "./normalizeText";
 import { PostingList } from "./postingList";
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
@@ -40,7 +40,7 @@ export class Vocabulary {
     if (existingList) return existingList;
     const list = new PostingList();
     this.listBySharedText.set(text, list);
-    for (const word of new Set(tokenizeText(text))) this.registerWord(word).push(list);
+    for (const word of new Set(getIndexedWords(text))) this.registerWord(word).push(list);
     return list;
   }
 

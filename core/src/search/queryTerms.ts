@@ -1,0 +1,66 @@
+import { sortBy, sumBy } from "es-toolkit";
+
+import { countPostings, type PostingList } from "./postingList";
+import type { Vocabulary } from "./vocabulary";
+
+/** Shorter substrings occur inside most references. */
+const MIN_NEEDLE_LENGTH = 3;
+
+/** Scanning all references for digits takes about as long as merging this many postings. */
+const REFERENCE_SCAN_COST = 20_000;
+
+/** One token of a query. A row matches it through any of `lists` or `needles`. */
+export interface QueryTerm {
+  token: string;
+  lists: PostingList[];
+  /** Substrings to find in references. */
+  needles: string[];
+}
+
+function isNeedle(text: string): boolean {
+  return text.length >= MIN_NEEDLE_LENGTH;
+}
+
+/** Indexed as a word, so that the first keystrokes of a reference already find it. */
+export function abbreviateReference(reference: string): string {
+  return isNeedle(reference) ? `${reference.slice(0, MIN_NEEDLE_LENGTH - 1)}.` : reference;
+}
+
+/** A short token is searched together with a neighbor, as "aa" is in "1K0 615 301 AA". */
+function getNeedles(tokens: string[], index: number): string[] {
+  const token = tokens[index]!;
+  if (isNeedle(token)) return [token];
+  const previous = tokens[index - 1] ?? "";
+  const next = tokens[index + 1] ?? "";
+  const pairs = [previous + token, token + next].filter(isNeedle);
+  return pairs.length > 0 ? pairs : [tokens.join("")].filter(isNeedle);
+}
+
+function estimateCost({ lists, needles }: QueryTerm): number {
+  const numericNeedles = needles.filter((needle) => /\d/.test(needle));
+  // Subtracting the length prefers the longer of two needles, which has fewer matches.
+  const scanCost = sumBy(numericNeedles, (needle) => REFERENCE_SCAN_COST - needle.length);
+  return countPostings(lists) + scanCost;
+}
+
+/**
+ * Returns the cheapest term first, so that the others are tested on few rows. With `typos` set to
+ * `unknownWords`, only a token that is in no indexed word is treated as a typo.
+ */
+export function buildQueryTerms(
+  vocabulary: Vocabulary,
+  tokens: string[],
+  typos: "unknownWords" | "allWords",
+): QueryTerm[] {
+  const terms = tokens.map((token, index) => {
+    const lists = vocabulary.findPartialMatches(token);
+    const isTypo = typos === "allWords" || countPostings(lists) === 0;
+    return {
+      token,
+      lists: isTypo ? lists.concat(vocabulary.findTypoMatches(token)) : lists,
+      needles: getNeedles(tokens, index),
+    };
+  });
+  const costByTerm = new Map(terms.map((term) => [term, estimateCost(term)]));
+  return sortBy(terms, [(term) => costByTerm.get(term)]);
+}
