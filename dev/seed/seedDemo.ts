@@ -8,7 +8,7 @@ import { seedChannels } from "./channels";
 import type { DemoYard } from "./demoYard";
 import { seedInvoices } from "./invoices";
 import { seedPhotos } from "./photos";
-import { seedSales } from "./sales";
+import { seedSales, seedSalesTotals } from "./sales";
 import { SAMPLE_COMPANIES } from "./sampleCompanies";
 import { seedStock } from "./stock";
 import { seedStorefront } from "./storefront";
@@ -31,6 +31,7 @@ export async function seedYard(yard: DemoYard): Promise<DemoCompany> {
   await seedInvoices(yard);
   await seedChannels(yard);
   await seedStorefront(yard);
+  await seedSalesTotals(yard);
   return {
     id: yard.companyId,
     logins: mapValues(pick(yard, ROLES), (account) => pick(account, ["email", "password"])),

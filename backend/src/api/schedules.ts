@@ -4,7 +4,6 @@ import type { DependenciesProvider } from "../dependencies";
 import { CHANNEL_TASKS } from "./channelFunctions";
 import { INVOICE_TASKS } from "./invoiceFunctions";
 import { PHOTO_TASKS } from "./photoFunctions";
-import { REPORT_TASKS } from "./reportFunctions";
 import type { ScheduledTask } from "./scheduledTask";
 import { STOREFRONT_TASKS } from "./storefrontFunctions";
 import { WASTE_TASKS } from "./wasteFunctions";
@@ -13,7 +12,6 @@ export const SCHEDULED_TASKS: ScheduledTask[] = [
   ...CHANNEL_TASKS,
   ...INVOICE_TASKS,
   ...PHOTO_TASKS,
-  ...REPORT_TASKS,
   ...STOREFRONT_TASKS,
   ...WASTE_TASKS,
 ];
