@@ -95,10 +95,8 @@ match /companies/{companyId}/vehicles/{vehicleId} {
 
   function reflectsEntry(before, after, entry) {
     return entry.vehicleId == vehicleId
-      && (entry.step in getDepollutionSteps()
-        ? after.steps.diff(before.steps).affectedKeys().hasOnly([entry.step])
-          && after.steps[entry.step] == entry.status
-        : after.steps == before.steps);
+      && after.steps.diff(before.steps).affectedKeys().hasOnly([entry.step])
+      && after.steps[entry.step] == entry.status;
   }
 
   function recordsStep(before, after) {

@@ -1,6 +1,6 @@
 import type { Vehicle, VehicleState } from "./vehicle";
 import { DomainError } from "../common/errors";
-import { getOpenSteps, isDepollutionStep } from "../waste/depollution";
+import { getOpenSteps } from "../waste/depollution";
 import type { WasteEntryFields } from "../waste/wasteEntry";
 
 type VehicleEvent = "recordStep" | "completeChecklist" | "takePart" | "close";
@@ -36,7 +36,7 @@ export function applyStep(
   vehicle: DepollutionProgress,
   { step, status }: Pick<WasteEntryFields, "step" | "status">,
 ): DepollutionProgress {
-  const steps = isDepollutionStep(step) ? { ...vehicle.steps, [step]: status } : vehicle.steps;
+  const steps = { ...vehicle.steps, [step]: status };
   const completesChecklist = isAwaitingDepollution(vehicle) && getOpenSteps(steps).length === 0;
   const event = completesChecklist ? "completeChecklist" : "recordStep";
   return { steps, state: getNextVehicleState(vehicle.state, event) };

@@ -11,9 +11,7 @@ export const DEPOLLUTION_STEPS = [
 ] as const;
 export type DepollutionStep = (typeof DEPOLLUTION_STEPS)[number];
 
-export type DepollutionSteps = Partial<Record<DepollutionStep, "done" | "na">>;
-
-/** Lines that can be recorded on any open vehicle. They do not affect its state. */
+/** Optional lines. A vehicle becomes depolluted without them. */
 export const EXTRA_STEPS = [
   "tractionBattery",
   "gasTank",
@@ -30,9 +28,8 @@ export type ExtraStep = (typeof EXTRA_STEPS)[number];
 export const WASTE_STEPS = [...DEPOLLUTION_STEPS, ...EXTRA_STEPS] as const;
 export type WasteStep = DepollutionStep | ExtraStep;
 
-export function isDepollutionStep(step: WasteStep): step is DepollutionStep {
-  return DEPOLLUTION_STEPS.some((depollutionStep) => depollutionStep === step);
-}
+/** The status of the latest entry for each step. */
+export type DepollutionSteps = Partial<Record<WasteStep, "done" | "na">>;
 
 export function getOpenSteps(steps: DepollutionSteps): DepollutionStep[] {
   return DEPOLLUTION_STEPS.filter((step) => !steps[step]);

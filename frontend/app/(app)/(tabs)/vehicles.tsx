@@ -1,1 +1,4 @@
-export { MoreScreen as default } from "../../../src/components/navigation/MoreScreen";
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { VehicleListScreen } from "../../../src/domains/vehicles/screens/VehicleListScreen";
+
+export default withPermission("vehicles.read", VehicleListScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { WasteRegisterScreen } from "../../../src/domains/waste/screens/WasteRegisterScreen";
+
+export default withPermission("waste.manage", WasteRegisterScreen);

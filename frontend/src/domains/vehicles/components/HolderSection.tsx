@@ -1,0 +1,44 @@
+import type { Vehicle } from "@bielora/core/vehicles/vehicle";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RemoteContent } from "../../../components/feedback/RemoteContent";
+import { Section } from "../../../components/layout/Section";
+import { AppText } from "../../../components/ui/AppText";
+import { DetailRow } from "../../../components/ui/DetailRow";
+import { IconButton } from "../../../components/ui/IconButton";
+import { useLanguage } from "../../../hooks/useLanguage";
+import { useHolder } from "../hooks/useHolder";
+import { describeHolder } from "../services/describeVehicle";
+
+export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <Section
+      title={t("vehicles.holder.title")}
+      action={
+        vehicle.state !== "closed" && (
+          <IconButton
+            icon="pencil-outline"
+            label={t("vehicles.holder.edit")}
+            onPress={() => router.navigate(`/vehicles/${vehicle.id}/holder`)}
+          />
+        )
+      }
+    >
+      <RemoteContent source={useHolder(vehicle.id)} skeletonRowCount={1}>
+        {({ holder }) =>
+          holder ? (
+            describeHolder(holder, t, language).map((detail) => (
+              <DetailRow key={detail.label} {...detail} />
+            ))
+          ) : (
+            <AppText color="secondaryText">{t("vehicles.holder.none")}</AppText>
+          )
+        }
+      </RemoteContent>
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  type Vehicle,
+  VEHICLE_STATES,
+  VEHICLES,
+  type VehicleState,
+} from "@bielora/core/vehicles/vehicle";
+import { countBy } from "es-toolkit";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { RemoteContent } from "../../../components/feedback/RemoteContent";
+import { Row } from "../../../components/layout/Row";
+import { Section } from "../../../components/layout/Section";
+import { AppText } from "../../../components/ui/AppText";
+import { LegendDot, StackedBar } from "../../../components/ui/StackedBar";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useReplicaRecords } from "../../../hooks/useReplica";
+import { usePalette } from "../../../theme/theme";
+import { MIN_TOUCH_SIZE, type Palette, RADIUS, SPACING } from "../../../theme/tokens";
+
+function getStateColors(palette: Palette): Record<VehicleState, string> {
+  return {
+    received: palette.tones.warning.text,
+    depolluting: palette.secondary,
+    depolluted: palette.tones.success.text,
+    dismantling: palette.primary,
+    closed: palette.divider,
+  };
+}
+
+function StateCounts({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const colors = getStateColors(usePalette());
+  const counts: Partial<Record<VehicleState, number>> = countBy(vehicles, ({ state }) => state);
+  const segments = VEHICLE_STATES.map((key) => ({
+    key,
+    value: counts[key] ?? 0,
+    color: colors[key],
+  }));
+  return (
+    <>
+      {/* Closed vehicles have left the yard, and in time they would fill the whole bar. */}
+      <StackedBar segments={segments.filter(({ key }) => key !== "closed")} />
+      <View style={styles.legend}>
+        {segments.map(({ key, value, color }) => (
+          <TouchableRipple
+            key={key}
+            borderless
+            role="link"
+            aria-label={`${t(`vehicles.states.${key}`)}: ${value}`}
+            onPress={() => router.navigate(`/vehicles?state=${key}`)}
+            style={styles.item}
+          >
+            <>
+              <Row>
+                <LegendDot color={color} />
+                <AppText variant="titleMedium">{formatNumber(value)}</AppText>
+              </Row>
+              <AppText color="secondaryText">{t(`vehicles.states.${key}`)}</AppText>
+            </>
+          </TouchableRipple>
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function VehicleStateBar(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("vehicles.byState")}>
+      <RemoteContent source={useReplicaRecords(VEHICLES)} skeletonRowCount={1}>
+        {(vehicles) => <StateCounts vehicles={vehicles} />}
+      </RemoteContent>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  item: {
+    minWidth: 140,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+});

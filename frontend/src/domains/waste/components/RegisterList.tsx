@@ -1,0 +1,76 @@
+import {
+  type Direction,
+  DIRECTIONS,
+  type RegisterEntry,
+  WASTE_REGISTER,
+} from "@bielora/core/waste/register";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RegisterEntryDialog } from "./RegisterEntryDialog";
+import { RegisterEntryItem } from "./RegisterEntryItem";
+import { EmptyState } from "../../../components/feedback/EmptyState";
+import { NoMatchState } from "../../../components/feedback/NoMatchState";
+import { ChipGroup } from "../../../components/ui/ChipGroup";
+import { RecordList } from "../../../components/ui/RecordList";
+import { usePagedQuery } from "../../../hooks/usePagedQuery";
+import { useWasteTexts } from "../hooks/useWasteTexts";
+
+/** The register, newest entry first. */
+export function RegisterList(): ReactNode {
+  const { t } = useTranslation();
+  const texts = useWasteTexts();
+  const [direction, setDirection] = useState<Direction | null>(null);
+  const [selectedEntry, setSelectedEntry] = useState<RegisterEntry | null>(null);
+  const entries = usePagedQuery({
+    collection: WASTE_REGISTER,
+    where: direction ? [["direction", "==", direction]] : [],
+    orderBy: ["number", "desc"],
+  });
+  // A correction keeps its direction and has a higher number, so it loads before what it replaces.
+  const correctionNumbers = new Map(
+    entries.data?.map((entry) => [entry.correctsNumber, entry.number]),
+  );
+  return (
+    <>
+      <ChipGroup
+        isScrollable
+        label={texts.fields.direction}
+        options={[
+          { value: null, label: t("common.all") },
+          ...DIRECTIONS.map((value) => ({ value, label: texts.columns[value] })),
+        ]}
+        value={direction}
+        onChange={setDirection}
+      />
+      <RecordList
+        source={entries}
+        renderRecord={(entry) => (
+          <RegisterEntryItem
+            entry={entry}
+            correctionNumber={correctionNumbers.get(entry.number)}
+            onPress={() => setSelectedEntry(entry)}
+          />
+        )}
+        emptyState={
+          direction ? (
+            <NoMatchState />
+          ) : (
+            <EmptyState
+              icon="book-open-outline"
+              title={t("waste.register.emptyTitle")}
+              description={t("waste.register.emptyDescription")}
+            />
+          )
+        }
+      />
+      {selectedEntry && (
+        <RegisterEntryDialog
+          entry={selectedEntry}
+          isReplaced={correctionNumbers.has(selectedEntry.number)}
+          onClose={() => setSelectedEntry(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SegmentedButtons } from "react-native-paper";
+
+import { ButtonRow } from "../../../components/layout/ButtonRow";
+import { Screen } from "../../../components/layout/Screen";
+import { AppText } from "../../../components/ui/AppText";
+import { Button } from "../../../components/ui/Button";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
+import { useRequest } from "../../../hooks/useRequest";
+import { callOperation } from "../../../services/callOperation";
+import { SPACING } from "../../../theme/tokens";
+import { BalanceList } from "../components/BalanceList";
+import { RegisterList } from "../components/RegisterList";
+
+const PANES = ["balance", "register"] as const;
+type Pane = (typeof PANES)[number];
+
+export function WasteRegisterScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const [selectedPane, setSelectedPane] = useState<Pane>("balance");
+  useRequest("waste/updateRegister", () => callOperation("waste", "updateRegister", {}));
+  const visiblePanes = isWide ? PANES : [selectedPane];
+  const reportAction = {
+    label: t("waste.report.open"),
+    onPress: () => router.navigate("/waste/report"),
+  };
+  const loadAction = {
+    label: t("waste.load.title"),
+    onPress: () => router.navigate("/waste/load"),
+  };
+  return (
+    <Screen
+      title={t("common.navigation.waste")}
+      isScrollable={false}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" {...reportAction} />
+          <Button {...loadAction} />
+        </ButtonRow>
+      }
+    >
+      {!isWide && (
+        <SegmentedButtons
+          value={selectedPane}
+          onValueChange={setSelectedPane}
+          buttons={PANES.map((value) => ({
+            value,
+            label: t(`waste.${value}.title`),
+            labelStyle: styles.segmentLabel,
+          }))}
+        />
+      )}
+      <View style={styles.panes}>
+        {visiblePanes.map((pane) => (
+          <View key={pane} style={[styles.pane, styles[pane]]}>
+            {isWide && (
+              <AppText role="heading" aria-level={2} variant="titleMedium">
+                {t(`waste.${pane}.title`)}
+              </AppText>
+            )}
+            {pane === "balance" ? <BalanceList /> : <RegisterList />}
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segmentLabel: { paddingVertical: SPACING.xs },
+  panes: { flex: 1, flexDirection: "row", gap: SPACING.xl },
+  pane: { gap: SPACING.md },
+  balance: { flex: 2 },
+  register: { flex: 3 },
+});
