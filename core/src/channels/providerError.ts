@@ -1,5 +1,5 @@
 import { type ProviderErrorCode, RETRYABLE_PROVIDER_ERROR_CODES } from "./providerErrorCodes";
-import { DomainError, type ErrorCode, type ErrorParams } from "../common/errors";
+import { DomainError, type ErrorParams } from "../common/errors";
 
 /** A failed provider call. `params` never contains a secret, so it is safe to store and show. */
 export class ProviderError extends DomainError {
@@ -13,7 +13,7 @@ export class ProviderError extends DomainError {
     params: ErrorParams = {},
     retryAfterMs: number | null = null,
   ) {
-    super(code as ErrorCode, params);
+    super(code, params);
     this.name = "ProviderError";
     this.isRetryable = RETRYABLE_PROVIDER_ERROR_CODES.some((retryable) => retryable === code);
     this.retryAfterMs = retryAfterMs;

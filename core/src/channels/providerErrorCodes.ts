@@ -17,6 +17,7 @@ export const PROVIDER_ERROR_CODES = [
   "listing-needs-category",
   "listing-needs-vehicle",
   "listing-needs-brand",
+  "listing-needs-company-address",
   "listing-model-unknown",
   "listing-limit-reached",
 ] as const;

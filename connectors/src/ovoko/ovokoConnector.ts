@@ -1,0 +1,44 @@
+import type { ChannelConnector } from "@bielora/core/channels/connector";
+import type { ProviderConnection } from "@bielora/core/channels/provider";
+import { getCompanyLanguage } from "@bielora/core/company/company";
+
+import { getCurrency, OvokoClient } from "./api";
+import { OVOKO_DESCRIPTOR, WEBHOOK_HEADER, WEBHOOK_INSTRUCTIONS } from "./descriptor";
+import { fetchCategories, fetchSettingOptions } from "./dictionaries";
+import { publishListing, withdrawListing } from "./listings";
+import { pullOrders } from "./orders";
+import { isSameSecret } from "../common/digests";
+import { parseManufacturers } from "../common/productSafety";
+import type { HttpTransport } from "../http/transport";
+
+export function createOvokoConnector(transport: HttpTransport): ChannelConnector {
+  const getClient = (connection: ProviderConnection): OvokoClient =>
+    new OvokoClient(transport, connection);
+
+  return {
+    descriptor: OVOKO_DESCRIPTOR,
+    requirements: ["vehicle", "photo", "category"],
+    loadOptions: async (connection) =>
+      fetchSettingOptions(getClient(connection), getCompanyLanguage(connection.company)),
+    async testConnection(connection) {
+      parseManufacturers(connection.settings);
+      await getClient(connection).send({ path: "/v2/get/parts", query: { page: 1, limit: 1 } });
+    },
+    getPricing: async (connection) => ({
+      currency: getCurrency(connection),
+      pricesIncludeVat: true,
+    }),
+    listCategories: async (connection) =>
+      fetchCategories(getClient(connection), getCompanyLanguage(connection.company)),
+    publishListing: async (connection, listing) =>
+      publishListing(getClient(connection), connection, listing),
+    withdrawListing: async (connection, sku) =>
+      withdrawListing(getClient(connection), connection, sku),
+    pullOrders: async (connection, cursor) => pullOrders(getClient(connection), connection, cursor),
+    webhook: {
+      instructions: WEBHOOK_INSTRUCTIONS,
+      verify: ({ credentials }, { headers }) =>
+        isSameSecret(headers[WEBHOOK_HEADER.toLowerCase()], credentials.webhookSecret),
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { ChannelConnector } from "@bielora/core/channels/connector";
+import type { ProviderConnection } from "@bielora/core/channels/provider";
+
+import { createShopClient, getApiUrl } from "./api";
+import { WOOCOMMERCE_DESCRIPTOR } from "./descriptor";
+import { publishListing, withdrawListing } from "./listings";
+import { pullOrders, sendShipment } from "./orders";
+import { fetchCategories, fetchPricing, fetchShopSetting } from "./shop";
+import { registerWebhooks, verifyWebhook } from "./webhook";
+import { createCache } from "../common/cache";
+import { parseManufacturers } from "../common/productSafety";
+import type { ApiClient } from "../http/client";
+import type { HttpTransport } from "../http/transport";
+
+export function createWooCommerceConnector(transport: HttpTransport): ChannelConnector {
+  const weightUnitCache = createCache<string>();
+  const getClient = (connection: ProviderConnection): ApiClient =>
+    createShopClient(transport, connection);
+
+  return {
+    descriptor: WOOCOMMERCE_DESCRIPTOR,
+    requirements: [],
+    async testConnection(connection) {
+      parseManufacturers(connection.settings);
+      await fetchPricing(getClient(connection));
+    },
+    getPricing: async (connection) => fetchPricing(getClient(connection)),
+    listCategories: async (connection) => fetchCategories(getClient(connection)),
+    async publishListing(connection, listing) {
+      const client = getClient(connection);
+      const weightUnit = await weightUnitCache(getApiUrl(connection), () =>
+        fetchShopSetting(client, "products", "weight_unit"),
+      );
+      await publishListing(client, connection, listing, weightUnit);
+    },
+    withdrawListing: async (connection, sku) =>
+      withdrawListing(getClient(connection), connection, sku),
+    pullOrders: async (connection, cursor) => pullOrders(getClient(connection), connection, cursor),
+    sendShipment: async (connection, shipment) =>
+      sendShipment(getClient(connection), connection, shipment),
+    webhook: {
+      register: async (connection, url) => registerWebhooks(getClient(connection), connection, url),
+      verify: verifyWebhook,
+    },
+  };
+}
