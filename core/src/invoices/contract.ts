@@ -50,8 +50,6 @@ export interface InvoicePreview {
   content: InvoiceContent;
   /** Why Issue would be refused. */
   error: ErrorDetails | null;
-  /** Set if the order already has a live invoice. */
-  invoiceId: string | null;
   status: InvoicingStatus;
 }
 

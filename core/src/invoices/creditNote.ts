@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { Invoice, InvoiceContent, NumberedInvoice } from "./invoice";
 import { computeMarginLedger, type MarginEntry } from "./marginScheme";
 import { isSameCategory, splitVat, sumCategoryLines, sumTaxGroups, type TaxGroup } from "./totals";
-import { DomainError } from "../common/errors";
+import { DomainError, type ErrorCode } from "../common/errors";
 import { multiplyAndRound } from "../common/money";
 import { createTextSchema, withErrorCode } from "../common/validation";
 import { MAX_ORDER_LINES } from "../orders/order";
@@ -22,6 +22,17 @@ export const creditRequestSchema = z.object({
   shouldRestock: z.boolean(),
 });
 export type CreditRequest = z.infer<typeof creditRequestSchema>;
+
+/** Reports a quantity above `remainingQuantities` at its own field. */
+export function createCreditFormSchema(remainingQuantities: number[]): typeof creditRequestSchema {
+  return creditRequestSchema.superRefine(({ quantities }, context) => {
+    for (const [index, quantity] of quantities.entries()) {
+      if (quantity <= (remainingQuantities[index] ?? 0)) continue;
+      const message: ErrorCode = "credit-exceeds-invoice";
+      context.addIssue({ code: "custom", message, path: ["quantities", index] });
+    }
+  });
+}
 
 type CreditableInvoice = NumberedInvoice & Pick<Invoice, "creditedQuantities">;
 

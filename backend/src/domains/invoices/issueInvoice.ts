@@ -112,7 +112,7 @@ export function previewInvoice(
       ]);
       const content = buildInvoiceContent({ ...source, order }, {}, context.getNow());
       const error = findIssueError(content, source.externalIssuer ? null : source);
-      return { content, error, invoiceId: order.invoiceId, status };
+      return { content, error, status };
     },
     { readOnly: true },
   );

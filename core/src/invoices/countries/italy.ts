@@ -11,8 +11,12 @@ export const NATURA_CODES: Record<SpecialTreatment, string> = {
   reverseCharge: "N6.1",
 };
 
+export function isItalianPostcode(postcode: string): boolean {
+  return /^\d{5}$/.test(postcode);
+}
+
 function hasValidAddress({ country, address }: { country: string; address: Address }): boolean {
-  return isCompleteAddress(address) && (country !== "IT" || /^\d{5}$/.test(address.postcode));
+  return isCompleteAddress(address) && (country !== "IT" || isItalianPostcode(address.postcode));
 }
 
 export const ITALY: CountryRules = {

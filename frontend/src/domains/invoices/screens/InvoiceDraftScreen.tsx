@@ -1,0 +1,129 @@
+import { withErrorCode } from "@bielora/core/common/validation";
+import { type InvoicePreview, type InvoiceTarget } from "@bielora/core/invoices/contract";
+import { invoiceTermsSchema } from "@bielora/core/invoices/invoiceContent";
+import { getOrderReference, type Order, ORDERS } from "@bielora/core/orders/order";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { DateField } from "../../../components/forms/DateField";
+import { SwitchField } from "../../../components/forms/SwitchField";
+import { TextField } from "../../../components/forms/TextField";
+import { Columns } from "../../../components/layout/Columns";
+import { RecordScreen } from "../../../components/layout/RecordScreen";
+import { Section } from "../../../components/layout/Section";
+import { useDocument } from "../../../hooks/useDocument";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useRequest } from "../../../hooks/useRequest";
+import { useZodForm } from "../../../hooks/useZodForm";
+import { callOperation } from "../../../services/callOperation";
+import { IssuerNotice } from "../components/IssuerNotice";
+import { IssueScreen } from "../components/IssueScreen";
+import { LinesSection } from "../components/LinesSection";
+import { PartiesSection } from "../components/PartiesSection";
+import { PaymentMethodField } from "../components/PaymentMethodField";
+import { useToday } from "../hooks/useToday";
+
+const COLUMN_MIN_WIDTH = 340;
+
+/** The invoice that an order would get. Nothing is stored until it is issued. */
+export function InvoiceDraftScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { orderId } = useLocalSearchParams<{ orderId?: string }>();
+  const order = useDocument(ORDERS, orderId ?? null);
+  const [customerId, setCustomerId] = useState<string | null>(null);
+  const target = { orderId: orderId ?? "", customerId };
+  const preview = useRequest(
+    orderId ? `invoicePreview/${orderId}` : null,
+    () => callOperation("invoices", "previewInvoice", target),
+    customerId ?? "",
+  );
+  if (!orderId) return <Redirect href="/invoices" />;
+  if (order.data?.invoiceId) return <Redirect href={`/invoices/${order.data.invoiceId}`} />;
+  return (
+    <RecordScreen title={t("invoices.draft.title")} source={order}>
+      {(loadedOrder) => (
+        <RecordScreen title={t("invoices.draft.title")} source={preview}>
+          {(loadedPreview) => (
+            <DraftForm
+              order={loadedOrder}
+              target={target}
+              preview={loadedPreview}
+              onReload={preview.retry}
+              onCustomerChange={setCustomerId}
+            />
+          )}
+        </RecordScreen>
+      )}
+    </RecordScreen>
+  );
+}
+
+interface DraftFormProps {
+  order: Order;
+  target: InvoiceTarget;
+  preview: InvoicePreview;
+  onReload(): void;
+  onCustomerChange(customerId: string | null): void;
+}
+
+function DraftForm({ order, target, preview, onReload }: DraftFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const { content } = preview;
+  const schema = invoiceTermsSchema.refine(
+    ({ isPaid, dueDate }) => isPaid || (dueDate ?? today) >= today,
+    {
+      ...withErrorCode("due-date-in-past"),
+      path: ["dueDate"],
+    },
+  );
+  const form = useZodForm(schema, {
+    paymentMethod: "transfer",
+    isPaid: false,
+    dueDate: null,
+    note: "",
+  });
+  const { control } = form;
+  const isPaid = useWatch({ control, name: "isPaid" });
+  return (
+    <IssueScreen
+      title={t("invoices.draft.title")}
+      subtitle={t("invoices.draft.subtitle", { reference: getOrderReference(order) })}
+      form={form}
+      content={content}
+      knownError={preview.error}
+      onDetailsSaved={onReload}
+      onIssue={(terms) => callOperation("invoices", "issueInvoice", { ...target, ...terms })}
+    >
+      <IssuerNotice status={preview.status} />
+      <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
+        <>
+          <PartiesSection content={content}></PartiesSection>
+          <LinesSection content={content} />
+        </>
+        <Section title={t("invoices.draft.payment")}>
+          <PaymentMethodField control={control} name="paymentMethod" />
+          <SwitchField control={control} name="isPaid" label={t("invoices.draft.isPaid")} />
+          {!isPaid && (
+            <DateField
+              control={control}
+              name="dueDate"
+              isClearable
+              label={t("invoices.fields.dueDate")}
+              hint={t("invoices.draft.dueDateHint", { date: formatDate(content.dueDate) })}
+            />
+          )}
+          <TextField
+            control={control}
+            name="note"
+            label={t("invoices.draft.note")}
+            hint={t("invoices.draft.noteHint")}
+          />
+        </Section>
+      </Columns>
+    </IssueScreen>
+  );
+}
