@@ -10,7 +10,7 @@ match /companies/{companyId}/syncJobs/{jobId} {
 }
 
 match /companies/{companyId}/orderSyncJobs/{jobId} {
-  allow read: if hasRole(companyId, ['admin', 'sales']);
+  allow read: if isMember(companyId);
 }
 
 match /companies/{companyId}/apiKeys/{keyId} {

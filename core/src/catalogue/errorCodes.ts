@@ -1,1 +1,1 @@
-export const CATALOGUE_ERROR_CODES = [] as const;
+export const CATALOGUE_ERROR_CODES = ["catalogue-not-connected"] as const;

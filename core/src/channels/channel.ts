@@ -5,8 +5,7 @@ import type { ErrorDetails } from "../common/errors";
 import { createTextSchema, withErrorCode } from "../common/validation";
 import { PART_CONDITIONS } from "../stock/part";
 
-export const CHANNEL_KINDS = ["marketplace", "store", "website", "invoicing"] as const;
-export type ChannelKind = (typeof CHANNEL_KINDS)[number];
+export type ChannelKind = "marketplace" | "store" | "website" | "invoicing";
 
 /** Fixed id of the company's own storefront, which has no provider. */
 export const STORE_CHANNEL_ID = "store";
@@ -42,7 +41,7 @@ export interface Channel extends CompanyRecord, ChannelSettings {
   enabled: boolean;
   /** True once the provider has accepted the connection. Required for `enabled` with a provider. */
   isConnected: boolean;
-  /** True if buyers on this channel pay exactly the listed price. */
+  /** As the provider reported it when the connection was last saved. See `hasGrossPrices`. */
   pricesIncludeVat: boolean;
   /** True if the channel was disabled with the option to withdraw its listings. */
   withdrawsListings: boolean;
@@ -94,4 +93,9 @@ export function isSyncActive(channel: Channel): boolean {
   return (
     hasListings(channel) && channel.isConnected && (channel.enabled || channel.withdrawsListings)
   );
+}
+
+/** True if buyers pay exactly the listed price. Built-in channels follow the company's setting. */
+export function hasGrossPrices(channel: Channel, company: { pricesIncludeVat: boolean }): boolean {
+  return channel.providerId === null ? company.pricesIncludeVat : channel.pricesIncludeVat;
 }

@@ -1,6 +1,11 @@
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
-import { getChannelPriceCents, type OfferTerms } from "./offer";
+import {
+  getChannelPriceCents,
+  getStockExclusionReason,
+  type OfferTerms,
+  UNRESTRICTED_TERMS,
+} from "./offer";
 import { getAvailableQuantity, type Part } from "../stock/part";
 import type { Vehicle } from "../vehicles/vehicle";
 
@@ -52,4 +57,17 @@ export function toPublicPart(
     availableQuantity: getAvailableQuantity(part),
     vehicle: vehicle ? pick(vehicle, PUBLIC_VEHICLE_FIELDS) : null,
   };
+}
+
+function getVisibleState(part: ChannelPart | undefined): object | null {
+  if (!part || getStockExclusionReason(part) !== null) return null;
+  return { ...toPublicPart(part, null, UNRESTRICTED_TERMS), vehicleId: part.vehicleId };
+}
+
+/** False if no channel, whatever its terms, can distinguish `before` from `after`. */
+export function hasVisibleChange(
+  before: ChannelPart | undefined,
+  after: ChannelPart | undefined,
+): boolean {
+  return !isEqual(getVisibleState(before), getVisibleState(after));
 }

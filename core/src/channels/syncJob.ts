@@ -89,3 +89,18 @@ export function getStatusAfterError(
   const delayMs = Math.max(minutesToMilliseconds(delayMinutes), getRetryAfterMs(error));
   return { ...status, state: "pending", nextAttemptAt: addMilliseconds(now, delayMs) };
 }
+
+/** True if `error` concerns the provider or the account instead of one listing or order. */
+export function isChannelError(error: unknown): boolean {
+  const { code } = getErrorDetails(error);
+  return (
+    isRetryableError(error) ||
+    code === "provider-unauthorized" ||
+    code === "provider-settings-incomplete"
+  );
+}
+
+/** True if the job is due at `now` and no worker holds its lease. */
+export function isJobReady({ nextAttemptAt, leaseExpiresAt }: SyncJob, now: Date): boolean {
+  return nextAttemptAt !== null && nextAttemptAt <= now && (leaseExpiresAt ?? now) <= now;
+}

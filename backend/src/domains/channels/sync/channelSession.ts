@@ -1,0 +1,20 @@
+import type { ChannelConnector } from "@bielora/core/channels/connector";
+
+import type { CompanyContext } from "../../../auth/context";
+import { type OpenConnection, openConnection } from "../connection/openConnection";
+import { requireProvider } from "../connection/providers";
+
+export interface ChannelSession extends CompanyContext {
+  channelId: string;
+  connector: ChannelConnector;
+  connection: OpenConnection;
+}
+
+export async function openChannelSession(
+  context: CompanyContext,
+  channelId: string,
+): Promise<ChannelSession> {
+  const connection = await openConnection(context, channelId);
+  const connector = requireProvider(context.channelConnectors, connection.record.providerId);
+  return { ...context, channelId, connector, connection };
+}

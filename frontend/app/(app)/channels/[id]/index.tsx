@@ -1,0 +1,4 @@
+import { withPermission } from "../../../../src/components/navigation/withPermission";
+import { ChannelScreen } from "../../../../src/domains/channels/screens/ChannelScreen";
+
+export default withPermission("channels.manage", ChannelScreen);

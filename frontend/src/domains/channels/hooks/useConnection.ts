@@ -1,0 +1,11 @@
+import type { ConnectionSummary } from "@bielora/core/channels/connectionForm";
+
+import { useRequest } from "../../../hooks/useRequest";
+import type { RemoteData } from "../../../hooks/useSubscription";
+import { callOperation } from "../../../services/callOperation";
+
+export function useConnection(connectionId: string): RemoteData<ConnectionSummary | null> {
+  return useRequest(`connection/${connectionId}`, () =>
+    callOperation("channels", "getConnection", { connectionId }),
+  );
+}
