@@ -1,10 +1,43 @@
+import type { PhotoSize } from "@bielora/core/photos/photo";
+import { onRequest } from "firebase-functions/https";
+
 import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
+import { readPhotoBytes } from "../domains/photos/readPhotoBytes";
+import { sweepOrphanedPhotos } from "../domains/photos/sweepOrphanedPhotos";
 
-export const PHOTO_TASKS: ScheduledTask[] = [];
+export const PHOTO_TASKS: ScheduledTask[] = [
+  { name: "sweepPhotos", intervalMinutes: 60, run: sweepOrphanedPhotos },
+];
+
+/** The path that `getPhotoUrl` builds: company id, size and photo id. */
+const PHOTO_PATH = /^\/([A-Za-z0-9-]{1,64})\/(full|thumbnail)\/([A-Za-z0-9-]{1,64})\.jpg$/;
+
+const PHOTO_HEADERS = {
+  "Content-Type": "image/jpeg",
+  "Cache-Control": "public, max-age=31536000, immutable",
+  // A member chooses the bytes, so a browser must never treat them as anything but an image.
+  "X-Content-Type-Options": "nosniff",
+  "Content-Security-Policy": "default-src 'none'; sandbox",
+};
 
 export function createPhotoFunctions(
-  _getDependencies: DependenciesProvider,
+  getDependencies: DependenciesProvider,
 ): Record<string, unknown> {
-  return {};
+  return {
+    // Public, because marketplaces fetch photos by URL. CORS lets the web app crop one.
+    photo: onRequest({ cors: true, invoker: "public" }, async (request, response) => {
+      if (request.method !== "GET" && request.method !== "HEAD") {
+        response.set("Allow", "GET, HEAD").sendStatus(405);
+        return;
+      }
+      const [, companyId, size, photoId] = PHOTO_PATH.exec(request.path) ?? [];
+      const bytes =
+        companyId &&
+        photoId &&
+        (await readPhotoBytes({ ...getDependencies(), companyId }, photoId, size as PhotoSize));
+      if (bytes) response.set(PHOTO_HEADERS).send(bytes);
+      else response.set("Cache-Control", "no-store").sendStatus(404);
+    }),
+  };
 }

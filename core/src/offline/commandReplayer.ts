@@ -11,14 +11,13 @@ import { getCommandReads } from "./runCommand";
  */
 function dependsOn(command: QueuedCommand, rejected: QueuedCommand): boolean {
   const writeByKey = new Map(
-    rejected.writes
-      .filter((write) => isReplicated(write.collectionName))
-      .map((write) => [getRecordKey(write.collectionName, write.id), write]),
+    rejected.writes.map((write) => [getRecordKey(write.collectionName, write.id), write]),
   );
   return getCommandReads(command).some(({ collection, id, expectedVersion }) => {
     const write = writeByKey.get(getRecordKey(collection.name, id));
     if (!write) return false;
-    return write.type === "set" || (expectedVersion !== undefined && "version" in write.fields);
+    const isCreation = write.type === "set" && isReplicated(collection.name);
+    return isCreation || (expectedVersion !== undefined && "version" in write.fields);
   });
 }
 

@@ -71,13 +71,13 @@ export class LocalView {
     const overlay = new Overlay(this.commands);
     // Starting from the clock orders the commands of two tabs as the user saved them.
     const firstSequence = Math.max(Date.now(), (this.commands.at(-1)?.sequence ?? 0) + 1);
-    return submitted.map((command, index) => {
+    return submitted.map((unparsed, index) => {
+      const command = { ...unparsed, input: parseCommandInput(unparsed) };
       const records = getCommandReads(command).map(({ collection: { name }, id }) =>
         overlay.applyToRecord(name, id, this.getServerRecord(name, id)),
       );
       const queued: QueuedCommand = {
         ...command,
-        input: parseCommandInput(command),
         sequence: firstSequence + index,
         status: "pending",
         writes: getCommandWrites(command, scope, records, new Date(command.submittedAt)),

@@ -43,8 +43,9 @@ export function parseCommandInput(command: SubmittedCommand): unknown {
   return parseInput(getDefinition(command).input, command.input);
 }
 
+/** `command.input` must have been parsed, as that of every queued command has. */
 export function getCommandReads(command: SubmittedCommand): RecordRead[] {
-  return getDefinition(command).getReads(parseCommandInput(command));
+  return getDefinition(command).getReads(command.input);
 }
 
 /** `records` holds the result of each of `getCommandReads(command)`, in the same order. */

@@ -1,6 +1,6 @@
-import { memoize, uniqBy } from "es-toolkit";
+import { isEqual, memoize, sortBy, uniqBy } from "es-toolkit";
 
-import { compactText } from "./normalizeText";
+import { compactText, tokenizeText } from "./normalizeText";
 import { SearchIndex, type SearchResult } from "./searchIndex";
 import { LANGUAGES } from "../common/language";
 import { getAvailableQuantity, type Part, type PartCondition, type PartSide } from "../stock/part";
@@ -64,14 +64,21 @@ function getVehicleTag(vehicleId: string): string {
   return `vehicle:${vehicleId}`;
 }
 
+/** Orders "A-2" before "A-10". Intl.Collator would cross into native code per comparison on Hermes. */
 function sortNames(names: string[]): string[] {
-  return names.sort(new Intl.Collator(undefined, { numeric: true }).compare);
+  const entries = names.map((name) => {
+    const words = tokenizeText(name).join(" ");
+    return { name, key: words.replace(/\d+/g, (digits) => digits.padStart(10, "0")) };
+  });
+  return sortBy(entries, ["key"]).map((entry) => entry.name);
 }
 
 /** Searches parts by their own fields and by those of their donor vehicle. */
 export class PartSearch {
   private readonly index = new SearchIndex<Part>();
   private readonly donorById = new Map<string | null, Donor>();
+  /** Facets depend only on the donors and the tags in use, which most changes leave alone. */
+  private facetCache: { tags: string[]; getFacets(make: string): PartFacets } | null = null;
 
   setPart(part: Part): void {
     const donor = this.donorById.get(part.vehicleId);
@@ -107,6 +114,7 @@ export class PartSearch {
     const text = `${make} ${model} ${year} ${plate}`;
     if (this.donorById.get(id)?.text === text) return;
     this.donorById.set(id, { plate, make, model, text, tags: getTags({ make, model }) });
+    this.facetCache = null;
     for (const part of this.index.getTaggedItems(getVehicleTag(id))) this.setPart(part);
   }
 
@@ -118,7 +126,15 @@ export class PartSearch {
 
   /** Returns the values that at least one part has. A `make` limits the models to that make's. */
   getFacets(make?: string | null): PartFacets {
-    const tags = new Set(this.index.getTags());
+    const tags = this.index.getTags();
+    if (!this.facetCache || !isEqual(tags, this.facetCache.tags)) {
+      const getFacets = memoize((name: string) => this.buildFacets(new Set(tags), name));
+      this.facetCache = { tags, getFacets };
+    }
+    return this.facetCache.getFacets(make ?? "");
+  }
+
+  private buildFacets(tags: Set<string>, make: string): PartFacets {
     const locations = [...tags]
       .filter((tag) => tag.startsWith(LOCATION_TAG_PREFIX))
       .map((tag) => this.index.getTaggedItems(tag)[0]!.location);

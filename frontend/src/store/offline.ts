@@ -2,6 +2,7 @@ import type { CollectionDefinition, CompanyRecord } from "@bielora/core/common/c
 import { DomainError } from "@bielora/core/common/errors";
 import type { CommandInput, CommandRequest, CommandType } from "@bielora/core/offline/commands";
 import type { LocalDatabase } from "@bielora/core/offline/localDatabase";
+import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import type { PartFilters } from "@bielora/core/search/partSearch";
 import type { SearchResult } from "@bielora/core/search/searchIndex";
 import type { Part } from "@bielora/core/stock/part";
@@ -39,6 +40,11 @@ export function submitCommands(
   options: SubmitOptions = {},
 ): Promise<void> {
   return requireDatabase().submitCommands(requests, options.replaces);
+}
+
+/** Queues a rejected command again, unchanged. */
+export function retryCommand({ id, type, input }: QueuedCommand): Promise<void> {
+  return requireDatabase().submitCommands([{ type, input }], id);
 }
 
 export function discardCommands(rejectedIds: string[]): Promise<void> {

@@ -3,6 +3,7 @@ import { type ReactNode, useLayoutEffect } from "react";
 import { SyncBar } from "./SyncBar";
 import { useSession } from "../../../hooks/useSession";
 import { startOfflineRuntime } from "../../../store/offlineRuntime";
+import { usePreparedStockNumbers } from "../../stock/hooks/usePreparedStockNumbers";
 
 /** Runs the replica and the command queue for the screens inside it, under the sync bar. */
 export function OfflineBoundary({ children }: { children: ReactNode }): ReactNode {
@@ -13,6 +14,7 @@ export function OfflineBoundary({ children }: { children: ReactNode }): ReactNod
     () => startOfflineRuntime({ userId, companyId }, role),
     [userId, companyId, role],
   );
+  usePreparedStockNumbers();
   return (
     <>
       <SyncBar />
