@@ -25,3 +25,16 @@ export function buildPartUpdate(
       quantity === loadedPart.quantity ? null : { quantity, expectedQuantity: loadedPart.quantity },
   };
 }
+
+/** After a conflict: fields that changed on the server take the stored value, and the rest keep the user's input. */
+export function rebasePartForm(
+  values: PartFormValues,
+  loadedPart: Part,
+  latestPart: Part,
+): PartFormValues {
+  const serverChanges = pickBy(
+    latestPart,
+    (value, fieldName) => !isEqual(value, loadedPart[fieldName]),
+  );
+  return { ...values, ...serverChanges };
+}

@@ -25,6 +25,7 @@ import { useLanguage } from "../../../hooks/useLanguage";
 import { useLocalRecord } from "../../../hooks/useReplica";
 import { useSession } from "../../../hooks/useSession";
 import { PhotosField } from "../../photos/components/PhotosField";
+import { VehiclePickerField } from "../../vehicles/components/VehiclePickerField";
 import { SaleRestrictionNotice } from "../../waste/components/SaleRestrictionNotice";
 import { useGeneratedTitle } from "../hooks/useGeneratedTitle";
 
@@ -46,6 +47,7 @@ function IdentitySection({ form, donor }: SectionProps): ReactNode {
   }));
   return (
     <Section>
+      <VehiclePickerField control={control} name="vehicleId" label={t("stock.fields.vehicleId")} />
       <Columns>
         <SelectField
           control={control}

@@ -1,11 +1,18 @@
 import { type Part, PARTS } from "@bielora/core/stock/part";
-import { buildPartUpdate, partFormSchema, type PartFormValues } from "@bielora/core/stock/partForm";
+import {
+  buildPartUpdate,
+  partFormSchema,
+  type PartFormValues,
+  rebasePartForm,
+} from "@bielora/core/stock/partForm";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Notice } from "../../../components/feedback/Notice";
 import { FormScreen } from "../../../components/forms/FormScreen";
 import { RecordScreen } from "../../../components/layout/RecordScreen";
+import { Button } from "../../../components/ui/Button";
 import { useReplicaRecord } from "../../../hooks/useReplica";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { submitCommand } from "../../../store/offline";
@@ -24,6 +31,10 @@ function EditPartForm({ latestPart }: { latestPart: Part }): ReactNode {
     photos: reopened?.input.photos ?? loadedPart.photos,
   });
 
+  // The user's own save changes the version too.
+  const { isSubmitting, isSubmitted } = form.formState;
+  const isStale = latestPart.version !== loadedPart.version && !isSubmitting && !isSubmitted;
+
   async function updatePart(values: PartFormValues): Promise<void> {
     await submitCommand("updatePart", buildPartUpdate(loadedPart, values), {
       replaces: reopened?.id,
@@ -33,7 +44,9 @@ function EditPartForm({ latestPart }: { latestPart: Part }): ReactNode {
 
   function reloadPart(): void {
     setLoadedPart(latestPart);
-    form.reset(latestPart);
+    form.reset(rebasePartForm(form.getValues(), loadedPart, latestPart), {
+      keepDefaultValues: true,
+    });
   }
 
   return (
@@ -44,6 +57,15 @@ function EditPartForm({ latestPart }: { latestPart: Part }): ReactNode {
       onSubmit={updatePart}
       onReload={reloadPart}
     >
+      {isStale && (
+        <Notice
+          tone="warning"
+          message={t("common.errors.version-conflict")}
+          action={
+            <Button variant="text" icon="refresh" label={t("common.reload")} onPress={reloadPart} />
+          }
+        />
+      )}
       <PartFormSections form={form} />
     </FormScreen>
   );
