@@ -59,7 +59,7 @@ test("a sale sent twice ships once and uses one invoice number", async () => {
 
 test.each([
   { line: { qty: 2 }, code: "insufficient-stock" },
-  { line: { vatRateBps: 0 }, code: "invoice-zero-rate" },
+  { line: { treatment: "export" }, code: "invoice-treatment-not-applicable" },
 ])("a sale that fails with $code changes nothing", async ({ line, code }) => {
   const part = await insertPart(yard, { quantity: 1 });
   const sale = buildSale(buildOrderLine(part, line));

@@ -1,10 +1,7 @@
 import { onDocumentUpdated, onDocumentWritten } from "firebase-functions/firestore";
 
 import type { DependenciesProvider } from "../dependencies";
-import type { ScheduledTask } from "./scheduledTask";
 import { refreshOrderRevenue } from "../domains/reports/refreshOrderRevenue";
-
-export const REPORT_TASKS: ScheduledTask[] = [];
 
 export function createReportFunctions(
   getDependencies: DependenciesProvider,

@@ -60,5 +60,9 @@ export async function completeCounterSale(
       ? readCompletedSale(context, transaction, order, sale)
       : writeCounterSale(context, transaction, sale);
   });
-  return { invoiceId: invoice.id, totalCents: invoice.totalCents };
+  return {
+    invoiceId: invoice.id,
+    invoiceNumber: invoice.legalNumber,
+    totalCents: invoice.totalCents,
+  };
 }

@@ -1,1 +1,4 @@
-export { MoreScreen as default } from "../../../src/components/navigation/MoreScreen";
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { DashboardScreen } from "../../../src/domains/dashboard/screens/DashboardScreen";
+
+export default withPermission("company.read", DashboardScreen);

@@ -1,1 +1,4 @@
-export { MoreScreen as default } from "../../../src/components/navigation/MoreScreen";
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { OrderListScreen } from "../../../src/domains/orders/screens/OrderListScreen";
+
+export default withPermission("orders.manage", OrderListScreen);

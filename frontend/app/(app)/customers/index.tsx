@@ -1,0 +1,4 @@
+import { withPermission } from "../../../src/components/navigation/withPermission";
+import { CustomerListScreen } from "../../../src/domains/customers/screens/CustomerListScreen";
+
+export default withPermission("customers.manage", CustomerListScreen);

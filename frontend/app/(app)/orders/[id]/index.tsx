@@ -1,0 +1,4 @@
+import { withPermission } from "../../../../src/components/navigation/withPermission";
+import { OrderDetailScreen } from "../../../../src/domains/orders/screens/OrderDetailScreen";
+
+export default withPermission("orders.manage", OrderDetailScreen);

@@ -1,0 +1,74 @@
+import type { CounterSale, CounterSaleResult } from "@bielora/core/orders/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OrderLineSummary } from "./OrderLineSummary";
+import { OrderTotals } from "./OrderTotals";
+import { Dialog } from "../../../components/feedback/Dialog";
+import { ErrorNotice } from "../../../components/feedback/Notice";
+import { AppText } from "../../../components/ui/AppText";
+import { Button } from "../../../components/ui/Button";
+import { DetailRow } from "../../../components/ui/DetailRow";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { callOperation } from "../../../services/callOperation";
+import { MissingDetailsDialog } from "../../invoices/components/MissingDetailsDialog";
+
+interface CounterSaleDialogProps {
+  sale: CounterSale;
+  customerName: string;
+  onCompleted(result: CounterSaleResult): void;
+  onClose(): void;
+}
+
+/** Summarizes `sale` and completes it, first asking for any detail that its invoice lacks. */
+export function CounterSaleDialog({
+  sale,
+  customerName,
+  onCompleted,
+  onClose,
+}: CounterSaleDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const completion = useAsyncAction(async () =>
+    onCompleted(await callOperation("orders", "completeCounterSale", sale)),
+  );
+  if (completion.error?.code === "invoice-details-missing") {
+    return (
+      <MissingDetailsDialog
+        error={completion.error}
+        customerId={sale.fields.customerId}
+        onClose={completion.clearError}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title={t("orders.counterSale.summaryTitle")}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label={t("common.back")}
+            isDisabled={completion.isRunning}
+            onPress={onClose}
+          />
+          <Button
+            label={t("orders.counterSale.complete")}
+            isLoading={completion.isRunning}
+            onPress={completion.run}
+          />
+        </>
+      }
+    >
+      <ErrorNotice error={completion.error} />
+      <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
+      <OrderLineSummary lines={sale.fields.lines} />
+      <DetailRow label={t("customers.title")} value={customerName} />
+      <DetailRow
+        label={t("orders.counterSale.paymentMethod")}
+        value={t(`invoices.paymentMethods.${sale.paymentMethod}`)}
+      />
+      <OrderTotals order={sale.fields} />
+    </Dialog>
+  );
+}

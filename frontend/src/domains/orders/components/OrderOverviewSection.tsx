@@ -1,0 +1,67 @@
+import { formatPostalAddress } from "@bielora/core/customers/postalAddress";
+import type { Order } from "@bielora/core/orders/order";
+import { compact } from "es-toolkit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OrderBadges } from "./OrderBadges";
+import { Section } from "../../../components/layout/Section";
+import { LinkItem } from "../../../components/navigation/LinkItem";
+import { DetailRow } from "../../../components/ui/DetailRow";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListItem } from "../../../components/ui/ListItem";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useLanguage } from "../../../hooks/useLanguage";
+import { useChannelNames } from "../hooks/useChannelNames";
+
+const TIMESTAMP_FIELDS = ["createdAt", "confirmedAt", "shippedAt", "cancelledAt"] as const;
+
+export function OrderOverviewSection({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDateTime } = useFormatters();
+  const { getChannelName } = useChannelNames();
+  const { recipient } = order;
+  return (
+    <Section>
+      <OrderBadges order={order} />
+      {order.customerId ? (
+        <LinkItem
+          href={`/customers/${order.customerId}`}
+          icon="account-outline"
+          title={order.customerName}
+        />
+      ) : (
+        <ListItem
+          variant="plain"
+          title={t("customers.walkIn")}
+          leading={<IconTile icon="walk" tone="neutral" />}
+        />
+      )}
+      <DetailRow label={t("orders.fields.channel")} value={getChannelName(order.channel)} />
+      {TIMESTAMP_FIELDS.map((field) => (
+        <DetailRow
+          key={field}
+          label={t(`orders.fields.${field}`)}
+          value={order[field] && formatDateTime(order[field])}
+        />
+      ))}
+      {recipient && (
+        <DetailRow
+          label={t("orders.deliverTo")}
+          value={compact([
+            recipient.name,
+            formatPostalAddress(recipient, language),
+            recipient.phone,
+          ]).join("\n")}
+        />
+      )}
+      <DetailRow label={t("orders.fields.carrier")} value={order.carrier} />
+      <DetailRow
+        isMonospace
+        label={t("orders.fields.trackingNumber")}
+        value={order.trackingNumber}
+      />
+    </Section>
+  );
+}
