@@ -13,7 +13,9 @@ export default defineConfig({
       {
         test: {
           name: "unit",
-          include: ["{core,connectors,backend,dev,scripts,test/connectors}/**/*.test.ts"],
+          include: [
+            "{core,connectors,backend,dev,scripts,test/connectors,test/offline}/**/*.test.ts",
+          ],
           testTimeout: 60_000,
         },
       },

@@ -1,5 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
+import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { create } from "zustand";
+
+import { getServices } from "../services/services";
 
 interface ConnectivityState {
   hasNetwork: boolean;
@@ -16,9 +19,18 @@ export function selectIsOnline(state: ConnectivityState): boolean {
   return state.hasNetwork && state.isServerReachable;
 }
 
+/** On React Native, Firestore has no network monitor and waits up to 60 s before it reconnects. */
+async function reconnectFirestore(): Promise<void> {
+  const { firestore } = getServices();
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}
+
 export function startConnectivityMonitor(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) =>
-    useConnectivityStore.setState({ hasNetwork: isConnected !== false }),
-  );
+  return NetInfo.addEventListener(({ isConnected }) => {
+    const hasNetwork = isConnected !== false;
+    if (hasNetwork && !useConnectivityStore.getState().hasNetwork) void reconnectFirestore();
+    useConnectivityStore.setState({ hasNetwork });
+  });
 }

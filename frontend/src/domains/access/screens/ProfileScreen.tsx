@@ -6,6 +6,7 @@ import { ErrorNotice } from "../../../components/feedback/Notice";
 import { Select } from "../../../components/forms/SelectField";
 import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
+import { LinkItem } from "../../../components/navigation/LinkItem";
 import { Badge } from "../../../components/ui/Badge";
 import { IconButton } from "../../../components/ui/IconButton";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -51,6 +52,9 @@ export function ProfileScreen(): ReactNode {
           hint={t("access.profile.languageHint")}
         />
         <ErrorNotice error={languageChange.error} />
+      </Section>
+      <Section>
+        <LinkItem href="/sync" icon="cloud-sync-outline" title={t("offline.title")} />
       </Section>
       {isSmsAvailable && <PhoneSection />}
       <AccountSection />
