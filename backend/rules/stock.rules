@@ -1,11 +1,11 @@
-match /companies/{companyId}/parts/{partId} {
-  // Rules cannot iterate. Splitting the joined list restores it only if every item is a string.
-  function isTextList(items, maxCount, itemPattern) {
-    return items is list && items.size() <= maxCount && (items.size() == 0
-      || (items.join('\n').split('\n') == items
-        && (items.join('\n') + '\n').matches('(' + itemPattern + '\n)+')));
-  }
+// Rules cannot iterate. Splitting the joined list restores it only if every item is a string.
+function isTextList(items, maxCount, itemPattern) {
+  return items is list && items.size() <= maxCount && (items.size() == 0
+    || (items.join('\n').split('\n') == items
+      && (items.join('\n') + '\n').matches('(' + itemPattern + '\n)+')));
+}
 
+match /companies/{companyId}/parts/{partId} {
   function hasValidFields(part) {
     return isRequiredText(part.title, 200)
       && part.condition in ['used', 'new', 'reman']

@@ -8,7 +8,8 @@ import {
 } from "@bielora/core/stock/partNames";
 import { PART_TYPES } from "@bielora/core/stock/partTypes";
 import { type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicle";
-import type { ReactNode } from "react";
+import { union } from "es-toolkit";
+import type { ComponentProps, ReactNode } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -24,6 +25,7 @@ import { Section } from "../../../components/layout/Section";
 import { useLanguage } from "../../../hooks/useLanguage";
 import { useLocalRecord } from "../../../hooks/useReplica";
 import { useSession } from "../../../hooks/useSession";
+import { CatalogueLookup } from "../../catalogue/components/CatalogueLookup";
 import { PhotosField } from "../../photos/components/PhotosField";
 import { VehiclePickerField } from "../../vehicles/components/VehiclePickerField";
 import { SaleRestrictionNotice } from "../../waste/components/SaleRestrictionNotice";
@@ -121,9 +123,19 @@ function StockSection({ form: { control } }: Pick<SectionProps, "form">): ReactN
   );
 }
 
-function ReferencesSection({ form }: SectionProps): ReactNode {
+function ReferencesSection({ form, donor }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
+  const [oeRef, title] = useWatch({ control, name: ["oeRef", "title"] });
+
+  const applyMatch: ComponentProps<typeof CatalogueLookup>["onApply"] = (match) => {
+    const options = { shouldDirty: true, shouldValidate: true };
+    if (!title) form.setValue("title", match.title, options);
+    if (match.oeRef) form.setValue("oeRef", match.oeRef, options);
+    form.setValue("iamRefs", union(form.getValues("iamRefs"), match.iamRefs), options);
+    if (match.priceCents && !form.getValues("priceCents"))
+      form.setValue("priceCents", match.priceCents, options);
+  };
 
   return (
     <Section title={t("stock.form.references")}>
@@ -131,6 +143,7 @@ function ReferencesSection({ form }: SectionProps): ReactNode {
         <TextField control={control} name="oeRef" kind="code" label={t("stock.fields.oeRef")} />
         <TextField control={control} name="brand" label={t("stock.fields.brand")} />
       </Columns>
+      <CatalogueLookup reference={oeRef} title={title} vehicle={donor} onApply={applyMatch} />
       <TextListField
         control={control}
         name="iamRefs"

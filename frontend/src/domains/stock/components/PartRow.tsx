@@ -20,6 +20,7 @@ import { useLanguage } from "../../../hooks/useLanguage";
 import { useLocalRecord } from "../../../hooks/useReplica";
 import { usePalette } from "../../../theme/theme";
 import { RADIUS, SPACING } from "../../../theme/tokens";
+import { ChannelBadges } from "../../channels/components/ChannelBadges";
 import { PhotoThumbnail } from "../../photos/components/PhotoThumbnail";
 
 const THUMBNAIL_SIZE = 48;
@@ -47,6 +48,7 @@ function CardContent({ part }: { part: Part }): ReactNode {
           <Badge tone="info" label={getConditionName(part.condition, language)} />
         )}
         <PartStatusBadges part={part} />
+        <ChannelBadges part={part} />
       </Row>
     </View>
   );
@@ -64,6 +66,7 @@ function TableCells({ part }: { part: Part }): ReactNode {
         <Row style={styles.badges}>
           <PartCodes part={part} />
           <PartStatusBadges part={part} />
+          <ChannelBadges part={part} />
         </Row>
       </View>
       <View style={styles.originColumn}>

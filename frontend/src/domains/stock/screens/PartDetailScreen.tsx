@@ -15,6 +15,7 @@ import { useReplicaRecord } from "../../../hooks/useReplica";
 import { usePermission } from "../../../hooks/useSession";
 import { callOperation } from "../../../services/callOperation";
 import { showToast } from "../../../store/toast";
+import { PartListingsSection } from "../../channels/components/PartListingsSection";
 import { PrintLabelsDialog } from "../../labels/components/PrintLabelsDialog";
 import { SaleRestrictionNotice } from "../../waste/components/SaleRestrictionNotice";
 import { AdjustQuantityDialog } from "../components/AdjustQuantityDialog";
@@ -73,6 +74,7 @@ function PartDetail({ part }: { part: Part }): ReactNode {
           <PartDetailsSection part={part} />
         </>
         <>
+          <PartListingsSection part={part} />
           <PartHistorySection partId={part.id} />
           <ButtonRow>
             <Button

@@ -12,6 +12,7 @@ import { Button } from "../../../components/ui/Button";
 import { RecordList } from "../../../components/ui/RecordList";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { usePartSearch } from "../../../hooks/usePartSearch";
+import { ChannelBadgesProvider } from "../../channels/components/ChannelBadges";
 import { ScanField } from "../../scanning/components/ScanField";
 import { useScanSearch } from "../../scanning/hooks/useScanSearch";
 import { AdjustQuantityDialog } from "../components/AdjustQuantityDialog";
@@ -126,19 +127,22 @@ export function StockListScreen(): ReactNode {
       <StockFilterBar />
       <View style={styles.list}>
         {isWide && search.totalCount > 0 && <PartTableHeader />}
-        <RecordList
-          source={search}
-          isDense={isWide}
-          renderRecord={(part) => (
-            <PartRow
-              part={part}
-              isSelected={selectedIds?.has(part.id)}
-              onPress={selectedIds ? togglePart : openPart}
-              onAdjust={setAdjustedPart}
-            />
-          )}
-          emptyState={isFiltered || searchField.value ? <NoMatchState /> : <EmptyStock />}
-        />
+        <ChannelBadgesProvider>
+          {" "}
+          <RecordList
+            source={search}
+            isDense={isWide}
+            renderRecord={(part) => (
+              <PartRow
+                part={part}
+                isSelected={selectedIds?.has(part.id)}
+                onPress={selectedIds ? togglePart : openPart}
+                onAdjust={setAdjustedPart}
+              />
+            )}
+            emptyState={isFiltered || searchField.value ? <NoMatchState /> : <EmptyStock />}
+          />
+        </ChannelBadgesProvider>
       </View>
       {adjustedPart && (
         <AdjustQuantityDialog part={adjustedPart} onClose={() => setAdjustedPart(null)} />
