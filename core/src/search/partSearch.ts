@@ -39,7 +39,7 @@ export const getPartTypeText = memoize((partType: string | null) =>
   LANGUAGES.map((language) => getPartTypeName(partType, language)).join(" "),
 );
 
-const getSideText = memoize((side: PartSide | null) =>
+export const getSideText = memoize((side: PartSide | null) =>
   side ? LANGUAGES.map((language) => getSideName(side, language)).join(" ") : "",
 );
 

@@ -1,0 +1,143 @@
+import { CURSOR_OVERLAP_MS, LISTENER_LIMIT } from "@bielora/core/offline/replicaSync";
+import { PARTS } from "@bielora/core/stock/part";
+import { range, sortBy } from "es-toolkit";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+
+import { buildPart, Device, startSyncedDevice, waitUntilIdle } from "./support/device";
+import { FakeServer } from "./support/fakeServer";
+
+const PART_COUNT = 3 * LISTENER_LIMIT;
+
+let server: FakeServer;
+
+function buildParts(count: number, quantity = 5) {
+  return range(count).map((index) => buildPart(`P${index}`, quantity));
+}
+
+function getStatus(device: Device) {
+  return device.database.getStatuses()[PARTS.name];
+}
+
+function expectEqualToServer(device: Device): void {
+  expect(sortBy(device.database.view.getRecords(PARTS), ["id"])).toEqual(
+    sortBy(server.getRecords(PARTS), ["id"]),
+  );
+}
+
+async function reconnectDevice(device: Device): Promise<void> {
+  await device.setOnline(true);
+  await waitUntilIdle();
+}
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  server = new FakeServer();
+  server.putRecords(PARTS, buildParts(PART_COUNT));
+  await waitUntilIdle();
+});
+
+afterEach(() => vi.useRealTimers());
+
+test("the first download reports progress and is usable as it arrives", async () => {
+  const device = new Device(server);
+  await device.setOnline(true);
+  while (!getStatus(device)?.progress) await vi.advanceTimersToNextTimerAsync();
+
+  expect(getStatus(device)).toMatchObject({
+    isComplete: false,
+    progress: { receivedCount: 250, totalCount: PART_COUNT },
+  });
+  expect(device.getPart("P0")).not.toBeNull();
+});
+
+test("an offline restart loads every record from storage", async () => {
+  const device = await startSyncedDevice(server);
+  await device.restartApp();
+
+  expect(getStatus(device)?.isComplete).toBe(true);
+  expectEqualToServer(device);
+});
+
+test("a restart reads only the records that changed", async () => {
+  const device = await startSyncedDevice(server);
+  await device.restartApp();
+  server.putRecords(PARTS, buildParts(10, 9));
+  server.readCount = 0;
+  await reconnectDevice(device);
+
+  expect(server.readCount).toBe(10);
+});
+
+test("more changes than the listener holds all arrive", async () => {
+  const device = await startSyncedDevice(server);
+  server.putRecords(PARTS, buildParts(LISTENER_LIMIT + 100, 9));
+  await waitUntilIdle();
+
+  expectEqualToServer(device);
+});
+
+test("a write that commits after one with a later timestamp still arrives", async () => {
+  const device = await startSyncedDevice(server);
+  const earlierTimestamp = new Date(Date.now() - CURSOR_OVERLAP_MS / 2);
+  server.putRecords(PARTS, [buildPart("P1", 9)]);
+  await vi.advanceTimersByTimeAsync(2000);
+  await device.restartApp();
+  server.putRecords(PARTS, [buildPart("P2", 9)], earlierTimestamp);
+  await reconnectDevice(device);
+
+  expect(device.getPart("P2")?.quantity).toBe(9);
+});
+
+test("a tombstone removes the part from lookups and search", async () => {
+  const device = await startSyncedDevice(server);
+  server.putRecords(PARTS, [{ ...buildPart("P1"), status: "deleted" }]);
+  await waitUntilIdle();
+
+  expect(device.getPart("P1")).toBeNull();
+  expect(device.database.view.partSearch.search("").totalCount).toBe(PART_COUNT - 1);
+});
+
+test("a change rewrites only its chunk and the manifest", async () => {
+  const device = await startSyncedDevice(server);
+  const writeSpy = vi.spyOn(device.disk.cache, "set");
+  server.putRecords(PARTS, [buildPart("P1", 9)]);
+  await waitUntilIdle();
+
+  expect(writeSpy).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ["missing", (cache: Map<string, string>, key: string) => cache.delete(key)],
+  ["corrupt", (cache: Map<string, string>, key: string) => cache.set(key, "{")],
+])("a %s chunk is downloaded and stored again", async (_name, damageEntry) => {
+  vi.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const device = await startSyncedDevice(server);
+  damageEntry(device.disk.cache, "replica/v1/user/company/parts/1");
+  await device.restartApp();
+  expect(getStatus(device)?.isComplete).toBe(false);
+
+  await reconnectDevice(device);
+  await device.restartApp();
+  expectEqualToServer(device);
+});
+
+test("a second tab takes over saving when the first one closes", async () => {
+  const firstTab = await startSyncedDevice(server);
+  const secondTab = await startSyncedDevice(server, firstTab.disk);
+  firstTab.database.close();
+  server.putRecords(PARTS, [buildPart("NEW")]);
+  await waitUntilIdle();
+  await secondTab.restartApp();
+
+  expectEqualToServer(secondTab);
+});
+
+test("starting as another user removes the previous user's replica", async () => {
+  const { database, disk } = await startSyncedDevice(server);
+  database.close();
+  const nextUser = new Device(server, disk, "next");
+  await waitUntilIdle();
+
+  expect(nextUser.database.view.getRecords(PARTS)).toEqual([]);
+  expect([...disk.cache.keys()].filter((key) => key.includes("/user/"))).toEqual([]);
+});
