@@ -1,7 +1,9 @@
 import { getVatNumber, hasWellFormedTaxId } from "../taxNumbers";
 import type { SpecialTreatment } from "../taxTreatment";
 import type { CountryRules } from "./countryRules";
-import type { Address } from "../../common/validation";
+import { type Address, emailSchema } from "../../common/validation";
+import type { Buyer } from "../invoice";
+import type { PaymentMethod } from "../paymentMethod";
 import { isCompleteAddress } from "../requiredDetails";
 
 export const NATURA_CODES: Record<SpecialTreatment, string> = {
@@ -10,6 +12,24 @@ export const NATURA_CODES: Record<SpecialTreatment, string> = {
   margin: "N5",
   reverseCharge: "N6.1",
 };
+
+export const PAYMENT_CODES: Record<PaymentMethod, string> = {
+  cash: "MP01",
+  transfer: "MP05",
+  card: "MP08",
+  marketplace: "MP08",
+};
+
+/** Tells SdI where to deliver: a recipient code, a PEC address, or the buyer's tax account. */
+export function getSdiRouting({ country, eInvoiceAddress }: Buyer): {
+  recipientCode: string;
+  pecAddress?: string;
+} {
+  if (country !== "IT") return { recipientCode: "XXXXXXX" };
+  if (/^[A-Z0-9]{7}$/i.test(eInvoiceAddress))
+    return { recipientCode: eInvoiceAddress.toUpperCase() };
+  return { recipientCode: "0000000", pecAddress: emailSchema.safeParse(eInvoiceAddress).data };
+}
 
 export function isItalianPostcode(postcode: string): boolean {
   return /^\d{5}$/.test(postcode);

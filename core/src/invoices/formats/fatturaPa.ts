@@ -1,20 +1,11 @@
 import { formatDecimal, formatUnitPrice, serializeXml, toLatin1, type XmlNode } from "./xml";
 import { DomainError } from "../../common/errors";
-import { emailSchema } from "../../common/validation";
-import { NATURA_CODES } from "../countries/italy";
+import { getSdiRouting, NATURA_CODES, PAYMENT_CODES } from "../countries/italy";
 import type { Buyer, NumberedInvoice, Seller } from "../invoice";
 import { INVOICE_TEXTS } from "../invoiceTexts";
 import { getNetBreakdown, toPositiveAmounts } from "../netLines";
-import type { PaymentMethod } from "../paymentMethod";
 import { getNationalTaxId, getVatNumber } from "../taxNumbers";
 import type { TaxCategory } from "../totals";
-
-const PAYMENT_CODES: Record<PaymentMethod, string> = {
-  cash: "MP01",
-  transfer: "MP05",
-  card: "MP08",
-  marketplace: "MP08",
-};
 
 /** 200 series of this size fit in the five base-36 digits of a transmission id. */
 const SERIES_CAPACITY = 300_000;
@@ -28,17 +19,6 @@ function getTransmissionId({ series, kind, sequence }: NumberedInvoice): string 
 
 export function getFatturaPaFileName(invoice: NumberedInvoice): string {
   return `IT${getNationalTaxId(invoice.seller)}_${getTransmissionId(invoice)}.xml`;
-}
-
-function buildRouting({ country, eInvoiceAddress }: Buyer): XmlNode {
-  if (country !== "IT") return { CodiceDestinatario: "XXXXXXX" };
-  if (/^[A-Z0-9]{7}$/i.test(eInvoiceAddress)) {
-    return { CodiceDestinatario: eInvoiceAddress.toUpperCase() };
-  }
-  return {
-    CodiceDestinatario: "0000000",
-    PECDestinatario: emailSchema.safeParse(eInvoiceAddress).data,
-  };
 }
 
 function buildAddress({ address, country }: Seller | Buyer): XmlNode {
@@ -64,13 +44,15 @@ function buildBuyerId(buyer: Buyer): XmlNode {
 function buildHeader(invoice: NumberedInvoice): XmlNode {
   const { seller, buyer } = invoice;
   if (!buyer) throw new DomainError("invoice-format-unavailable");
+  const { recipientCode, pecAddress } = getSdiRouting(buyer);
   const sellerId = { IdPaese: "IT", IdCodice: getNationalTaxId(seller) };
   return {
     DatiTrasmissione: {
       IdTrasmittente: sellerId,
       ProgressivoInvio: getTransmissionId(invoice),
       FormatoTrasmissione: "FPR12",
-      ...buildRouting(buyer),
+      CodiceDestinatario: recipientCode,
+      PECDestinatario: pecAddress,
     },
     CedentePrestatore: {
       DatiAnagrafici: {

@@ -6,7 +6,6 @@ import { getDecimalSeparator } from "@bielora/core/common/formatters";
 import { type Invoice, INVOICES } from "@bielora/core/invoices/invoice";
 import type { ProviderDocument } from "@bielora/core/invoices/invoicingConnector";
 import { listSearchTerms } from "@bielora/core/invoices/searchTerms";
-import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
 import pLimit from "p-limit";
@@ -21,6 +20,7 @@ import {
   readStoredPdf,
 } from "./externalSession";
 import type { CompanyContext } from "../../../auth/context";
+import { createSystemContext } from "../../../auth/systemContext";
 import { runWithLock } from "../../../db/lock";
 import { getCollection, readRequired } from "../../../db/references";
 import type { Dependencies } from "../../../dependencies";
@@ -173,11 +173,7 @@ export async function sweepExternalDocuments(dependencies: Dependencies): Promis
     .limit(SWEEP_PAGE_SIZE)
     .get();
   await pLimit(SWEEP_CONCURRENCY).map(dueDocuments.docs, (document) => {
-    const context = {
-      ...dependencies,
-      companyId: document.get("companyId"),
-      actorId: SYSTEM_ACTOR_ID,
-    };
+    const context = createSystemContext(dependencies, document.get("companyId"));
     return submitExternalDocument(context, document.id).catch((error) =>
       console.error(`Submitting invoice ${document.id} failed:`, error),
     );

@@ -2,7 +2,6 @@ import { DomainError, getErrorDetails } from "@bielora/core/common/errors";
 import type { VerifactuResponse } from "@bielora/core/invoices/fiscalServices";
 import { buildVerifactuXml } from "@bielora/core/invoices/formats/verifactu";
 import type { Invoice } from "@bielora/core/invoices/invoice";
-import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
 import { addSeconds } from "date-fns/addSeconds";
 import { takeWhile } from "es-toolkit";
 import pLimit from "p-limit";
@@ -15,6 +14,7 @@ import {
   VERIFACTU_SENDERS,
 } from "./certificate";
 import type { CompanyContext } from "../../../auth/context";
+import { createSystemContext } from "../../../auth/systemContext";
 import { runWithLock } from "../../../db/lock";
 import type { Dependencies } from "../../../dependencies";
 import { getInvoiceReference, stampChanges } from "../records";
@@ -101,8 +101,8 @@ export async function sweepVerifactuRecords(dependencies: Dependencies): Promise
     .get();
   await pLimit(SWEEP_CONCURRENCY).map(senders.docs, (sender) => {
     const companyId: string = sender.get("companyId");
-    return sendCompanyRecords({ ...dependencies, companyId, actorId: SYSTEM_ACTOR_ID }).catch(
-      (error) => console.error(`Sending Verifactu records of company ${companyId} failed:`, error),
+    return sendCompanyRecords(createSystemContext(dependencies, companyId)).catch((error) =>
+      console.error(`Sending Verifactu records of company ${companyId} failed:`, error),
     );
   });
 }
