@@ -36,7 +36,7 @@ export function createLocalDependencies(
     smsSender: createFakeSmsSender(fakesUrl),
     channelConnectors: createFakeChannelConnectors(fakesUrl),
     catalogueProviders: createFakeCatalogueProviders(),
-    invoicingConnectors: createFakeInvoicingConnectors(fakesUrl),
-    fiscalServices: createFakeFiscalServices(fakesUrl),
+    invoicingConnectors: createFakeInvoicingConnectors(),
+    fiscalServices: createFakeFiscalServices(),
   };
 }

@@ -4,7 +4,6 @@ import { type GlobalOptions, setGlobalOptions } from "firebase-functions/options
 import type { DependenciesProvider } from "../dependencies";
 import { createCallables } from "./callables";
 import { createChannelFunctions } from "./channelFunctions";
-import { createInvoiceFunctions } from "./invoiceFunctions";
 import { createPhotoFunctions } from "./photoFunctions";
 import { createReportFunctions } from "./reportFunctions";
 import { createSchedules } from "./schedules";
@@ -23,7 +22,6 @@ export function createFunctions(
     ...createChannelFunctions(getDependencies),
     ...createPhotoFunctions(getDependencies),
     ...createStorefrontFunctions(getDependencies),
-    ...createInvoiceFunctions(getDependencies),
     ...createWasteFunctions(getDependencies),
     ...createReportFunctions(getDependencies),
   };
