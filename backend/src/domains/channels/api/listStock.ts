@@ -47,7 +47,8 @@ async function scanParts(
   isIncluded: (part: ApiPart) => boolean,
 ): Promise<{ parts: ApiPart[]; nextCursor: string | null }> {
   const parts: ApiPart[] = [];
-  let remainingQuery = query.select(...CHANNEL_PART_FIELDS, "updatedAt");
+  // The field mask and the absent converter keep decoding cheap on pages of 1,000 parts.
+  let remainingQuery = query.withConverter(null).select(...CHANNEL_PART_FIELDS, "updatedAt");
   let skippedCount = 0;
   while (true) {
     // The skipped count so far estimates the next batch's. The extra document detects the end.
