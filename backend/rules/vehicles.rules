@@ -42,8 +42,7 @@ match /companies/{companyId}/vehicles/{vehicleId} {
       && isText(vehicle.engineCode, 30)
       && isText(vehicle.gearboxCode, 30)
       && isText(vehicle.colour, 40)
-      && vehicle.photos is list
-      && vehicle.photos.size() <= 24;
+      && isTextList(vehicle.photos, 24, '[A-Za-z0-9-]{1,64}');
   }
 
   function getKeyPath(vehicle) {

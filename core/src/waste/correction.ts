@@ -40,6 +40,9 @@ export function buildCorrection(
   { reason, wasteCode, shipment, ...values }: CorrectionFields,
   recordedBy: string,
 ): RegisterChange {
+  // A closed vehicle cannot be reopened, so its hulk cannot be cancelled.
+  if (entry.kind === "hulkSent" && values.massGrams === 0)
+    throw new DomainError("number-too-small");
   const movement: Movement = { ...entry, ...values };
   if (entry.shipment && shipment) movement.shipment = shipment;
   if (entry.kind === "wasteRemoved") {

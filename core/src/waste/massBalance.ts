@@ -76,9 +76,7 @@ export function calculateMassBalance(
   yearMovements: Movement[],
   allMovements: Movement[],
 ): MassBalance {
-  const sentHulks = yearMovements.filter(
-    ({ kind, massGrams }) => kind === "hulkSent" && massGrams > 0,
-  );
+  const sentHulks = yearMovements.filter(({ kind }) => kind === "hulkSent");
   const sentVehicleIds = new Set(sentHulks.map((hulk) => hulk.vehicleId));
   const arrivals = allMovements.filter(
     ({ kind, vehicleId }) => kind === "vehicleReceived" && sentVehicleIds.has(vehicleId),

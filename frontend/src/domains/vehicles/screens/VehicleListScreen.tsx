@@ -16,7 +16,7 @@ import { usePermission } from "../../../hooks/useSession";
 import { VehicleListItem } from "../components/VehicleListItem";
 import { useDeadlineLookup } from "../hooks/useDeadlineLookup";
 
-const FILTERS = ["all", "overdue", ...VEHICLE_STATES] as const;
+const FILTERS = ["all", "onSite", "overdue", ...VEHICLE_STATES] as const;
 type VehicleFilter = (typeof FILTERS)[number];
 
 function openNewVehicle(): void {
@@ -35,6 +35,7 @@ export function VehicleListScreen(): ReactNode {
 
   function applyFilter(filter: VehicleFilter): Vehicle[] {
     if (filter === "all") return vehicles;
+    if (filter === "onSite") return vehicles.filter((vehicle) => vehicle.state !== "closed");
     return vehicles.filter((vehicle) =>
       filter === "overdue" ? getDeadline(vehicle)?.isOverdue : vehicle.state === filter,
     );
@@ -42,6 +43,7 @@ export function VehicleListScreen(): ReactNode {
 
   function getFilterLabel(filter: VehicleFilter): string {
     if (filter === "all") return t("common.all");
+    if (filter === "onSite") return t("vehicles.onSite");
     return filter === "overdue" ? t("vehicles.deadline.overdue") : t(`vehicles.states.${filter}`);
   }
 

@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SegmentedButtons } from "react-native-paper";
 
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Screen } from "../../../components/layout/Screen";
 import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
+import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useRequest } from "../../../hooks/useRequest";
 import { callOperation } from "../../../services/callOperation";
@@ -24,34 +24,28 @@ export function WasteRegisterScreen(): ReactNode {
   const [selectedPane, setSelectedPane] = useState<Pane>("balance");
   useRequest("waste/updateRegister", () => callOperation("waste", "updateRegister", {}));
   const visiblePanes = isWide ? PANES : [selectedPane];
-  const reportAction = {
-    label: t("waste.report.open"),
-    onPress: () => router.navigate("/waste/report"),
-  };
-  const loadAction = {
-    label: t("waste.load.title"),
-    onPress: () => router.navigate("/waste/load"),
-  };
   return (
     <Screen
       title={t("common.navigation.waste")}
       isScrollable={false}
       footer={
         <ButtonRow>
-          <Button variant="secondary" {...reportAction} />
-          <Button {...loadAction} />
+          <Button
+            variant="secondary"
+            label={t("waste.report.open")}
+            onPress={() => router.navigate("/waste/report")}
+          />
+          <Button label={t("waste.load.title")} onPress={() => router.navigate("/waste/load")} />
         </ButtonRow>
       }
     >
       {!isWide && (
-        <SegmentedButtons
+        <ChipGroup
+          isStretched
+          label={t("common.navigation.waste")}
+          options={PANES.map((value) => ({ value, label: t(`waste.${value}.title`) }))}
           value={selectedPane}
-          onValueChange={setSelectedPane}
-          buttons={PANES.map((value) => ({
-            value,
-            label: t(`waste.${value}.title`),
-            labelStyle: styles.segmentLabel,
-          }))}
+          onChange={setSelectedPane}
         />
       )}
       <View style={styles.panes}>
@@ -71,7 +65,6 @@ export function WasteRegisterScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  segmentLabel: { paddingVertical: SPACING.xs },
   panes: { flex: 1, flexDirection: "row", gap: SPACING.xl },
   pane: { gap: SPACING.md },
   balance: { flex: 2 },
