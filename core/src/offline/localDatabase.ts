@@ -178,7 +178,9 @@ export class LocalDatabase {
     for (const { storage } of [...this.collections.values()].reverse()) {
       if (await storage.evictChunks()) return true;
     }
-    return false;
+    const remainingKeys = await this.options.cacheStorage.getKeys();
+    await this.options.cacheStorage.removeKeys(remainingKeys);
+    return remainingKeys.length > 0;
   }
 
   private applyConnectivity(isOnline: boolean): void {
