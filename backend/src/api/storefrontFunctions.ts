@@ -1,10 +1,15 @@
+import { onRequest } from "firebase-functions/https";
+
 import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
+import { createStoreApp } from "./storefront/storeApp";
 
 export const STOREFRONT_TASKS: ScheduledTask[] = [];
 
 export function createStorefrontFunctions(
-  _getDependencies: DependenciesProvider,
+  getDependencies: DependenciesProvider,
 ): Record<string, unknown> {
-  return {};
+  // The memory holds the search indexes. The timeout covers a large store's first index build.
+  const options = { memory: "2GiB", timeoutSeconds: 300 } as const;
+  return { store: onRequest(options, createStoreApp(getDependencies)) };
 }

@@ -1,1 +1,8 @@
-export const storefrontContract = {};
+import { z } from "zod";
+
+import { storefrontSettingsSchema } from "./storefront";
+import type { Contract } from "../common/operation";
+
+export const storefrontContract = {
+  saveStorefront: { access: "channels.manage", input: storefrontSettingsSchema, output: z.void() },
+} satisfies Contract;

@@ -1,1 +1,1 @@
-export const STOREFRONT_ERROR_CODES = [] as const;
+export const STOREFRONT_ERROR_CODES = ["invalid-store-address", "store-address-taken"] as const;

@@ -1,0 +1,29 @@
+import { openURL } from "expo-linking";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorNotice } from "../../../components/feedback/Notice";
+import { ButtonRow } from "../../../components/layout/ButtonRow";
+import { Section } from "../../../components/layout/Section";
+import { Button } from "../../../components/ui/Button";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { CopyableValue } from "../../channels/components/CopyableValue";
+
+export function StoreLinkSection({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation();
+  const opening = useAsyncAction(() => openURL(url));
+  return (
+    <Section>
+      <CopyableValue label={t("storefront.link")} value={url} />
+      <ErrorNotice error={opening.error} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={t("storefront.open")}
+          onPress={opening.run}
+        />
+      </ButtonRow>
+    </Section>
+  );
+}

@@ -1,0 +1,163 @@
+import { randomUUID } from "node:crypto";
+
+import { BUYER_LIMITS } from "@bielora/backend/domains/storefront/storeOrders";
+import { DomainError } from "@bielora/core/common/errors";
+import { ORDERS } from "@bielora/core/orders/order";
+import { PARTS } from "@bielora/core/stock/part";
+import { LINK_LIFETIME_MINUTES } from "@bielora/core/storefront/storeOrder";
+import { range } from "es-toolkit";
+import { expect, test, vi } from "vitest";
+
+import { startStore } from "./support";
+import { insertPart } from "../../../dev/seed/records/parts";
+import { listRecords } from "../../support/transfer";
+
+const SHIPPING = {
+  delivery: "shipping",
+  street: "2 Harbour Street",
+  postcode: "H91 X000",
+  city: "Galway",
+  country: "IE",
+};
+
+async function startStoreWithPart(quantity = 1) {
+  const store = await startStore({ markupBps: 2300, shippingCents: 990 });
+  await insertPart(store.yard, { sku: "A1", priceCents: 10_000, quantity });
+  const sendMail = vi.spyOn(store.yard.mailSender, "sendMail").mockResolvedValue();
+  const listMails = () => sendMail.mock.calls.map(([mail]) => mail);
+
+  function submitForm(fields = {}) {
+    return store.requestPage("/en/parts/A1/order", {
+      formId: randomUUID(),
+      name: "Harbour Garage",
+      email: "buyer@harbour.example",
+      quantity: "1",
+      delivery: "collection",
+      ...fields,
+    });
+  }
+
+  /** Submits the order form and returns the path of the mailed link. */
+  async function requestLink(fields = {}) {
+    await submitForm(fields);
+    return /\/en\/orders\/\w+/.exec(listMails().at(-1).text)[0];
+  }
+
+  const confirmLink = (path: string) => store.requestPage(path, {});
+  return { ...store, sendMail, listMails, submitForm, requestLink, confirmLink };
+}
+
+test("requesting and opening the link orders nothing", async () => {
+  const { yard, requestLink, requestPage } = await startStoreWithPart();
+  expect((await requestPage(await requestLink())).status).toBe(200);
+  expect(await listRecords(yard, ORDERS)).toEqual([]);
+});
+
+test("confirming places an order at the shown prices", async () => {
+  const { yard, requestLink, confirmLink } = await startStoreWithPart();
+  await confirmLink(await requestLink(SHIPPING));
+  expect(await listRecords(yard, ORDERS)).toMatchObject([
+    {
+      state: "confirmed",
+      channel: "store",
+      pricesIncludeVat: true,
+      shippingCents: 990,
+      lines: [{ partId: "A1", qty: 1, unitPriceCents: 12_300 }],
+      recipient: { name: "Harbour Garage", address: { city: "Galway" } },
+    },
+  ]);
+});
+
+test("the receipt tells the buyer how to pay", async () => {
+  const { requestLink, confirmLink, listMails } = await startStoreWithPart();
+  await confirmLink(await requestLink(SHIPPING));
+  const receipt = listMails().findLast((mail) => mail.to === "buyer@harbour.example");
+  expect(receipt.text).toMatch(/Transfer €132\.90 .* IBAN IE29 AIBK 9311 5212 3456 78/);
+});
+
+test("the yard is told of a new order", async () => {
+  const { yard, requestLink, confirmLink, listMails } = await startStoreWithPart();
+  await confirmLink(await requestLink());
+  expect(listMails().at(-1)).toMatchObject({
+    to: yard.company.email,
+    replyTo: "buyer@harbour.example",
+  });
+});
+
+test("submitting one form twice sends one link", async () => {
+  const { submitForm, listMails } = await startStoreWithPart();
+  await submitForm({ formId: "form" });
+  await submitForm({ formId: "form" });
+  expect(listMails()).toHaveLength(1);
+});
+
+test("confirming twice reserves once", async () => {
+  const { yard, requestLink, confirmLink } = await startStoreWithPart(2);
+  const link = await requestLink();
+  await confirmLink(link);
+  await confirmLink(link);
+  expect(await listRecords(yard, PARTS)).toMatchObject([{ reserved: 1 }]);
+});
+
+test("an expired link orders nothing", async () => {
+  const { yard, requestLink, confirmLink, advanceClock } = await startStoreWithPart();
+  const link = await requestLink();
+  advanceClock(LINK_LIFETIME_MINUTES * 60_000);
+  expect((await confirmLink(link)).html).toContain("This link has expired");
+  expect(await listRecords(yard, ORDERS)).toEqual([]);
+});
+
+test("the second buyer of the last unit is told that it is gone", async () => {
+  const { yard, requestLink, confirmLink } = await startStoreWithPart();
+  const secondLink = await requestLink({ email: "second@quay.example" });
+  await confirmLink(await requestLink());
+  expect((await confirmLink(secondLink)).html).toContain("This part is no longer available");
+  expect(await listRecords(yard, ORDERS)).toHaveLength(1);
+});
+
+test("a price change before the confirmation orders nothing", async () => {
+  const { yard, requestLink, confirmLink } = await startStoreWithPart();
+  const link = await requestLink();
+  await insertPart(yard, { sku: "A1", priceCents: 20_000 });
+  expect((await confirmLink(link)).status).toBe(409);
+  expect(await listRecords(yard, ORDERS)).toEqual([]);
+});
+
+test("the aliases of a mailbox share its daily order limit", async () => {
+  const { maxCount } = BUYER_LIMITS.orders.mailbox;
+  const { requestLink, confirmLink } = await startStoreWithPart(maxCount + 1);
+  const statuses = [];
+  for (const index of range(maxCount + 1)) {
+    const link = await requestLink({ email: `buyer+${index}@harbour.example` });
+    statuses.push((await confirmLink(link)).status);
+  }
+  expect(statuses).toEqual([...Array(maxCount).fill(200), 429]);
+});
+
+test("one IP address can request only a limited number of links", async () => {
+  const { maxCount } = BUYER_LIMITS.links.ipAddress;
+  const { submitForm, listMails } = await startStoreWithPart();
+  for (const index of range(maxCount + 1))
+    await submitForm({ email: `buyer${index}@harbour.example` });
+  expect(listMails()).toHaveLength(maxCount);
+});
+
+test("delivery to a country that the store does not serve is refused", async () => {
+  const { submitForm } = await startStoreWithPart();
+  expect((await submitForm({ ...SHIPPING, country: "FR" })).status).toBe(409);
+});
+
+test("an invalid form comes back with its values and the field's error", async () => {
+  const { submitForm } = await startStoreWithPart();
+  const { html } = await submitForm({ ...SHIPPING, street: "" });
+  expect(html).toContain('value="Harbour Garage"');
+  expect(html).toContain('id="street-error"');
+});
+
+test("a form can be sent again after the mail failed", async () => {
+  const { submitForm, sendMail } = await startStoreWithPart();
+  sendMail.mockRejectedValueOnce(new DomainError("mail-unavailable"));
+  expect((await submitForm({ formId: "form" })).status).toBe(503);
+  await submitForm({ formId: "form" });
+  expect(sendMail).toHaveBeenCalledTimes(2);
+});
