@@ -1,6 +1,6 @@
 import type { ErrorDetails } from "@bielora/core/common/errors";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../theme/tokens";
@@ -21,6 +21,8 @@ interface RecordListProps<T> {
   header?: ReactElement;
   /** Removes the gap between rows, for table rows that draw their own divider. */
   isDense?: boolean;
+  /** Identifies the search and filters. The list scrolls to the top when it changes. */
+  resetKey?: string;
 }
 
 function RowGap(): ReactNode {
@@ -34,7 +36,11 @@ export function RecordList<T extends { id: string }>({
   emptyState,
   header,
   isDense,
+  resetKey,
 }: RecordListProps<T>): ReactNode {
+  const listRef = useRef<FlashListRef<T>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
   function renderPlaceholder(): ReactElement {
     if (source.error) return <ErrorState error={source.error} onRetry={source.retry} />;
     return source.data ? emptyState : <Skeleton />;
@@ -42,6 +48,7 @@ export function RecordList<T extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={source.data}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => renderRecord(item)}
