@@ -59,6 +59,7 @@ export const COMMON_PARTS: SamplePart[] = [
   ["acCompressor", 110, 5.5, "Denso"],
   ["absPump", 100, 2.1, "Bosch"],
   ["brakeCaliper", 35, 3.6, "TRW"],
+  ["brakeDisc", 20, 7],
   ["steeringRack", 135, 9, "TRW"],
   ["shockAbsorber", 38, 4.5, "Sachs"],
   ["driveshaft", 60, 6.5],

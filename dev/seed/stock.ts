@@ -21,6 +21,7 @@ import {
   OE_REFERENCE_PATTERNS,
   type SamplePart,
 } from "./sampleParts";
+import { SAMPLE_ARTICLES, type SampleArticle } from "../fakes/sampleArticles";
 
 const PART_COUNTS = { full: { used: 276, purchased: 24 }, small: { used: 14, purchased: 4 } };
 const LETTERS = "ABCDEFGHJKLMN";
@@ -42,6 +43,13 @@ function fillPattern(key: string, pattern: string): string {
 
 type SeededPart = Partial<Part> & Pick<Part, "priceCents" | "createdAt">;
 
+/** Parts with a sample article make the catalogue lookup find something. */
+function findArticle(partType: string, { model }: Vehicle): SampleArticle | undefined {
+  return SAMPLE_ARTICLES.find(
+    (article) => article.partType === partType && article.model === model,
+  );
+}
+
 /** The fields that follow from the part type and the vehicle that it fits. */
 function describeSample(
   [partType, priceEuros, weightKg, brand]: SamplePart,
@@ -58,7 +66,9 @@ function describeSample(
     partType,
     side,
     brand: brand ?? vehicle.make,
-    oeRef: fillPattern(key, oePattern ?? DEFAULT_OE_REFERENCE_PATTERN),
+    oeRef:
+      findArticle(partType, vehicle)?.oeRef ??
+      fillPattern(key, oePattern ?? DEFAULT_OE_REFERENCE_PATTERN),
     iamRefs: brand ? [fillPattern(key, IAM_REFERENCE_PATTERNS[brand])] : [],
     location: `${aisle}-0${1 + hashToInteger(`${key}/rack`, 2)}-${1 + hashToInteger(`${key}/shelf`, 3)}`,
     priceCents: Math.round((priceEuros * (75 + hashToInteger(`${key}/price`, 60))) / 100) * 100,
@@ -75,7 +85,10 @@ function buildUsedParts(
   const samples = donor.fuel === "electric" ? COMMON_PARTS : [...COMBUSTION_PARTS, ...COMMON_PARTS];
   const hoursAfterEntry = 24 * (3 + hashToInteger(donor.vin, 5)) + 9;
   const startedAt = min([addHours(donor.entryDate, hoursAfterEntry), subHours(now, 8)]);
-  return sortBy(samples, [([partType]) => hashToInteger(`${donor.vin}/${partType}`, 1000)])
+  return sortBy(samples, [
+    ([partType]) => (findArticle(partType, donor) ? 0 : 1),
+    ([partType]) => hashToInteger(`${donor.vin}/${partType}`, 1000),
+  ])
     .slice(0, count)
     .map((sample, index) => {
       const key = `${donor.vin}/${index}`;

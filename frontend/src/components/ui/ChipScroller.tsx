@@ -5,16 +5,23 @@ import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SPACING } from "../../theme/tokens";
 import { Row } from "../layout/Row";
 
+interface ChipScrollerProps {
+  children: ReactNode;
+  /** Extends over the screen's side padding, where a cut-off chip shows that the line scrolls. */
+  isEdgeToEdge?: boolean;
+}
+
 /** One scrolling line of chips on a phone. They wrap on a desktop, where a mouse cannot swipe. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+export function ChipScroller({ children, isEdgeToEdge }: ChipScrollerProps): ReactNode {
   if (useIsWideLayout()) return <Row>{children}</Row>;
+  const inset = isEdgeToEdge ? SPACING.lg : 0;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
+      style={[styles.scroller, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
     >
       {children}
     </ScrollView>

@@ -15,7 +15,7 @@ import { printHtml } from "../../../services/sharing";
 import { getLocalRecord } from "../../../store/offline";
 import { requireActiveSession } from "../../../store/session";
 
-export type LabelledPart = Pick<Part, "sku" | "title" | "vehicleId">;
+type LabelledPart = Pick<Part, "sku" | "title" | "vehicleId">;
 
 export type LabelSubject =
   | { kind: "parts"; parts: readonly LabelledPart[] }

@@ -12,6 +12,7 @@ import type { Tone } from "../../../theme/tokens";
 interface CountLineItemProps {
   line: CountLine;
   onChange(countedQuantity: number): void;
+  onPress(): void;
 }
 
 function getCountTone({ countedQuantity, expectedQuantity }: CountLine): Tone {
@@ -19,12 +20,13 @@ function getCountTone({ countedQuantity, expectedQuantity }: CountLine): Tone {
   return countedQuantity === 0 ? "neutral" : "warning";
 }
 
-export function CountLineItem({ line, onChange }: CountLineItemProps): ReactNode {
+export function CountLineItem({ line, onChange, onPress }: CountLineItemProps): ReactNode {
   const { t } = useTranslation();
   const { part, countedQuantity, expectedQuantity } = line;
   return (
     <ListItem
       title={part.title}
+      onPress={onPress}
       actions={
         <>
           <IconButton

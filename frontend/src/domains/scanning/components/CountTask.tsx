@@ -1,8 +1,10 @@
 import { DomainError } from "@bielora/core/common/errors";
+import type { CountLine } from "@bielora/core/stock/binCount";
 import { sumBy } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CountedQuantityDialog } from "./CountedQuantityDialog";
 import { CountLineItem } from "./CountLineItem";
 import { CountReviewDialog } from "./CountReviewDialog";
 import { ScanLayout, type ScanTaskProps } from "./ScanLayout";
@@ -23,6 +25,7 @@ export function CountTask({ taskSwitch }: ScanTaskProps): ReactNode {
   const binCount = useBinCount();
   const { location, lines } = binCount;
   const [dialog, setDialog] = useState<"review" | "discard" | null>(null);
+  const [editedLine, setEditedLine] = useState<CountLine | null>(null);
 
   function handleResult(result: ScanResult): void {
     if (result.kind === "bin") binCount.start(result.location);
@@ -64,6 +67,7 @@ export function CountTask({ taskSwitch }: ScanTaskProps): ReactNode {
         renderRecord={(line) => (
           <CountLineItem
             line={line}
+            onPress={() => setEditedLine(line)}
             onChange={(quantity) => binCount.setQuantity(line.part, quantity)}
           />
         )}
@@ -75,6 +79,13 @@ export function CountTask({ taskSwitch }: ScanTaskProps): ReactNode {
           />
         }
       />
+      {editedLine && (
+        <CountedQuantityDialog
+          line={editedLine}
+          onChange={(quantity) => binCount.setQuantity(editedLine.part, quantity)}
+          onClose={() => setEditedLine(null)}
+        />
+      )}
       {dialog === "review" && (
         <CountReviewDialog
           location={location}

@@ -16,10 +16,11 @@ export function useScanSearch(onResult: (result: ScanResult) => void): ScanSearc
   const [value, setValue] = useState("");
 
   async function handleScan(code: string): Promise<void> {
+    setValue(code);
     // The lookup rejects only when it needs the server; the search then covers the device's copy.
     const result = await resolveScan(code).catch(() => null);
-    setValue(result ? "" : code);
     if (!result) return;
+    setValue("");
     playScanFeedback(true);
     onResult(result);
   }

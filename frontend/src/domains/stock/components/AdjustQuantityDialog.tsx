@@ -16,6 +16,7 @@ import { IconButton } from "../../../components/ui/IconButton";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { submitCommand } from "../../../store/offline";
 import { SPACING } from "../../../theme/tokens";
+import { useReopenedAdjustmentId } from "../hooks/useReopenedAdjustmentId";
 
 const adjustmentSchema = z.object({ quantity: quantitySchema, reason: z.enum(ADJUSTMENT_REASONS) });
 
@@ -28,6 +29,7 @@ export function AdjustQuantityDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const [expectedQuantity] = useState(part.quantity);
+  const replaces = useReopenedAdjustmentId();
   const [isTyped, setIsTyped] = useState(false);
   const form = useZodForm(adjustmentSchema, { quantity: expectedQuantity, reason: "adjust" });
   const { control } = form;
@@ -44,9 +46,16 @@ export function AdjustQuantityDialog({
   }: z.infer<typeof adjustmentSchema>): Promise<void> {
     if (quantity === expectedQuantity) return;
     const partId = part.id;
-    if (isTyped) await submitCommand("setQuantity", { partId, reason, quantity, expectedQuantity });
-    else
-      await submitCommand("adjustQuantity", { partId, reason, delta: quantity - expectedQuantity });
+    if (isTyped) {
+      await submitCommand(
+        "setQuantity",
+        { partId, reason, quantity, expectedQuantity },
+        { replaces },
+      );
+    } else {
+      const delta = quantity - expectedQuantity;
+      await submitCommand("adjustQuantity", { partId, reason, delta }, { replaces });
+    }
   }
 
   return (

@@ -53,7 +53,7 @@ export function BulkActionBar({
 
   return (
     <>
-      <ChipScroller>
+      <ChipScroller isEdgeToEdge>
         {actions.map((action) => (
           <Button
             key={action}

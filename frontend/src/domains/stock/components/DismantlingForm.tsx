@@ -13,25 +13,29 @@ import { getVehicleName, type Vehicle } from "@bielora/core/vehicles/vehicle";
 import { type ReactNode, useEffect, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { DismantlingItemRow, GRADE_OPTIONS } from "./DismantlingItemRow";
 import { LocationField } from "./LocationField";
 import { PartTypeChecklist } from "./PartTypeChecklist";
 import { FieldFrame } from "../../../components/forms/FieldFrame";
 import { FormScreen } from "../../../components/forms/FormScreen";
-import { Columns } from "../../../components/layout/Columns";
 import { Section } from "../../../components/layout/Section";
 import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { usePartSearch } from "../../../hooks/usePartSearch";
 import { useRememberedValue } from "../../../hooks/useRememberedValue";
 import { useSession } from "../../../hooks/useSession";
 import { useZodForm } from "../../../hooks/useZodForm";
-import type { LabelledPart } from "../../labels/services/printLabels";
-import { createDismantledParts, getSuggestedPriceCents } from "../services/dismantling";
+import { SPACING } from "../../../theme/tokens";
+import {
+  createDismantledParts,
+  type DismantledPart,
+  getSuggestedPriceCents,
+} from "../services/dismantling";
 
 interface DismantlingFormProps {
   vehicle: Vehicle;
-  onSaved(parts: LabelledPart[]): void;
+  onSaved(parts: DismantledPart[]): void;
 }
 
 export function DismantlingForm({ vehicle, onSaved }: DismantlingFormProps): ReactNode {
@@ -56,7 +60,7 @@ export function DismantlingForm({ vehicle, onSaved }: DismantlingFormProps): Rea
     append({ partType, side, grade, priceCents }, { shouldFocus: false });
   }
 
-  async function saveParts(dismantling: Dismantling): Promise<LabelledPart[]> {
+  async function saveParts(dismantling: Dismantling): Promise<DismantledPart[]> {
     if (dismantling.items.length === 0) throw new DomainError("no-parts-selected");
     setLastLocation(dismantling.location);
     return createDismantledParts(buildDismantledParts(dismantling, vehicle, titleLanguage));
@@ -72,26 +76,24 @@ export function DismantlingForm({ vehicle, onSaved }: DismantlingFormProps): Rea
       onSubmit={saveParts}
       onSaved={onSaved}
     >
-      <Columns minColumnWidth={330}>
-        <>
-          <Columns minColumnWidth={150}>
-            <LocationField control={control} name="location" label={t("stock.fields.location")} />
-            <FieldFrame label={t("stock.dismantle.nextGrade")}>
-              <ChipGroup
-                isScrollable
-                label={t("stock.dismantle.nextGrade")}
-                options={GRADE_OPTIONS}
-                value={grade}
-                onChange={setGrade}
-              />
-            </FieldFrame>
-          </Columns>
-          <PartTypeChecklist
-            selectedPositions={items}
-            takenPositions={takenParts}
-            onToggle={toggleItem}
+      <View style={styles.defaults}>
+        <View style={styles.location}>
+          <LocationField control={control} name="location" label={t("stock.fields.location")} />
+        </View>
+        <FieldFrame label={t("stock.dismantle.nextGrade")}>
+          <ChipGroup
+            label={t("stock.dismantle.nextGrade")}
+            options={GRADE_OPTIONS}
+            value={grade}
+            onChange={setGrade}
           />
-        </>
+        </FieldFrame>
+      </View>
+      <PartTypeChecklist
+        selectedPositions={items}
+        takenPositions={takenParts}
+        onToggle={toggleItem}
+      >
         <Section
           title={t("stock.bulk.selected", { count: items.length })}
           description={t(items.length > 0 ? "stock.dismantle.priceHint" : "stock.dismantle.empty")}
@@ -106,7 +108,12 @@ export function DismantlingForm({ vehicle, onSaved }: DismantlingFormProps): Rea
             />
           ))}
         </Section>
-      </Columns>
+      </PartTypeChecklist>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  defaults: { flexDirection: "row", gap: SPACING.md },
+  location: { flex: 1 },
+});

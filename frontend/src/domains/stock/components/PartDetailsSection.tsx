@@ -36,11 +36,11 @@ export function PartDetailsSection({ part }: { part: Part }): ReactNode {
         <ListItem
           variant="plain"
           leading={<IconTile icon="car-outline" />}
-          title={`${getVehicleName(donor)} · ${donor.plate}`}
+          title={getVehicleName(donor)}
           onPress={() => router.push(`/vehicles/${donor.id}`)}
         >
           <AppText isMonospace variant="bodySmall" color="secondaryText">
-            {donor.vin}
+            {`${donor.plate} · ${donor.vin}`}
           </AppText>
         </ListItem>
       )}

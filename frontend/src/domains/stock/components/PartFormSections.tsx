@@ -139,10 +139,7 @@ function ReferencesSection({ form, donor }: SectionProps): ReactNode {
 
   return (
     <Section title={t("stock.form.references")}>
-      <Columns>
-        <TextField control={control} name="oeRef" kind="code" label={t("stock.fields.oeRef")} />
-        <TextField control={control} name="brand" label={t("stock.fields.brand")} />
-      </Columns>
+      <TextField control={control} name="oeRef" kind="code" label={t("stock.fields.oeRef")} />
       <CatalogueLookup reference={oeRef} title={title} vehicle={donor} onApply={applyMatch} />
       <TextListField
         control={control}
@@ -168,13 +165,16 @@ export function PartFormSections({ form }: Pick<SectionProps, "form">): ReactNod
       </Section>
       <ReferencesSection form={form} donor={donor} />
       <Section title={t("stock.details")}>
-        <NumberField
-          control={control}
-          name="weightGrams"
-          scale={3}
-          suffix="kg"
-          label={t("stock.fields.weightGrams")}
-        />
+        <Columns>
+          <TextField control={control} name="brand" label={t("stock.fields.brand")} />
+          <NumberField
+            control={control}
+            name="weightGrams"
+            scale={3}
+            suffix="kg"
+            label={t("stock.fields.weightGrams")}
+          />
+        </Columns>
         <TextField
           multiline
           control={control}

@@ -15,6 +15,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { NoMatchState } from "../../../components/feedback/NoMatchState";
+import { Columns } from "../../../components/layout/Columns";
 import { Row } from "../../../components/layout/Row";
 import { Section } from "../../../components/layout/Section";
 import { AppText } from "../../../components/ui/AppText";
@@ -30,6 +31,8 @@ interface PartTypeChecklistProps {
   /** Parts of this vehicle that are recorded already. */
   takenPositions: readonly PartPosition[];
   onToggle(partType: PartTypeId, side: PartSide | null): void;
+  /** Shown beside the checkboxes, or below them on a phone. */
+  children: ReactNode;
 }
 
 /** The part types of one area of the car, or those that match the search. One tap ticks a part. */
@@ -37,6 +40,7 @@ export function PartTypeChecklist({
   selectedPositions,
   takenPositions,
   onToggle,
+  children,
 }: PartTypeChecklistProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -88,23 +92,37 @@ export function PartTypeChecklist({
         value={group}
         onChange={selectGroup}
       />
-      <Section>
-        {singleTypes.length > 0 && <Row>{singleTypes.map(({ id }) => renderChip(id, null))}</Row>}
-        {sidedTypes.map(({ id, sides }) => (
-          <View
-            key={id}
-            role="group"
-            aria-label={getPartTypeName(id, language)}
-            style={styles.sidedType}
-          >
-            <AppText variant="labelLarge">{getPartTypeName(id, language)}</AppText>
-            <Row>{sides.map((side) => renderChip(id, side))}</Row>
-          </View>
-        ))}
-        {shownTypes.length === 0 && <NoMatchState />}
-      </Section>
+      <Columns minColumnWidth={330}>
+        {" "}
+        <Section>
+          {singleTypes.length > 0 && <Row>{singleTypes.map(({ id }) => renderChip(id, null))}</Row>}
+          {sidedTypes.map(({ id, sides }) => (
+            <View
+              key={id}
+              role="group"
+              aria-label={getPartTypeName(id, language)}
+              style={styles.sidedType}
+            >
+              <AppText variant="labelLarge">{getPartTypeName(id, language)}</AppText>
+              <Row>
+                {sides.map((side) => (
+                  <View key={side} style={styles.side}>
+                    {renderChip(id, side)}
+                  </View>
+                ))}
+              </Row>
+            </View>
+          ))}
+          {shownTypes.length === 0 && <NoMatchState />}
+        </Section>
+        {children}
+      </Columns>
     </>
   );
 }
 
-const styles = StyleSheet.create({ sidedType: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  sidedType: { gap: SPACING.xs },
+  // Two per row, so that four corners are laid out as on the car.
+  side: { flexBasis: "40%", flexGrow: 1 },
+});

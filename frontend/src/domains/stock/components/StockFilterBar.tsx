@@ -65,7 +65,7 @@ export const StockFilterBar = memo(function StockFilterBar(): ReactNode {
     { name: "archived", label: t("stock.archived") },
   ] as const;
   return (
-    <ChipScroller>
+    <ChipScroller isEdgeToEdge>
       {isFiltered && (
         <IconButton
           variant="tonal"

@@ -17,10 +17,11 @@ import { ListItem } from "../../../components/ui/ListItem";
 import { useReplicaRecord } from "../../../hooks/useReplica";
 import { translateError } from "../../../i18n/i18n";
 import { PrintLabelsDialog } from "../../labels/components/PrintLabelsDialog";
-import type { LabelledPart } from "../../labels/services/printLabels";
 import { DismantlingForm } from "../components/DismantlingForm";
+import { PartPrice } from "../components/PartPrice";
+import type { DismantledPart } from "../services/dismantling";
 
-function SavedParts({ parts }: { parts: LabelledPart[] }): ReactNode {
+function SavedParts({ parts }: { parts: DismantledPart[] }): ReactNode {
   const { t } = useTranslation();
   const [isPrinting, setIsPrinting] = useState(false);
   return (
@@ -44,18 +45,18 @@ function SavedParts({ parts }: { parts: LabelledPart[] }): ReactNode {
         title={t("stock.dismantle.saved", { count: parts.length })}
       />
       <Section>
-        {parts.map(({ sku, title }) => (
+        {parts.map(({ sku, title, priceCents }) => (
           <ListItem
             key={sku}
             variant="plain"
             title={title}
-            trailing={
-              <AppText isMonospace color="primary">
-                {sku}
-              </AppText>
-            }
+            trailing={<PartPrice priceCents={priceCents} variant="labelLarge" />}
             onPress={() => router.push(`/stock/${getPartId(sku)}`)}
-          />
+          >
+            <AppText isMonospace color="secondaryText">
+              {sku}
+            </AppText>
+          </ListItem>
         ))}
       </Section>
       {isPrinting && (
@@ -82,7 +83,7 @@ export function DismantleScreen(): ReactNode {
   const { t } = useTranslation();
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const donor = useReplicaRecord(VEHICLES, vehicleId ?? null);
-  const [savedParts, setSavedParts] = useState<LabelledPart[] | null>(null);
+  const [savedParts, setSavedParts] = useState<DismantledPart[] | null>(null);
   if (!vehicleId) return <Redirect href="/vehicles" />;
   if (savedParts) return <SavedParts parts={savedParts} />;
   return (

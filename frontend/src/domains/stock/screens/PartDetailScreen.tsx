@@ -23,10 +23,14 @@ import { FlagDialog } from "../components/BulkDialogs";
 import { PartDetailsSection } from "../components/PartDetailsSection";
 import { PartHistorySection } from "../components/PartHistorySection";
 import { PartSummarySection } from "../components/PartSummarySection";
+import { useReopenedAdjustmentId } from "../hooks/useReopenedAdjustmentId";
 
 function PartDetail({ part }: { part: Part }): ReactNode {
   const { t } = useTranslation();
-  const [dialog, setDialog] = useState<"adjust" | "label" | "status" | "remove" | null>(null);
+  const isReopened = useReopenedAdjustmentId() !== undefined;
+  const [dialog, setDialog] = useState<"adjust" | "label" | "status" | "remove" | null>(
+    isReopened ? "adjust" : null,
+  );
   const closeDialog = (): void => setDialog(null);
   const isActive = part.status === "active";
   const statusAction = isActive ? "archive" : "restore";

@@ -4,7 +4,8 @@ import type { Vehicle } from "@bielora/core/vehicles/vehicle";
 
 import { takeStockNumber } from "./stockNumbers";
 import { searchParts, submitCommands } from "../../../store/offline";
-import type { LabelledPart } from "../../labels/services/printLabels";
+
+export type DismantledPart = PartFields & { sku: string };
 
 /** Suggests a price from the yard's own used parts of this type, sold ones included. */
 export function getSuggestedPriceCents(partType: string, { make, model }: Vehicle): number {
@@ -16,7 +17,7 @@ export function getSuggestedPriceCents(partType: string, { make, model }: Vehicl
 }
 
 /** Queues one unit of each part, all or none. */
-export async function createDismantledParts(parts: PartFields[]): Promise<LabelledPart[]> {
+export async function createDismantledParts(parts: PartFields[]): Promise<DismantledPart[]> {
   const inputs = [];
   for (const fields of parts)
     inputs.push({ sku: await takeStockNumber(), fields, quantity: 1, photos: [] });
