@@ -55,10 +55,10 @@ test("a count below the reserved quantity posts nothing", () => {
   expect(countPart(buildPart({ reserved: 2 }), 1)).toEqual([]);
 });
 
-test("a sale after the scan keeps the quantity that was expected at the scan", () => {
+test("a difference is not posted if the part was sold after it was counted", () => {
   const count = setCountedQuantity({}, buildPart(), 3);
   const lines = buildCountLines(BIN, [buildPart({ quantity: 1 })], count);
-  expect(buildCountCommands(BIN, lines)).toEqual([buildSetCommand(3)]);
+  expect(buildCountCommands(BIN, lines)).toEqual([]);
 });
 
 test("a label scanned twice does not create stock", () => {

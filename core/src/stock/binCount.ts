@@ -3,7 +3,7 @@ import type { CommandRequest } from "../offline/commands";
 
 export interface CountEntry {
   countedQuantity: number;
-  /** The recorded quantity when the part was first counted. A later sale then conflicts. */
+  /** The recorded quantity when the part was first counted. */
   expectedQuantity: number;
 }
 
@@ -48,8 +48,9 @@ export function buildCountLines(
  * - `moveAndSet`: as `move`, and more units were found than recorded.
  * - `stray`: only some units of a misplaced part are here. The rest may be in its own bin.
  * - `reserved`: the count is below what confirmed orders have reserved.
+ * - `stale`: the recorded quantity changed after the part was counted.
  */
-export type CountOutcome = "match" | "set" | "move" | "moveAndSet" | "stray" | "reserved";
+export type CountOutcome = "match" | "set" | "move" | "moveAndSet" | "stray" | "reserved" | "stale";
 
 export function getCountOutcome({
   part,
@@ -58,11 +59,12 @@ export function getCountOutcome({
   isMisplaced,
 }: CountLine): CountOutcome {
   if (countedQuantity === expectedQuantity) return isMisplaced ? "move" : "match";
+  if (part.quantity !== expectedQuantity) return "stale";
   if (isMisplaced) return countedQuantity > expectedQuantity ? "moveAndSet" : "stray";
   return countedQuantity < part.reserved ? "reserved" : "set";
 }
 
-/** Builds the commands that post the differences. `stray` and `reserved` lines change nothing. */
+/** Builds the commands that post the differences. The other outcomes change nothing. */
 export function buildCountCommands(
   location: string,
   lines: readonly CountLine[],

@@ -10,3 +10,8 @@ export function normalizeReference(reference: string): string {
 export function getReferenceKeys(part: Pick<PartFields, "oeRef" | "iamRefs">): string[] {
   return uniq(compact([part.oeRef, ...part.iamRefs].map(normalizeReference)));
 }
+
+/** Splits on commas, semicolons and line breaks. Spaces belong to the references. */
+export function parseReferenceList(text: string): string[] {
+  return uniq(compact(text.split(/[,;\n]/).map((reference) => reference.trim())));
+}

@@ -6,23 +6,23 @@ import { FieldFrame } from "./FieldFrame";
 import type { FieldProps } from "./fieldProps";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
+function parseLines(text: string): string[] {
+  return uniq(compact(text.split("\n").map((line) => line.trim())));
+}
+
 /** Edits a list of distinct codes as text, one per line. */
 export function TextListField<Values extends FieldValues>({
   control,
   name,
   hint,
-  separator = /\n/,
+  parseItems = parseLines,
   ...boxProps
-}: FieldProps<Values> & TextBoxProps & { separator?: RegExp }): ReactNode {
+}: FieldProps<Values> & TextBoxProps & { parseItems?(text: string): string[] }): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   const [typedText, setTypedText] = useState("");
-
-  function parseItems(text: string): string[] {
-    return uniq(compact(text.split(separator).map((item) => item.trim())));
-  }
 
   function handleTextChange(text: string): void {
     setTypedText(text);

@@ -7,6 +7,7 @@ import {
   getSideName,
 } from "@bielora/core/stock/partNames";
 import { PART_TYPES } from "@bielora/core/stock/partTypes";
+import { parseReferenceList } from "@bielora/core/stock/references";
 import { type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { union } from "es-toolkit";
 import type { ComponentProps, ReactNode } from "react";
@@ -144,7 +145,7 @@ function ReferencesSection({ form, donor }: SectionProps): ReactNode {
       <TextListField
         control={control}
         name="iamRefs"
-        separator={/[,;\n]/}
+        parseItems={parseReferenceList}
         label={t("stock.fields.iamRefs")}
         hint={t("stock.form.iamRefsHint")}
       />

@@ -131,6 +131,7 @@ export function StockListScreen(): ReactNode {
           {" "}
           <RecordList
             source={search}
+            resetKey={JSON.stringify([searchField.value, searchFilters])}
             isDense={isWide}
             renderRecord={(part) => (
               <PartRow
