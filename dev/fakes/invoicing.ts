@@ -83,12 +83,12 @@ export function createFakeInvoicingConnector(country: CompanyCountry): Invoicing
   };
 }
 
-export function createFakeInvoicingConnectors(_fakesUrl?: string): InvoicingConnector[] {
+export function createFakeInvoicingConnectors(): InvoicingConnector[] {
   return COMPANY_COUNTRIES.map(createFakeInvoicingConnector);
 }
 
 /** Has no Portuguese certification, like a deployment whose software is not certified. */
-export function createFakeFiscalServices(_fakesUrl?: string): FiscalServices {
+export function createFakeFiscalServices(): FiscalServices {
   const settings = { producer: DEMO_PRODUCER, environment: "test" } as const;
   return { verifactu: createVerifactuService(settings, () => answerVerifactuRequest) };
 }

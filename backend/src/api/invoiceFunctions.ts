@@ -1,4 +1,3 @@
-import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
 import { sweepExternalDocuments } from "../domains/invoices/external/submitExternalDocument";
 import { sweepVerifactuRecords } from "../domains/invoices/verifactu/sendRecords";
@@ -7,9 +6,3 @@ export const INVOICE_TASKS: ScheduledTask[] = [
   { name: "sweepExternalInvoices", intervalMinutes: 1, run: sweepExternalDocuments },
   { name: "sendVerifactuRecords", intervalMinutes: 1, run: sweepVerifactuRecords },
 ];
-
-export function createInvoiceFunctions(
-  _getDependencies: DependenciesProvider,
-): Record<string, unknown> {
-  return {};
-}

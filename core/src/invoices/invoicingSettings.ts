@@ -53,3 +53,8 @@ export const INVOICING_SETTINGS = defineCollection<CompanyRecord & Partial<Invoi
   "invoicingSettings",
 );
 export const INVOICING_SETTINGS_ID = "current";
+
+/** A certificate is no longer used on its expiry day, when a record could miss its last valid hour. */
+export function hasValidCertificate({ certificate }: InvoicingSettings, today: string): boolean {
+  return certificate !== null && certificate.expiryDate > today;
+}

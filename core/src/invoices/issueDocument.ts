@@ -26,6 +26,10 @@ export interface IssueResult {
   chainHeads: ChainHeads | null;
 }
 
+export function formatLocalTime(instant: Date, timeZone: string): string {
+  return format(new TZDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm:ssxxx");
+}
+
 function findMissingSeriesCode(content: InvoiceContent, state: IssuerState): MissingDetails {
   const { series } = allocateNumber(state.company, content.kind, content.issueDate);
   const { chain } = getCountryRules(state.company.country);
@@ -69,7 +73,7 @@ export function issueDocument(
     ...state,
     invoice: numbered,
     previous: state.chainHeads[chainId] ?? null,
-    recordedAt: format(new TZDate(now, company.timeZone), "yyyy-MM-dd'T'HH:mm:ssxxx"),
+    recordedAt: formatLocalTime(now, company.timeZone),
     computeSha256,
   });
   if (!status.fiscalRecord) {

@@ -1,3 +1,4 @@
+import { hasValidCertificate } from "../invoicingSettings";
 import type { CountryRules } from "./countryRules";
 import { formatFixedPoint } from "../../common/decimal";
 import type { VerifactuService } from "../fiscalServices";
@@ -84,8 +85,7 @@ export const SPAIN: CountryRules = {
     getChainId: () => "verifactu",
     createRecord({ invoice, previous, recordedAt, settings, fiscalServices, computeSha256 }) {
       const { verifactu } = fiscalServices;
-      const hasCertificate = (settings.certificate?.expiryDate ?? "") > invoice.issueDate;
-      const isSent = verifactu !== undefined && hasCertificate;
+      const isSent = verifactu !== undefined && hasValidCertificate(settings, invoice.issueDate);
       const fields = getRecordFields(invoice);
       const hash = computeVerifactuHash(
         { ...fields, Huella: previous?.hash ?? "", FechaHoraHusoGenRegistro: recordedAt },

@@ -1,4 +1,5 @@
 import { withErrorCode } from "@bielora/core/common/validation";
+import type { IdentifiedCustomer } from "@bielora/core/customers/customer";
 import { type InvoicePreview, type InvoiceTarget } from "@bielora/core/invoices/contract";
 import { invoiceTermsSchema } from "@bielora/core/invoices/invoiceContent";
 import { getOrderReference, type Order, ORDERS } from "@bielora/core/orders/order";
@@ -18,6 +19,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useRequest } from "../../../hooks/useRequest";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
+import { CustomerPicker } from "../../customers/components/CustomerPicker";
 import { IssuerNotice } from "../components/IssuerNotice";
 import { IssueScreen } from "../components/IssueScreen";
 import { LinesSection } from "../components/LinesSection";
@@ -32,12 +34,12 @@ export function InvoiceDraftScreen(): ReactNode {
   const { t } = useTranslation();
   const { orderId } = useLocalSearchParams<{ orderId?: string }>();
   const order = useDocument(ORDERS, orderId ?? null);
-  const [customerId, setCustomerId] = useState<string | null>(null);
-  const target = { orderId: orderId ?? "", customerId };
+  const [customer, setCustomer] = useState<IdentifiedCustomer | null>(null);
+  const target = { orderId: orderId ?? "", customerId: customer?.id ?? null };
   const preview = useRequest(
     orderId ? `invoicePreview/${orderId}` : null,
     () => callOperation("invoices", "previewInvoice", target),
-    customerId ?? "",
+    customer?.id,
   );
   if (!orderId) return <Redirect href="/invoices" />;
   if (order.data?.invoiceId) return <Redirect href={`/invoices/${order.data.invoiceId}`} />;
@@ -51,7 +53,7 @@ export function InvoiceDraftScreen(): ReactNode {
               target={target}
               preview={loadedPreview}
               onReload={preview.retry}
-              onCustomerChange={setCustomerId}
+              buyerPicker={<CustomerPicker customer={customer} onChange={setCustomer} />}
             />
           )}
         </RecordScreen>
@@ -65,10 +67,11 @@ interface DraftFormProps {
   target: InvoiceTarget;
   preview: InvoicePreview;
   onReload(): void;
-  onCustomerChange(customerId: string | null): void;
+  /** Shown for a walk-in order, whose buyer can still ask for an invoice in their name. */
+  buyerPicker: ReactNode;
 }
 
-function DraftForm({ order, target, preview, onReload }: DraftFormProps): ReactNode {
+function DraftForm({ order, target, preview, onReload, buyerPicker }: DraftFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -101,7 +104,9 @@ function DraftForm({ order, target, preview, onReload }: DraftFormProps): ReactN
       <IssuerNotice status={preview.status} />
       <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
         <>
-          <PartiesSection content={content}></PartiesSection>
+          <PartiesSection content={content}>
+            {order.customerId === null && buyerPicker}
+          </PartiesSection>
           <LinesSection content={content} />
         </>
         <Section title={t("invoices.draft.payment")}>

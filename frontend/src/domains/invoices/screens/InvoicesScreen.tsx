@@ -74,6 +74,7 @@ export function InvoicesScreen(): ReactNode {
       />
       <RecordList
         source={invoices}
+        resetKey={`${filter}/${searchTerm}`}
         renderRecord={(invoice) => <InvoiceListItem invoice={invoice} />}
         emptyState={renderEmptyState()}
       />

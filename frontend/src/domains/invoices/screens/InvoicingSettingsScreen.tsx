@@ -18,6 +18,7 @@ import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { showToast } from "../../../store/toast";
 import { IssuerNotice } from "../components/IssuerNotice";
+import { VerifactuSection } from "../components/VerifactuSection";
 import { useInvoicingSettings } from "../hooks/useInvoicingSettings";
 import { useInvoicingStatus } from "../hooks/useInvoicingStatus";
 import { useToday } from "../hooks/useToday";
@@ -98,6 +99,9 @@ function SettingsForm({ settings }: { settings: InvoicingSettings }): ReactNode 
             />
           ))}
         </Section>
+      )}
+      {company.country === "ES" && status && (
+        <VerifactuSection settings={settings} canSend={status.canSendVerifactu} />
       )}
     </FormScreen>
   );
