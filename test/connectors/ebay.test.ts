@@ -171,6 +171,12 @@ describe("eBay account deletion", () => {
     });
   });
 
+  test("rejects an oversized notice", async () => {
+    const { connector } = await connectProvider(createFakeEbay());
+    const request = buildInboundRequest({ rawBody: notice.padEnd(4_001) });
+    expect(await connector.handleProviderRequest(request)).toEqual({ status: 413 });
+  });
+
   test("rejects a notice that was changed after signing", async () => {
     const { fake, connector } = await connectProvider(createFakeEbay());
     const request = buildInboundRequest({

@@ -8,6 +8,9 @@ import { createCache } from "../common/cache";
 import { parseJson, textSchema } from "../common/schemas";
 import type { ApiClient } from "../http/client";
 
+/** A real notice has about 500 characters. */
+const MAX_NOTICE_LENGTH = 4_000;
+
 const signatureHeaderSchema = z.object({
   kid: z.string().regex(/^[\w-]{1,100}$/),
   signature: z.base64(),
@@ -60,6 +63,7 @@ export function createAccountDeletionHandler(
 
   return async (request) => {
     if (request.method === "GET") return answerChallenge(request);
+    if (request.rawBody.length > MAX_NOTICE_LENGTH) return { status: 413 };
     const notice = notificationSchema.safeParse(parseJson(request.rawBody)).data;
     if (!notice) return { status: 400 };
     if (!(await hasValidSignature(request))) return { status: 412 };

@@ -36,6 +36,9 @@ interface ApiClientOptions {
 
 /** A rate limit up to this long is awaited once; a longer one is left to the caller's retry. */
 const MAX_INLINE_RETRY_DELAY_MS = 5_000;
+const MAX_REDIRECT_COUNT = 3;
+const PDF_SIGNATURE = "%PDF-";
+const USER_AGENT = "Bielora/1.0";
 
 export function encodeParameters(parameters: UrlParameters): string {
   const pairs = Object.entries(parameters).flatMap(([name, value]) =>
@@ -70,6 +73,22 @@ export class ApiClient {
     if (response.status === 404) return null;
     this.assertSuccess(response);
     return this.parseBody(parseJson(response.body.toString()), schema);
+  }
+
+  /** Downloads from a link that the provider returned. No credentials are sent to it. */
+  async downloadPdf(link: string): Promise<Uint8Array> {
+    let url = new URL(link);
+    for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
+      const { headers, body } = await this.sendOnce({
+        method: "GET",
+        url,
+        headers: { "user-agent": USER_AGENT },
+      });
+      if (body.subarray(0, PDF_SIGNATURE.length).toString() === PDF_SIGNATURE) return body;
+      if (typeof headers.location !== "string") break;
+      url = new URL(headers.location, url);
+    }
+    throw new ProviderError("provider-invalid-response", { provider: this.options.providerName });
   }
 
   parseBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
@@ -139,7 +158,7 @@ export class ApiClient {
     const url = new URL(this.options.baseUrl + path + (queryString && `?${queryString}`));
     const headers = {
       accept: "application/json",
-      "user-agent": "Bielora/1.0",
+      "user-agent": USER_AGENT,
       ...this.options.headers,
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     };

@@ -13,6 +13,8 @@ export const PROVIDER_ERROR_CODES = [
   "provider-address-refused",
   "provider-redirected",
   "provider-manufacturer-invalid",
+  "provider-tax-missing",
+  "provider-exemptions-mixed",
   "listing-needs-photo",
   "listing-needs-category",
   "listing-needs-vehicle",
