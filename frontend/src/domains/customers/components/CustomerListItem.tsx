@@ -16,7 +16,7 @@ export function CustomerListItem({ customer, ...itemProps }: CustomerListItemPro
     <ListItem
       {...itemProps}
       title={customer.name}
-      description={compact([customer.address.city, customer.phone, customer.email]).join(" · ")}
+      description={compact([customer.address.city, customer.phone || customer.email]).join(" · ")}
       leading={<IconTile icon={customer.isBusiness ? "domain" : "account-outline"} />}
     />
   );

@@ -31,6 +31,7 @@ function CustomerSearchDialog({ onSelect, onClose }: CustomerSearchDialogProps):
     <Dialog title={t("customers.title")} body="fullHeight" onClose={onClose}>
       <SearchField label={t("customers.search")} value={query} onChange={setQuery} />
       <RecordList
+        resetKey={query}
         source={customers}
         header={
           <ListItem

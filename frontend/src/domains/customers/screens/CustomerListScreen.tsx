@@ -42,6 +42,7 @@ export function CustomerListScreen(): ReactNode {
         onChange={setStatus}
       />
       <RecordList
+        resetKey={`${status}/${query}`}
         source={customers}
         renderRecord={(customer) => (
           <CustomerListItem

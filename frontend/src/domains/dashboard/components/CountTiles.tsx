@@ -28,13 +28,16 @@ const TILES = {
 interface CountTileProps {
   name: keyof typeof TILES;
   count: Pick<RemoteData<number>, "data" | "error">;
+  /** False marks the count as a lower bound. */
+  isComplete?: boolean;
 }
 
-function CountTile({ name, count }: CountTileProps): ReactNode {
+function CountTile({ name, count, isComplete = true }: CountTileProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { icon, tone, href } = TILES[name];
-  const value = count.data === undefined ? null : formatNumber(count.data);
+  const suffix = isComplete ? "" : "+";
+  const value = count.data === undefined ? null : formatNumber(count.data) + suffix;
   return (
     <StatTile
       icon={icon}
@@ -48,17 +51,29 @@ function CountTile({ name, count }: CountTileProps): ReactNode {
 }
 
 function PartsTile(): ReactNode {
-  const { data, error } = useReplicaRecords(PARTS);
+  const { data, error, isComplete } = useReplicaRecords(PARTS);
   const availableParts = data?.filter(
     (part) => part.status === "active" && getAvailableQuantity(part) > 0,
   );
-  return <CountTile name="parts" count={{ data: availableParts?.length, error }} />;
+  return (
+    <CountTile
+      name="parts"
+      count={{ data: availableParts?.length, error }}
+      isComplete={isComplete}
+    />
+  );
 }
 
 function VehiclesTile(): ReactNode {
-  const { data, error } = useReplicaRecords(VEHICLES);
+  const { data, error, isComplete } = useReplicaRecords(VEHICLES);
   const openVehicles = data?.filter((vehicle) => vehicle.state !== "closed");
-  return <CountTile name="vehicles" count={{ data: openVehicles?.length, error }} />;
+  return (
+    <CountTile
+      name="vehicles"
+      count={{ data: openVehicles?.length, error }}
+      isComplete={isComplete}
+    />
+  );
 }
 
 function OrdersTile(): ReactNode {

@@ -21,11 +21,11 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen title={t("common.navigation.dashboard")} subtitle={company.name}>
       <CountTiles />
-      {canReadOrders && <FlaggedOrdersNotice />}
-      {canReadInvoices && <InvoiceFailuresNotice />}
-      <OverdueVehiclesNotice />
       <Columns minColumnWidth={340}>
         <>
+          {canReadOrders && <FlaggedOrdersNotice />}
+          {canReadInvoices && <InvoiceFailuresNotice />}
+          <OverdueVehiclesNotice />
           <QuickActions />
           <VehicleStateBar />
         </>

@@ -1,6 +1,4 @@
-import { formatPostalAddress } from "@bielora/core/customers/postalAddress";
 import type { Order } from "@bielora/core/orders/order";
-import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,17 +9,14 @@ import { DetailRow } from "../../../components/ui/DetailRow";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListItem } from "../../../components/ui/ListItem";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useLanguage } from "../../../hooks/useLanguage";
 import { useChannelNames } from "../hooks/useChannelNames";
 
 const TIMESTAMP_FIELDS = ["createdAt", "confirmedAt", "shippedAt", "cancelledAt"] as const;
 
 export function OrderOverviewSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { formatDateTime } = useFormatters();
   const { getChannelName } = useChannelNames();
-  const { recipient } = order;
   return (
     <Section>
       <OrderBadges order={order} />
@@ -46,16 +41,6 @@ export function OrderOverviewSection({ order }: { order: Order }): ReactNode {
           value={order[field] && formatDateTime(order[field])}
         />
       ))}
-      {recipient && (
-        <DetailRow
-          label={t("orders.deliverTo")}
-          value={compact([
-            recipient.name,
-            formatPostalAddress(recipient, language),
-            recipient.phone,
-          ]).join("\n")}
-        />
-      )}
       <DetailRow label={t("orders.fields.carrier")} value={order.carrier} />
       <DetailRow
         isMonospace

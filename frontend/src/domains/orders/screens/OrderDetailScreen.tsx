@@ -15,6 +15,7 @@ import { OrderActions } from "../components/OrderActions";
 import { OrderFlagNotice } from "../components/OrderFlagNotice";
 import { OrderLineItem } from "../components/OrderLineItem";
 import { OrderOverviewSection } from "../components/OrderOverviewSection";
+import { OrderRecipientSection } from "../components/OrderRecipientSection";
 import { OrderTotals } from "../components/OrderTotals";
 
 function OrderDetail({ order }: { order: Order }): ReactNode {
@@ -37,7 +38,10 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
     >
       <OrderFlagNotice order={order} />
       <Columns minColumnWidth={340}>
-        <OrderOverviewSection order={order} />
+        <>
+          <OrderOverviewSection order={order} />
+          <OrderRecipientSection recipient={order.recipient} />
+        </>
         <>
           <Section title={t("orders.lines.title")}>
             {order.lines.map((line, index) => (

@@ -87,6 +87,7 @@ export function OrderListScreen(): ReactNode {
         onChange={(value) => router.setParams({ state: value })}
       />
       <RecordList
+        resetKey={`${filter}/${query}`}
         // A search with few matches is always at the end of its list, and must not page by itself.
         source={{ ...source, data: orders, loadMore: isSearching ? undefined : source.loadMore }}
         header={isSearching && source.hasMore ? partialSearchNotice : undefined}

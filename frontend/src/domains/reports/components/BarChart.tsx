@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StackedBar } from "./StackedBar";
+import { ScaledBar } from "./ScaledBar";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePalette } from "../../../theme/theme";
@@ -15,7 +15,7 @@ export function BarChart({ bars }: { bars: { label: string; cents: number }[] })
   return bars.map(({ label, cents }, index) => (
     <View key={index} style={styles.bar}>
       <DetailRow label={label} value={formatMoney(cents)} />
-      <StackedBar segments={[{ value: cents, color }]} maxValue={maxCents} />
+      <ScaledBar segments={[{ key: "amount", value: cents, color }]} maxValue={maxCents} />
     </View>
   ));
 }

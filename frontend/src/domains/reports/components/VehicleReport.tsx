@@ -47,6 +47,7 @@ export function VehicleReport({ period }: { period: ReportPeriod }): ReactNode {
   );
   return (
     <RecordList
+      resetKey={period.lastMonth}
       source={{ data: results, error: salesError ?? vehiclesError ?? partsError, retry }}
       header={results?.length ? header : undefined}
       renderRecord={(result) => <VehicleResultItem result={result} />}

@@ -5,14 +5,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { StackedBar } from "./StackedBar";
+import { ScaledBar } from "./ScaledBar";
 import { Row } from "../../../components/layout/Row";
 import { AppText } from "../../../components/ui/AppText";
 import { Badge } from "../../../components/ui/Badge";
 import { ListItem } from "../../../components/ui/ListItem";
+import { LegendDot } from "../../../components/ui/StackedBar";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePalette } from "../../../theme/theme";
-import { RADIUS, SPACING } from "../../../theme/tokens";
+import { SPACING } from "../../../theme/tokens";
 
 function BalanceBadge({ result }: { result: VehicleResult }): ReactNode {
   const { t } = useTranslation();
@@ -33,17 +34,17 @@ export function VehicleResultItem({ result }: { result: VehicleResult }): ReactN
   const palette = usePalette();
   const { vehicle } = result;
   const paid = {
-    label: t("reports.vehicles.paid"),
+    key: "paid" as const,
     value: vehicle.pricePaidCents ?? 0,
     color: palette.text,
   };
   const sold = {
-    label: t("reports.vehicles.sold"),
+    key: "sold" as const,
     value: result.soldCents,
     color: palette.primary,
   };
   const inStock = {
-    label: t("reports.vehicles.inStock"),
+    key: "inStock" as const,
     value: result.stockCents,
     color: palette.hintText,
   };
@@ -58,16 +59,16 @@ export function VehicleResultItem({ result }: { result: VehicleResult }): ReactN
         <BalanceBadge result={result} />
       </Row>
       <View style={styles.bars}>
-        <StackedBar segments={[paid]} maxValue={maxValue} />
-        <StackedBar segments={[sold, inStock]} maxValue={maxValue} />
+        <ScaledBar segments={[paid]} maxValue={maxValue} />
+        <ScaledBar segments={[sold, inStock]} maxValue={maxValue} />
       </View>
       <Row style={styles.legend}>
-        {[paid, sold, inStock].map(({ label, value, color }) => (
-          <View key={label}>
+        {[paid, sold, inStock].map(({ key, value, color }) => (
+          <View key={key}>
             <View style={styles.legendLabel}>
-              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <LegendDot color={color} />
               <AppText variant="bodySmall" color="secondaryText">
-                {label}
+                {t(`reports.vehicles.${key}`)}
               </AppText>
             </View>
             <AppText variant="labelLarge">{formatMoney(value)}</AppText>
@@ -83,5 +84,4 @@ const styles = StyleSheet.create({
   bars: { gap: SPACING.xs, marginVertical: SPACING.sm },
   legend: { columnGap: SPACING.lg },
   legendLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  swatch: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.pill },
 });

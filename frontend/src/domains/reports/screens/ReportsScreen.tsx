@@ -27,6 +27,7 @@ export function ReportsScreen(): ReactNode {
       isScrollable={report === "sales" || report === "stock"}
     >
       <ChipGroup
+        isScrollable
         label={t("common.navigation.reports")}
         options={REPORTS.map((value) => ({ value, label: t(`reports.tabs.${value}`) }))}
         value={report}
