@@ -1,6 +1,7 @@
 import { getCollectionPath } from "@bielora/core/common/collection";
 import { PHOTOS } from "@bielora/core/photos/photo";
 import { PARTS } from "@bielora/core/stock/part";
+import { STOREFRONTS } from "@bielora/core/storefront/storefront";
 import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { addDays } from "date-fns/addDays";
 import { chunk, groupBy } from "es-toolkit";
@@ -9,7 +10,7 @@ import { type CompanyScope, getCollection } from "../../db/references";
 import type { Dependencies } from "../../dependencies";
 
 /** Every collection whose records have a `photos` field. */
-const REFERRING_COLLECTIONS = [PARTS, VEHICLES];
+const REFERRING_COLLECTIONS = [PARTS, VEHICLES, STOREFRONTS];
 
 /** A photo is uploaded before the record that refers to it is saved. */
 const GRACE_PERIOD_DAYS = 7;
