@@ -1,6 +1,6 @@
-import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 
 import { ErrorNotice } from "../../../components/feedback/Notice";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
@@ -11,7 +11,7 @@ import { CopyableValue } from "../../channels/components/CopyableValue";
 
 export function StoreLinkSection({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
-  const opening = useAsyncAction(() => openURL(url));
+  const opening = useAsyncAction(() => Linking.openURL(url));
   return (
     <Section>
       <CopyableValue label={t("storefront.link")} value={url} />
