@@ -4,7 +4,9 @@ function isYardWorker(companyId) {
 
 function isEventDate(value) {
   return value is string
-    && value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    && value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+    && !value.matches('.*-(02-30|(02|04|06|09|11)-31)')
+    && (!value.matches('.*-02-29') || int(value.split('-')[0]) % 4 == 0);
 }
 
 function getVehicleAfter(companyId, vehicleId) {
@@ -60,11 +62,12 @@ match /companies/{companyId}/vehicles/{vehicleId} {
   }
 
   function isNewVehicle(vehicle) {
-    return hasExactKeys(vehicle, getEditableKeys().concat(['companyId', 'state', 'steps',
+    return hasExactKeys(vehicle, getEditableKeys().concat(['companyId', 'status', 'state', 'steps',
         'lastWasteEntryId', 'isImported', 'certificateDate', 'hulk', 'closedAt', 'createdBy',
         'createdAt']))
       && hasValidFields(vehicle)
       && vehicle.companyId == companyId
+      && vehicle.status == 'active'
       && vehicle.state == 'received'
       && vehicle.steps == {}
       && vehicle.lastWasteEntryId == null
@@ -129,6 +132,15 @@ match /companies/{companyId}/vehicles/{vehicleId} {
       && isShipment(after.hulk.shipment);
   }
 
+  function deletesVehicle(before, after) {
+    return after.status == 'deleted'
+      && before.state == 'received'
+      && before.certificateDate == null
+      && changesOnly(['status', 'photos', 'updatedAt'])
+      && after.photos == []
+      && !existsAfter(getKeyPath(before));
+  }
+
   allow read: if isMember(companyId);
 
   allow create: if isYardWorker(companyId)
@@ -144,9 +156,11 @@ match /companies/{companyId}/vehicles/{vehicleId} {
     && hasServerUpdatedAt();
 
   allow update: if isYardWorker(companyId)
+    && resource.data.status == 'active'
     && resource.data.state != 'closed'
     && hasServerUpdatedAt()
     && (sendsHulk(resource.data, request.resource.data)
+      || deletesVehicle(resource.data, request.resource.data)
       || recordsStep(resource.data, request.resource.data)
       || editsFields(resource.data, request.resource.data))
     && requestsRegisterUpdate();
@@ -154,7 +168,8 @@ match /companies/{companyId}/vehicles/{vehicleId} {
 
 match /companies/{companyId}/vehicleKeys/{keyId} {
   function isKeyOf(vehicleId) {
-    return getVehicleKeyId(getVehicleAfter(companyId, vehicleId)) == keyId;
+    let vehicle = getVehicleAfter(companyId, vehicleId);
+    return vehicle.status == 'active' && getVehicleKeyId(vehicle) == keyId;
   }
 
   allow get: if isYardWorker(companyId);
@@ -176,6 +191,7 @@ match /companies/{companyId}/vehicleHolders/{vehicleId} {
       && isAddress(holder.address)
       && holder.version == version
       && hasServerUpdatedAt()
+      && getVehicleAfter(companyId, vehicleId).status == 'active'
       && getVehicleAfter(companyId, vehicleId).state != 'closed';
   }
 
@@ -183,6 +199,8 @@ match /companies/{companyId}/vehicleHolders/{vehicleId} {
   allow create: if isYardWorker(companyId) && isValidHolder(request.resource.data, 1);
   allow update: if isYardWorker(companyId)
     && isValidHolder(request.resource.data, resource.data.version + 1);
+  allow delete: if isYardWorker(companyId)
+    && getVehicleAfter(companyId, vehicleId).status == 'deleted';
 }
 
 // A certificate names the last holder.

@@ -11,6 +11,7 @@ import { type Hulk, type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicl
 import { DEPOLLUTION_STEPS, type DepollutionSteps } from "@bielora/core/waste/depollution";
 import { isStepUsuallyAbsent } from "@bielora/core/waste/stepDefaults";
 import { addDays } from "date-fns/addDays";
+import { FieldValue } from "firebase-admin/firestore";
 
 import type { DemoYard } from "./demoYard";
 import { insertVehicles } from "./records/vehicles";
@@ -127,6 +128,8 @@ export async function seedVehicles(yard: DemoYard): Promise<void> {
   for (const [index, vehicle] of (await insertVehicles(yard, openEntries)).entries()) {
     await seedPaperwork(yard, vehicle, index);
     if (vehicle.hulk)
-      await getCollection(yard, VEHICLES).doc(vehicle.id).update({ state: "closed" });
+      await getCollection(yard, VEHICLES)
+        .doc(vehicle.id)
+        .update({ state: "closed", updatedAt: FieldValue.serverTimestamp() });
   }
 }

@@ -1,9 +1,11 @@
+import { getCollection } from "@bielora/backend/db/references";
 import { CERTIFICATES } from "@bielora/core/vehicles/certificate";
 import { EMPTY_HOLDER_FIELDS, VEHICLE_HOLDERS } from "@bielora/core/vehicles/holder";
 import {
   FUELS,
   getVehicleKeyId,
   PAPERS_STATUSES,
+  type Vehicle,
   VEHICLE_KEYS,
   VEHICLE_STATES,
   VEHICLES,
@@ -85,7 +87,7 @@ describe("creating a vehicle", () => {
     const variants = [
       ...FUELS.map((fuel) => ({ fuel })),
       ...PAPERS_STATUSES.map((papers) => ({ papers })),
-      { plate: "tü-ab 12/3" },
+      { plate: "tü-ab 12/3", entryDate: "2024-02-29" },
     ];
     for (const fields of variants)
       await assertSucceeds(commitCommand(yard, buildCreateRequest(fields), { firestore }));
@@ -99,7 +101,7 @@ describe("creating a vehicle", () => {
     { vehicles: { createdBy: "other" } },
     { vehicles: { companyId: "other" } },
     { vehicles: { massKg: 0 } },
-    { vehicles: { entryDate: "2026-13-01" } },
+    { vehicles: { entryDate: "2026-02-29" } },
     { vehicles: { photos: [{}] } },
     { vehicles: { updatedAt: new Date(0) } },
     { vehicles: { plan: "premium" } },
@@ -148,12 +150,34 @@ describe("editing a vehicle", () => {
     await (state === "closed" ? assertFails(request) : assertSucceeds(request));
   });
 
-  test("no client deletes a vehicle", async () => {
+  test("no client removes the document", async () => {
     const { id } = await insertVehicle(yard);
     await expectPermission(yard, null, (firestore) =>
       deleteDoc(getReference(firestore, VEHICLES, id)),
     );
   });
+});
+
+describe("deleting a vehicle", () => {
+  async function writeTombstone(overrides: Partial<Vehicle>) {
+    const vehicle = await insertVehicle(yard, overrides);
+    await getCollection(yard, VEHICLE_KEYS).doc(getVehicleKeyId(vehicle)).delete();
+    await updateWithTask(vehicle.id, { status: "deleted" });
+  }
+
+  test("needs vehicles.write", () =>
+    expectPermission(yard, "vehicles.write", async (firestore, userId) => {
+      const input = { vehicleId: (await insertVehicle(yard)).id };
+      await commitCommand(yard, { type: "deleteVehicle", input }, { firestore, userId });
+    }));
+
+  test.each([{ state: "depolluting" }, { certificateDate: SAMPLE_DATE }] as const)(
+    "is denied with %j",
+    async (overrides) => {
+      await assertFails(writeTombstone(overrides));
+      await assertSucceeds(writeTombstone({}));
+    },
+  );
 });
 
 describe("a key in use", () => {

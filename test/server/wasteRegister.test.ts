@@ -164,6 +164,18 @@ describe("vehicle commands", () => {
     expect((await readRegister(yard)).at(-1)).toMatchObject({ correctsNumber: 2, massGrams: 0 });
   });
 
+  test("cancel the arrival of a deleted vehicle", async () => {
+    const yard = await createTestCompany();
+    const { vehicleId } = await receiveVehicle(yard);
+    await readRegister(yard);
+    await commitCommand(yard, { type: "deleteVehicle", input: { vehicleId } });
+    expect(await getReport(yard)).toMatchObject({
+      lastEntryNumber: 2,
+      receivedVehicleCount: 0,
+      codeRows: [],
+    });
+  });
+
   test("enter only the hulk of an imported vehicle", async () => {
     const yard = await createTestCompany();
     const { id } = await insertVehicle(yard, { state: "dismantling", isImported: true });
@@ -182,6 +194,15 @@ describe("a load", () => {
     await recordLoad(yard, { massGrams: 1000 }, loadId);
     await recordLoad(yard, { massGrams: 1000 }, loadId);
     expect(await readBalance(yard, OIL_CODE)).toBe(OIL_GRAMS - 1000);
+  });
+
+  test("is refused when its request repeats with other values", async () => {
+    const { yard } = await createYardWithOil();
+    const loadId = randomUUID();
+    await recordLoad(yard, { massGrams: 1000 }, loadId);
+    await expect(recordLoad(yard, { massGrams: 2000 }, loadId)).rejects.toThrow(
+      "load-already-recorded",
+    );
   });
 
   test("cannot exceed what is on site", async () => {

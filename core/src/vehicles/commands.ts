@@ -17,7 +17,12 @@ import {
   vehicleFieldsSchema,
   VEHICLES,
 } from "./vehicle";
-import { applyStep, getNextVehicleState } from "./vehicleState";
+import {
+  applyStep,
+  assertVehicleIsOpen,
+  canDeleteVehicle,
+  getNextVehicleState,
+} from "./vehicleState";
 import { DomainError } from "../common/errors";
 import { documentIdSchema } from "../common/validation";
 import {
@@ -35,7 +40,7 @@ import { measureWaste, WASTE_ENTRIES, wasteEntryFieldsSchema } from "../waste/wa
 
 function requireOpenVehicle(context: CommandContext, vehicleId: string): Vehicle {
   const vehicle = context.requireRecord(VEHICLES, vehicleId);
-  if (vehicle.state === "closed") throw new DomainError("vehicle-closed");
+  assertVehicleIsOpen(vehicle);
   return vehicle;
 }
 
@@ -152,7 +157,7 @@ const recordWaste = defineCommand({
     if (expectsOpenStep && fields.step in vehicle.steps) {
       throw new DomainError("step-already-recorded");
     }
-    if (!isWasteCodeValidOn(fields.wasteCode, fields.eventDate)) {
+    if (fields.status === "done" && !isWasteCodeValidOn(fields.wasteCode, fields.eventDate)) {
       throw new DomainError("waste-code-not-valid");
     }
     return [
@@ -184,10 +189,26 @@ const closeVehicle = defineCommand({
   },
 });
 
+const deleteVehicle = defineCommand({
+  input: z.object({ vehicleId: documentIdSchema }),
+  getReads: ({ vehicleId }) => [{ collection: VEHICLES, id: vehicleId }],
+  getWrites({ vehicleId }, context) {
+    const vehicle = requireOpenVehicle(context, vehicleId);
+    if (!canDeleteVehicle(vehicle)) throw new DomainError("vehicle-not-deletable");
+    return [
+      updateRecord(VEHICLES, vehicleId, { status: "deleted", photos: [] }),
+      deleteRecord(VEHICLE_KEYS, getVehicleKeyId(vehicle)),
+      deleteRecord(VEHICLE_HOLDERS, vehicleId),
+      requestRegisterUpdate(context, vehicleId),
+    ];
+  },
+});
+
 export const VEHICLE_COMMANDS = {
   createVehicle,
   updateVehicle,
   saveHolder,
   recordWaste,
   closeVehicle,
+  deleteVehicle,
 };

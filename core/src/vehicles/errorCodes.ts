@@ -3,6 +3,7 @@ export const VEHICLES_ERROR_CODES = [
   "duplicate-vehicle",
   "vehicle-not-depolluted",
   "vehicle-closed",
+  "vehicle-not-deletable",
   "certificate-exists",
   "certificate-data-missing",
   "certificate-state-issued",

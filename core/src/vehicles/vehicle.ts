@@ -70,6 +70,8 @@ export type Hulk = z.infer<typeof hulkSchema>;
 
 export interface Vehicle extends CompanyRecord, VehicleFields {
   state: VehicleState;
+  /** `deleted` marks a tombstone, kept so that replicas learn of the removal. */
+  status: "active" | "deleted";
   steps: DepollutionSteps;
   /** Id of the WasteEntry written with the latest change of `steps`. */
   lastWasteEntryId: string | null;
@@ -113,6 +115,7 @@ export function buildVehicle(origin: VehicleOrigin, fields: VehicleFields): Vehi
     ...fields,
     ...origin,
     state: "received",
+    status: "active",
     steps: {},
     lastWasteEntryId: null,
     photos: [],

@@ -21,12 +21,22 @@ export function getNextVehicleState(state: VehicleState, event: VehicleEvent): V
   throw new DomainError(state === "closed" ? "vehicle-closed" : "vehicle-not-depolluted");
 }
 
+export function assertVehicleIsOpen({ status, state }: Pick<Vehicle, "status" | "state">): void {
+  if (status === "deleted") throw new DomainError("not-found");
+  if (state === "closed") throw new DomainError("vehicle-closed");
+}
+
 export function canTakePart({ state }: Pick<Vehicle, "state">): boolean {
   return "takePart" in VEHICLE_TRANSITIONS[state];
 }
 
 export function isAwaitingDepollution({ state }: Pick<Vehicle, "state">): boolean {
   return state === "received" || state === "depolluting";
+}
+
+/** Only a vehicle with no waste entry and no certificate can be a mere entry mistake. */
+export function canDeleteVehicle(vehicle: Pick<Vehicle, "state" | "certificateDate">): boolean {
+  return vehicle.state === "received" && vehicle.certificateDate === null;
 }
 
 type DepollutionProgress = Pick<Vehicle, "state" | "steps">;

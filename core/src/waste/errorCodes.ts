@@ -2,6 +2,7 @@ export const WASTE_ERROR_CODES = [
   "step-already-recorded",
   "waste-code-not-valid",
   "load-exceeds-balance",
+  "load-already-recorded",
   "entry-already-corrected",
   "entry-not-correctable",
   "shares-exceed-total",

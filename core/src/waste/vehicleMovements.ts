@@ -124,7 +124,8 @@ function getExpectedMovements(
   );
   const movements = [...removals];
   if (!vehicle.isImported) {
-    const arrival = { eventDate: vehicle.entryDate, massGrams: vehicle.massKg * GRAMS_PER_KG };
+    const massGrams = vehicle.status === "deleted" ? 0 : vehicle.massKg * GRAMS_PER_KG;
+    const arrival = { eventDate: vehicle.entryDate, massGrams };
     movements.unshift(buildMovement(vehicle, "vehicleReceived", arrival));
   }
   if (!vehicle.isImported && !isAwaitingDepollution(vehicle)) {

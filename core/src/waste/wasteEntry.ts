@@ -65,6 +65,10 @@ export function getOriginalEntryId(entry: WasteEntry): string {
 
 /** Replaces each entry by its latest correction, in the order of the originals. */
 export function getCurrentWasteEntries(entries: readonly WasteEntry[]): WasteEntry[] {
-  const sortedEntries = sortBy(entries, [(entry) => entry.recordedAt.getTime()]);
+  // A pending correction has the device's time, which may be earlier than its original's.
+  const sortedEntries = sortBy(entries, [
+    (entry) => entry.correctsEntryId !== null,
+    (entry) => entry.recordedAt.getTime(),
+  ]);
   return [...new Map(sortedEntries.map((entry) => [getOriginalEntryId(entry), entry])).values()];
 }

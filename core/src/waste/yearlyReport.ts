@@ -94,11 +94,14 @@ export function buildYearlyReport({
 }: ReportSource): YearlyReport {
   const currentEntries = getCurrentEntries(entries);
   const yearEntries = currentEntries.filter((entry) => getEventYear(entry.eventDate) === year);
+  const arrivals = yearEntries.filter(
+    ({ kind, massGrams }) => kind === "vehicleReceived" && massGrams > 0,
+  );
   const massBalance = calculateMassBalance(yearEntries, currentEntries);
   return {
     year,
     lastEntryNumber: totals.lastNumber,
-    receivedVehicleCount: yearEntries.filter((entry) => entry.kind === "vehicleReceived").length,
+    receivedVehicleCount: arrivals.length,
     codeRows: buildCodeRows(year, yearEntries, totals),
     destinationRows: buildDestinationRows(yearEntries),
     massBalance,

@@ -11,6 +11,7 @@ import {
 import type { CertificateTarget } from "@bielora/core/vehicles/contract";
 import { getNationalRules } from "@bielora/core/vehicles/nationalRules";
 import { type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicle";
+import { assertVehicleIsOpen } from "@bielora/core/vehicles/vehicleState";
 import { getEventYear } from "@bielora/core/waste/eventDate";
 import { maxBy, pick } from "es-toolkit";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
@@ -38,7 +39,7 @@ function addCertificate(
   const vehicleReference = getCollection(context, VEHICLES).doc(vehicleId);
   return context.firestore.runTransaction(async (transaction) => {
     const vehicle = await readRequired(vehicleReference, transaction);
-    if (vehicle.state === "closed") throw new DomainError("vehicle-closed");
+    assertVehicleIsOpen(vehicle);
     const revisions = await transaction.get(certificates.where("vehicleId", "==", vehicleId));
     const previous = maxBy(revisions.docs, (document) => document.data().revision)?.data();
     if (previous && previous.revision !== expectedRevision) {

@@ -1,8 +1,11 @@
+import { DomainError } from "@bielora/core/common/errors";
 import { getLoadSourceKey, type LoadFields, planLoadChanges } from "@bielora/core/waste/load";
 import { WASTE_REGISTER } from "@bielora/core/waste/register";
+import { omit } from "es-toolkit";
+import { isMatch } from "es-toolkit/compat";
 
 import { updateRegister } from "./registerTasks";
-import { runRegisterTransaction } from "./registerTransaction";
+import { readRecords, runRegisterTransaction } from "./registerTransaction";
 import { requirePastDate } from "./requirePastDate";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection } from "../../db/references";
@@ -19,7 +22,12 @@ export async function recordLoad(
     getLoadSourceKey(loadId),
   );
   await runRegisterTransaction(context, async ({ transaction, getTotals, append }) => {
-    const isRepeat = !(await transaction.get(sameLoad)).empty;
-    if (!isRepeat) append(planLoadChanges(getTotals(), loadId, fields, context.actorId));
+    const [recordedLoad] = await readRecords(transaction, sameLoad);
+    if (!recordedLoad) {
+      append(planLoadChanges(getTotals(), loadId, fields, context.actorId));
+    } else if (!isMatch(recordedLoad, omit(fields, ["clearsBalance"]))) {
+      // The first reply was lost, and the user changed the form before sending it again.
+      throw new DomainError("load-already-recorded", { number: recordedLoad.number });
+    }
   });
 }

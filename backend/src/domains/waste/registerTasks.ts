@@ -3,7 +3,7 @@ import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { REGISTER_TASKS, WASTE_REGISTER } from "@bielora/core/waste/register";
 import { planVehicleChanges, type VehicleHistory } from "@bielora/core/waste/vehicleMovements";
 import { WASTE_ENTRIES } from "@bielora/core/waste/wasteEntry";
-import type { Transaction } from "firebase-admin/firestore";
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { readRecords, runRegisterTransaction } from "./registerTransaction";
 import type { CompanyContext } from "../../auth/context";
@@ -11,6 +11,20 @@ import { type CompanyScope, getCollection, readRequired } from "../../db/referen
 import type { Dependencies } from "../../dependencies";
 
 const SWEEP_PAGE_SIZE = 500;
+
+/** Queues the register entries of a vehicle that the server writes in `transaction`. */
+export function requestRegisterUpdate(
+  context: CompanyContext,
+  transaction: Transaction,
+  vehicleId: string,
+): void {
+  transaction.set(getCollection(context, REGISTER_TASKS).doc(vehicleId), {
+    id: vehicleId,
+    companyId: context.companyId,
+    requestedAt: FieldValue.serverTimestamp(),
+    requestedBy: context.actorId,
+  });
+}
 
 export async function readVehicleHistory(
   scope: CompanyScope,

@@ -58,6 +58,11 @@ export const VEHICLE_COMMAND_PRESENTERS: CommandPresenters<typeof VEHICLE_COMMAN
     values: describeWaste(fields, context),
     href: `/vehicles/${vehicleId}/depollution`,
   }),
+  deleteVehicle: ({ vehicleId }, { t }) => ({
+    title: t("vehicles.delete.action"),
+    values: [],
+    href: `/vehicles/${vehicleId}`,
+  }),
   closeVehicle: ({ vehicleId, hulk }, { t, formatters, language }) => ({
     title: t("vehicles.actions.close"),
     values: describeHulk(hulk, getWasteTexts(language), formatters),

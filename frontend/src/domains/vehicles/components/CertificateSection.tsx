@@ -1,12 +1,12 @@
 import type { Certificate } from "@bielora/core/vehicles/certificate";
 import { renderCertificateHtml } from "@bielora/core/vehicles/certificateDocument";
 import { getNationalRules } from "@bielora/core/vehicles/nationalRules";
-import type { Vehicle } from "@bielora/core/vehicles/vehicle";
+import { getVehicleKeyId, type Vehicle } from "@bielora/core/vehicles/vehicle";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ErrorNotice } from "../../../components/feedback/Notice";
+import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Section } from "../../../components/layout/Section";
@@ -32,6 +32,8 @@ function CertificateDetails({ vehicle, certificate }: CertificateDetailsProps): 
     if (!certificate?.content) return;
     await sharePdf(renderCertificateHtml(certificate, certificate.content), certificate.number);
   });
+  const certified = certificate?.content?.vehicle;
+  const isOutdated = certified && getVehicleKeyId(certified) !== getVehicleKeyId(vehicle);
   const addLabel = t(
     certificateSystem ? "vehicles.certificate.record" : "vehicles.certificate.issue",
   );
@@ -57,6 +59,7 @@ function CertificateDetails({ vehicle, certificate }: CertificateDetailsProps): 
       ) : (
         <AppText color="secondaryText">{t("vehicles.certificate.none")}</AppText>
       )}
+      {isOutdated && <Notice tone="warning" message={t("vehicles.certificate.outdated")} />}
       <ErrorNotice error={sharing.error} />
       <ButtonRow>
         {vehicle.state !== "closed" && (

@@ -1,3 +1,4 @@
+import type { HolderFields } from "@bielora/core/vehicles/holder";
 import type { Vehicle } from "@bielora/core/vehicles/vehicle";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -9,12 +10,22 @@ import { AppText } from "../../../components/ui/AppText";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { IconButton } from "../../../components/ui/IconButton";
 import { useLanguage } from "../../../hooks/useLanguage";
+import { useCertificate } from "../hooks/useCertificate";
 import { useHolder } from "../hooks/useHolder";
 import { describeHolder } from "../services/describeVehicle";
 
 export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const certifiedHolder = useCertificate(vehicle).data?.certificate?.content?.holder;
+
+  function renderHolder(holder: HolderFields | undefined): ReactNode {
+    if (!holder) return <AppText color="secondaryText">{t("vehicles.holder.none")}</AppText>;
+    return describeHolder(holder, t, language).map((detail) => (
+      <DetailRow key={detail.label} {...detail} />
+    ));
+  }
+
   return (
     <Section
       title={t("vehicles.holder.title")}
@@ -29,15 +40,7 @@ export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
       }
     >
       <RemoteContent source={useHolder(vehicle.id)} skeletonRowCount={1}>
-        {({ holder }) =>
-          holder ? (
-            describeHolder(holder, t, language).map((detail) => (
-              <DetailRow key={detail.label} {...detail} />
-            ))
-          ) : (
-            <AppText color="secondaryText">{t("vehicles.holder.none")}</AppText>
-          )
-        }
+        {({ holder }) => renderHolder(holder ?? certifiedHolder)}
       </RemoteContent>
     </Section>
   );

@@ -2,7 +2,7 @@ import { getVehicleName, type Vehicle, VEHICLES } from "@bielora/core/vehicles/v
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { VehicleStateBadge } from "./VehicleStateBadge";
 import { Row } from "../../../components/layout/Row";
@@ -50,15 +50,17 @@ export function VehicleListItem({ vehicle }: { vehicle: Vehicle }): ReactNode {
       }
       onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}
     >
-      <Row style={styles.identifiers}>
+      <View style={isWide && styles.identifierRow}>
         <AppText isMonospace>{vehicle.plate}</AppText>
         <AppText isMonospace variant="bodySmall" color="secondaryText">
           {vehicle.vin}
         </AppText>
-      </Row>
+      </View>
       {!isWide && badges}
     </ListItem>
   );
 }
 
-const styles = StyleSheet.create({ identifiers: { rowGap: 0, columnGap: SPACING.md } });
+const styles = StyleSheet.create({
+  identifierRow: { flexDirection: "row", alignItems: "baseline", gap: SPACING.md },
+});

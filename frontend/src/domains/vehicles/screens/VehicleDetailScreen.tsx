@@ -1,6 +1,10 @@
 import { getNationalRules } from "@bielora/core/vehicles/nationalRules";
 import { getVehicleName, type Vehicle } from "@bielora/core/vehicles/vehicle";
-import { canTakePart } from "@bielora/core/vehicles/vehicleState";
+import {
+  canDeleteVehicle,
+  canTakePart,
+  isAwaitingDepollution,
+} from "@bielora/core/vehicles/vehicleState";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,9 +19,11 @@ import { usePermission, useSession } from "../../../hooks/useSession";
 import { PrintLabelsDialog } from "../../labels/components/PrintLabelsDialog";
 import { VehiclePartsSection } from "../../stock/components/VehiclePartsSection";
 import { DepollutionSection } from "../../waste/components/DepollutionSection";
+import { RegisterCorrectionsNotice } from "../../waste/components/RegisterCorrectionsNotice";
 import { WasteLogSection } from "../../waste/components/WasteLogSection";
 import { CertificateSection } from "../components/CertificateSection";
 import { DeadlineNotice } from "../components/DeadlineNotice";
+import { DeleteVehicleButton } from "../components/DeleteVehicleButton";
 import { HolderSection } from "../components/HolderSection";
 import { HulkSection } from "../components/HulkSection";
 import { VehicleActions } from "../components/VehicleActions";
@@ -27,6 +33,7 @@ import { VehicleSummarySection } from "../components/VehicleSummarySection";
 function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const canWrite = usePermission("vehicles.write");
+  const canReadRegister = usePermission("waste.manage");
   const { requiresCertificateBeforeDismantling } = getNationalRules(useSession().company.country);
   const [isLabelDialogOpen, setIsLabelDialogOpen] = useState(false);
   const isOpen = vehicle.state !== "closed";
@@ -49,11 +56,13 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   return (
     <Screen
-      title={getVehicleName(vehicle)}
+      title={vehicle.plate}
+      subtitle={getVehicleName(vehicle)}
       actions={actions}
       footer={isOpen && <VehicleActions vehicle={vehicle} />}
     >
       <DeadlineNotice vehicle={vehicle} />
+      {canReadRegister && !isOpen && <RegisterCorrectionsNotice vehicleId={vehicle.id} />}
       {requiresCertificateBeforeDismantling && lacksCertificate && (
         <Notice tone="warning" message={t("vehicles.certificate.requiredFirst")} />
       )}
@@ -69,13 +78,18 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
             />
           )}
           {vehicle.hulk && <HulkSection hulk={vehicle.hulk} />}
-          <VehiclePartsSection vehicleId={vehicle.id} />
+          {isAwaitingDepollution(vehicle) ? (
+            <DepollutionSection vehicle={vehicle} />
+          ) : (
+            <VehiclePartsSection vehicleId={vehicle.id} />
+          )}
         </>
         <>
-          <DepollutionSection vehicle={vehicle} />
+          {!isAwaitingDepollution(vehicle) && <DepollutionSection vehicle={vehicle} />}
           {canWrite && <CertificateSection vehicle={vehicle} />}
           {canWrite && <HolderSection vehicle={vehicle} />}
           <WasteLogSection vehicle={vehicle} />
+          {canWrite && canDeleteVehicle(vehicle) && <DeleteVehicleButton vehicle={vehicle} />}
         </>
       </Columns>
       {isLabelDialogOpen && (

@@ -74,6 +74,7 @@ export function VehicleListScreen(): ReactNode {
         </>
       )}
       <RecordList
+        resetKey={`${selectedFilter}/${query}`}
         source={{ ...source, data: source.data && matches }}
         renderRecord={(vehicle) => <VehicleListItem vehicle={vehicle} />}
         emptyState={

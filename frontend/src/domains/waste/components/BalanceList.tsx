@@ -43,7 +43,9 @@ function BalanceItem({ balance: { id: wasteCode, grams } }: { balance: Balance }
       title={texts.codes[wasteCode]}
       onPress={() =>
         router.navigate(
-          isMaterial ? { pathname: "/waste/load", params: { wasteCode } } : "/vehicles",
+          isMaterial
+            ? { pathname: "/waste/load", params: { wasteCode } }
+            : "/vehicles?state=onSite",
         )
       }
     >

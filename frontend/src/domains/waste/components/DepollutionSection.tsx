@@ -1,5 +1,5 @@
 import type { Vehicle } from "@bielora/core/vehicles/vehicle";
-import { canTakePart } from "@bielora/core/vehicles/vehicleState";
+import { canTakePart, isAwaitingDepollution } from "@bielora/core/vehicles/vehicleState";
 import { DEPOLLUTION_STEPS } from "@bielora/core/waste/depollution";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -47,7 +47,7 @@ export function DepollutionSection({ vehicle }: { vehicle: Vehicle }): ReactNode
           );
         })}
       </Row>
-      {canWrite && vehicle.state === "depolluting" && (
+      {canWrite && isAwaitingDepollution(vehicle) && (
         <Button
           variant="secondary"
           label={t("vehicles.actions.markDepolluted")}

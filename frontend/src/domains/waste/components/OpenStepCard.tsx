@@ -21,6 +21,7 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useToday } from "../../../hooks/useToday";
 import { submitCommand } from "../../../store/offline";
+import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
 import { formatMass, formatQuantity } from "../services/formatWaste";
 import { createStepDraft, type WasteDraft } from "../services/wasteDraft";
 
@@ -101,6 +102,6 @@ export function OpenStepCard({ vehicle, step, onEdit }: OpenStepCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  quantity: { minWidth: 56, textAlign: "center" },
+  quantity: { minWidth: MIN_TOUCH_SIZE, textAlign: "center" },
   button: { flexGrow: 1 },
 });

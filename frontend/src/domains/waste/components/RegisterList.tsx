@@ -1,9 +1,4 @@
-import {
-  type Direction,
-  DIRECTIONS,
-  type RegisterEntry,
-  WASTE_REGISTER,
-} from "@bielora/core/waste/register";
+import { type Direction, type RegisterEntry, WASTE_REGISTER } from "@bielora/core/waste/register";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,6 +10,8 @@ import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { RecordList } from "../../../components/ui/RecordList";
 import { usePagedQuery } from "../../../hooks/usePagedQuery";
 import { useWasteTexts } from "../hooks/useWasteTexts";
+
+const DIRECTION_FILTERS: Direction[] = ["in", "out", "produced", "treated"];
 
 /** The register, newest entry first. */
 export function RegisterList(): ReactNode {
@@ -38,12 +35,13 @@ export function RegisterList(): ReactNode {
         label={texts.fields.direction}
         options={[
           { value: null, label: t("common.all") },
-          ...DIRECTIONS.map((value) => ({ value, label: texts.columns[value] })),
+          ...DIRECTION_FILTERS.map((value) => ({ value, label: texts.columns[value] })),
         ]}
         value={direction}
         onChange={setDirection}
       />
       <RecordList
+        resetKey={String(direction)}
         source={entries}
         renderRecord={(entry) => (
           <RegisterEntryItem

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
-    minWidth: 152,
+    minWidth: 3 * MIN_TOUCH_SIZE,
   },
 });

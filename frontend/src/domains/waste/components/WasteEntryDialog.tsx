@@ -4,7 +4,7 @@ import { createPastDateSchema } from "@bielora/core/waste/eventDate";
 import { suggestWasteEntry } from "@bielora/core/waste/stepDefaults";
 import { STEP_STATUSES, wasteEntryFieldsSchema } from "@bielora/core/waste/wasteEntry";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { WasteQuantityFields } from "./WasteQuantityFields";
@@ -36,6 +36,8 @@ export function WasteEntryDialog({ vehicle, draft, onClose }: WasteEntryDialogPr
   );
   const { control } = form;
   const [step, status] = useWatch({ control, name: ["step", "status"] });
+  const { errors } = useFormState({ control });
+  const hasQuantityError = Boolean(errors.quantityThousandths ?? errors.gramsPerUnit);
   const { replaces, ...input } = draft;
   const isExtraLine = !draft.expectsOpenStep && !draft.correctsEntryId;
   return (
@@ -66,7 +68,7 @@ export function WasteEntryDialog({ vehicle, draft, onClose }: WasteEntryDialogPr
           options={STEP_STATUSES.map((value) => ({ value, label: t(`waste.statuses.${value}`) }))}
         />
       )}
-      {status === "done" && <WasteQuantityFields form={form} />}
+      {(status === "done" || hasQuantityError) && <WasteQuantityFields form={form} />}
       <DateField control={control} name="eventDate" label={texts.fields.eventDate} />
     </FormDialog>
   );
