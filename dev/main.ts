@@ -4,6 +4,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import type { Dependencies } from "@bielora/backend/dependencies";
+import { getStoreUrl } from "@bielora/core/storefront/storefront";
 import { execa } from "execa";
 
 import { createLocalDependencies } from "./dependencies";
@@ -15,6 +16,7 @@ import { requireFreePorts } from "./runtime/prerequisites";
 import { startTicker } from "./runtime/ticker";
 import { DEMO_PASSWORD } from "./seed/accounts";
 import { type DemoCompany, seedDemo } from "./seed/seedDemo";
+import { DEMO_STORE_SLUG } from "./seed/storefront";
 
 const DEMO_FILE = path.join(RUN_DIRECTORY, "demo.json");
 
@@ -61,6 +63,7 @@ async function publishDemo(basePort: number, companies: DemoCompany[]): Promise<
   await writeFile(DEMO_FILE, JSON.stringify(demo, null, 2));
   console.log(`\nMail and SMS  ${fakesUrl}/inbox`);
   console.log(`Marketplace   ${fakesUrl}/marketplace`);
+  console.log(`Store         ${getStoreUrl(functionsUrl, DEMO_STORE_SLUG)}`);
   console.log(`API           ${demo.apiUrl}/v1/openapi.json (keys in dev/.run/demo.json)`);
   console.log(`Logins        password: ${DEMO_PASSWORD}`);
   for (const { logins } of companies) {
