@@ -5,6 +5,7 @@ export const CHANNELS_ERROR_CODES = [
   "channel-conditions-required",
   "channel-currency-mismatch",
   "channel-not-connected",
+  "channel-categories-required",
   "channel-still-enabled",
   "channel-limit-reached",
   "channel-invoicing-exists",

@@ -7,11 +7,11 @@ import { DomainError, type ErrorDetails, getErrorDetails } from "../common/error
 
 const RETRY_DELAYS_MINUTES = [1, 5, 30];
 
-/** In the order in which a channel's due jobs are sent. */
-export const SYNC_PRIORITIES = ["withdrawal", "change", "backfill"] as const;
+/** In the order in which a channel's due jobs are sent. `sale` is any decrease of available stock. */
+export const SYNC_PRIORITIES = ["sale", "withdrawal", "change", "backfill"] as const;
 export type SyncPriority = (typeof SYNC_PRIORITIES)[number];
 
-export interface JobStatus {
+interface JobStatus {
   state: "pending" | "sent" | "failed";
   /** Failed attempts since the job was last queued. */
   attempts: number;
@@ -67,7 +67,7 @@ export function getSentStatus(now: Date): Omit<JobStatus, "attempts"> {
 }
 
 /** Errors other than `DomainError` are infrastructure failures, which count as transient. */
-export function isRetryableError(error: unknown): boolean {
+function isRetryableError(error: unknown): boolean {
   return error instanceof ProviderError ? error.isRetryable : !(error instanceof DomainError);
 }
 

@@ -7,6 +7,8 @@ import type { MarketplaceListing, MarketplaceOrder, SellerAccount } from "./stor
 const STYLES = `
   body { margin: 0; padding: 1.5rem; background: #fafaf9; color: #1c1917; font: 15px/1.4 system-ui; }
   main { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(19rem, 100%), 1fr)); gap: 1rem; align-items: start; }
+  h2 { font-size: 1.1rem; overflow-wrap: anywhere; }
+  h3 { font-size: 1rem; }
   section { padding: 0 1rem 1rem; border: 1px solid #d6d3d1; border-radius: 8px; background: white; }
   article { display: flex; align-items: center; gap: 0.75rem; padding: 0.5rem 0; border-top: 1px solid #e7e5e4; }
   article div { flex: 1; }

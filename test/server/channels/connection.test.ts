@@ -168,6 +168,17 @@ describe("channels", () => {
     });
   });
 
+  test("a channel that requires categories cannot be enabled with none mapped", async () => {
+    const channel = await fixture.createChannel({
+      ...createMemoryConnector(),
+      requirements: ["category"],
+    });
+    await channel.saveConnection();
+    await expect(callChannels("enableChannel", { channelId: channel.id })).rejects.toMatchObject({
+      code: "channel-categories-required",
+    });
+  });
+
   test("an enabled channel cannot be removed", async () => {
     const { id: channelId } = await fixture.addChannel();
     await expect(callChannels("removeChannel", { channelId })).rejects.toMatchObject({

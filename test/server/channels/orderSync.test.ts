@@ -83,6 +83,16 @@ test("a cancellation releases stock for an order on the same page", async () => 
   expect(states.sort()).toEqual(["1001 cancelled", "1002 confirmed", "1003 confirmed"]);
 });
 
+test("a listing is restored when its sale is cancelled before the trigger has run", async () => {
+  channel.listings.delete(part.sku);
+  queuePage({ orders: [buildOrder("1001")] });
+  const sale = await fixture.captureChange(part, fixture.runSweep);
+  queuePage({ cancelledExternalIds: ["1001"] });
+  await fixture.runSweep();
+  await fixture.deliverChange(sale);
+  expect(channel.listings.get(part.sku)).toMatchObject({ availableQuantity: 2 });
+});
+
 test("an order in another currency becomes a failed job and does not block the next", async () => {
   queuePage({ orders: [buildOrder("1001", { currency: "GBP" }), buildOrder("1002")] });
   await fixture.runSweep();

@@ -28,12 +28,14 @@ async function runOrderAction(part, operation, input) {
   await fixture.deliverChange(await fixture.captureChange(part, callOrders));
 }
 
-/** Makes the next call of `method` wait, and returns the function that lets it continue. */
-function blockNextCall(method) {
+/** Blocks the next `callCount` calls of `method`, and returns the function that resumes them. */
+function blockCalls(method, callCount = 1) {
   let resume;
   const resumed = new Promise((resolve) => (resume = resolve));
   const implementation = method.getMockImplementation();
-  method.mockImplementationOnce((...args) => resumed.then(() => implementation(...args)));
+  for (let index = 0; index < callCount; index += 1) {
+    method.mockImplementationOnce((...args) => resumed.then(() => implementation(...args)));
+  }
   return resume;
 }
 
@@ -111,7 +113,7 @@ describe("part changes", () => {
   test("a sale during a send is withdrawn as soon as that send ends", async () => {
     const { connector, listings } = await fixture.addChannel();
     const part = await insertPart(fixture.yard);
-    const resume = blockNextCall(connector.publishListing);
+    const resume = blockCalls(connector.publishListing);
     const delivery = fixture.deliverChange({ before: undefined, after: part });
     await vi.waitFor(() => expect(connector.publishListing).toHaveBeenCalled(), POLL_OPTIONS);
     await confirmSale(part);
@@ -127,6 +129,42 @@ describe("part changes", () => {
     await fixture.addPart();
     await fixture.runSweep();
     expect(channel.listings.size).toBe(0);
+  });
+});
+
+describe("bulk writes", () => {
+  /** Adds 25 parts while every send is blocked. Resolves once the 5 surplus triggers have ended. */
+  async function startBulkWrite({ connector }) {
+    const resume = blockCalls(connector.publishListing, 20);
+    connector.publishListing.mockClear();
+    const deliveries = range(20).map(() => fixture.addPart());
+    await vi.waitFor(
+      () => expect(connector.publishListing).toHaveBeenCalledTimes(20),
+      POLL_OPTIONS,
+    );
+    await Promise.all(range(5).map(() => fixture.addPart()));
+    return async function finishBulkWrite() {
+      resume();
+      await Promise.all(deliveries);
+    };
+  }
+
+  test("jobs beyond a backlog of 20 are left to the sweep", async () => {
+    const channel = await fixture.addChannel();
+    const finishBulkWrite = await startBulkWrite(channel);
+    await finishBulkWrite();
+    expect(channel.listings.size).toBe(20);
+    await fixture.runSweep();
+    expect(channel.listings.size).toBe(25);
+  });
+
+  test("a sale is withdrawn at once despite the backlog", async () => {
+    const channel = await fixture.addChannel();
+    const part = await fixture.addPart();
+    const finishBulkWrite = await startBulkWrite(channel);
+    await confirmSale(part);
+    expect(channel.listings.has(part.sku)).toBe(false);
+    await finishBulkWrite();
   });
 });
 
@@ -209,7 +247,7 @@ describe("failures", () => {
 
   test("a blocked channel does not delay another in the trigger", async () => {
     const [blocked, healthy] = [await fixture.addChannel(), await fixture.addChannel()];
-    const resume = blockNextCall(blocked.connector.publishListing);
+    const resume = blockCalls(blocked.connector.publishListing);
     const delivery = fixture.addPart();
     await expect.poll(() => healthy.listings.size, POLL_OPTIONS).toBe(1);
     resume();
@@ -220,7 +258,7 @@ describe("failures", () => {
     const [blocked, healthy] = [await fixture.addChannel(), await fixture.addChannel()];
     await insertPart(fixture.yard);
     await fixture.callChannels("resendStock", { channelId: healthy.id });
-    const resume = blockNextCall(blocked.connector.pullOrders);
+    const resume = blockCalls(blocked.connector.pullOrders);
     const sweep = fixture.runSweep();
     await expect.poll(() => healthy.listings.size, POLL_OPTIONS).toBe(1);
     resume();
@@ -229,7 +267,7 @@ describe("failures", () => {
 
   test("the job of a crashed worker is sent once its lease expires", async () => {
     const { connector, listings } = await fixture.addChannel();
-    blockNextCall(connector.publishListing);
+    blockCalls(connector.publishListing);
     void fixture.addPart();
     await vi.waitFor(() => expect(connector.publishListing).toHaveBeenCalled(), POLL_OPTIONS);
     await fixture.runSweep();
@@ -319,11 +357,8 @@ describe("backfill", () => {
     expect(channel.listings.size).toBe(1);
   });
 
-  test("mapping a category lists the parts that lacked one", async () => {
-    const channel = await fixture.addChannel(
-      {},
-      { ...createMemoryConnector(), requirements: ["category"] },
-    );
+  test("a new category mapping updates the listings", async () => {
+    const channel = await fixture.addChannel();
     const part = await fixture.addPart({ partType: "alternator" });
     const categories = { alternator: { id: "177697", name: "Alternators" } };
     await fixture.callChannels("saveCategories", { channelId: channel.id, categories });

@@ -7,6 +7,8 @@ import {
 import { DomainError } from "@bielora/core/common/errors";
 import { xor } from "es-toolkit";
 
+import { getConnectionReference } from "./connection/connectionRecord";
+import { findChannelConnector } from "./connection/providers";
 import { createBackfill } from "./sync/backfill";
 import { retryFailedSyncJobs } from "./sync/retryJobs";
 import type { CompanyContext } from "../../auth/context";
@@ -55,8 +57,22 @@ export function saveChannelSettings(
   });
 }
 
-export function enableChannel(context: CompanyContext, { channelId }: ChannelInput): Promise<void> {
-  return updateChannel(context, channelId, ({ providerId, isConnected, enabled }) => {
+/** True if every listing would fail because the provider requires a category and none is mapped. */
+async function lacksCategories(context: CompanyContext, channelId: string): Promise<boolean> {
+  const record = (await getConnectionReference(context, channelId).get()).data();
+  if (!record || Object.keys(record.categories).length > 0) return false;
+  return (
+    findChannelConnector(context, record.providerId)?.requirements.includes("category") ?? false
+  );
+}
+
+export async function enableChannel(
+  context: CompanyContext,
+  { channelId }: ChannelInput,
+): Promise<void> {
+  if (await lacksCategories(context, channelId))
+    throw new DomainError("channel-categories-required");
+  await updateChannel(context, channelId, ({ providerId, isConnected, enabled }) => {
     if (providerId !== null && !isConnected) throw new DomainError("channel-not-connected");
     return {
       changes: { enabled: true, withdrawsListings: false },

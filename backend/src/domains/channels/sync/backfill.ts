@@ -35,7 +35,7 @@ async function queueParts(context: CompanyContext, channel: Channel, parts: Part
     const job = jobsById.get(getSyncJobId(channel.id, part.id));
     const mayBeListed = job !== undefined && (job.action === "upsert" || job.state !== "sent");
     if (mayBeListed || isOnOffer(part, channel, country)) {
-      queueSyncJob(context, batch, { channel, part, country, priority: "backfill", isForced });
+      queueSyncJob(context, batch, { channel, part, country, cause: "backfill", isForced });
     }
   }
   await batch.commit();

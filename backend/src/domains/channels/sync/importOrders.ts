@@ -1,6 +1,12 @@
-import { getStatusAfterError, ORDER_SYNC_JOBS } from "@bielora/core/channels/syncJob";
+import {
+  getStatusAfterError,
+  getSyncJobId,
+  ORDER_SYNC_JOBS,
+  SYNC_JOBS,
+} from "@bielora/core/channels/syncJob";
 import { DomainError } from "@bielora/core/common/errors";
 import type { IncomingOrder } from "@bielora/core/orders/incomingOrder";
+import { getPartId, skuSchema } from "@bielora/core/stock/part";
 
 import { type ChannelSession, openChannelSession } from "./channelSession";
 import type { CompanyContext } from "../../../auth/context";
@@ -10,9 +16,21 @@ import { getCollection } from "../../../db/references";
 import { cancelIncomingOrder, getIncomingOrderId, receiveOrder } from "../../orders/incomingOrders";
 import { getConnectionReference } from "../connection/connectionRecord";
 
+/** A sale changes the listing at the provider, so the next job must not be skipped as unchanged. */
+async function invalidateListings(session: ChannelSession, order: IncomingOrder): Promise<void> {
+  const skus = order.lines.map(({ sku }) => sku).filter((sku) => skuSchema.safeParse(sku).success);
+  for (const sku of skus) {
+    const jobId = getSyncJobId(session.channelId, getPartId(sku));
+    await tryConditionalWrite(
+      getCollection(session, SYNC_JOBS).doc(jobId).update({ contentHash: null }),
+    );
+  }
+}
+
 /** A refused order is stored as a failed job, so that it neither blocks the cursor nor goes unseen. */
 async function importOrder(session: ChannelSession, order: IncomingOrder): Promise<void> {
   const source = { channel: session.channelId };
+  await invalidateListings(session, order);
   try {
     await receiveOrder(session, source, order);
   } catch (error) {

@@ -12,23 +12,27 @@ import { FieldValue, type WriteBatch } from "firebase-admin/firestore";
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection } from "../../../db/references";
 
-interface SyncRequest {
+export interface SyncRequest {
   channel: Channel;
   part: Part;
   country: string;
-  /** Applies unless the job withdraws the listing. */
-  priority: SyncPriority;
+  cause: Exclude<SyncPriority, "withdrawal">;
   /** True sends the listing even if its content has not changed. */
   isForced?: boolean;
+}
+
+export function getJobPriority({ channel, part, country, cause }: SyncRequest): SyncPriority {
+  const isForSale = isOnOffer(part, channel, country) && getAvailableQuantity(part) > 0;
+  return isForSale || cause === "sale" ? cause : "withdrawal";
 }
 
 /** Creates or resets the part's job on the channel. It leaves a running worker's lease intact. */
 export function queueSyncJob(
   context: CompanyContext,
   batch: WriteBatch,
-  { channel, part, country, priority, isForced }: SyncRequest,
+  request: SyncRequest,
 ): void {
-  const isOffered = isOnOffer(part, channel, country);
+  const { channel, part, country, isForced } = request;
   batch.set(
     getCollection(context, SYNC_JOBS).doc(getSyncJobId(channel.id, part.id)),
     {
@@ -39,8 +43,8 @@ export function queueSyncJob(
       partId: part.id,
       sku: part.sku,
       title: part.title,
-      action: isOffered ? "upsert" : "delete",
-      priority: isOffered && getAvailableQuantity(part) > 0 ? priority : "withdrawal",
+      action: isOnOffer(part, channel, country) ? "upsert" : "delete",
+      priority: getJobPriority(request),
       revision: FieldValue.increment(1),
     },
     { merge: true },

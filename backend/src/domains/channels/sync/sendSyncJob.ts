@@ -61,7 +61,7 @@ async function releaseJob(
   if (await tryConditionalWrite(reference.update({ ...release, ...status }, precondition))) {
     return "finished";
   }
-  await reference.update(release);
+  await reference.update({ ...release, nextAttemptAt: session.getNow() });
   return "superseded";
 }
 

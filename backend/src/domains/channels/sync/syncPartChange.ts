@@ -1,21 +1,45 @@
 import { CHANNELS, isSyncActive } from "@bielora/core/channels/channel";
 import { isOnOffer } from "@bielora/core/channels/offer";
 import { hasVisibleChange } from "@bielora/core/channels/publicPart";
-import { getSyncJobId } from "@bielora/core/channels/syncJob";
-import type { Part } from "@bielora/core/stock/part";
+import { getSyncJobId, SYNC_JOBS, type SyncPriority } from "@bielora/core/channels/syncJob";
+import { getAvailableQuantity, type Part } from "@bielora/core/stock/part";
 import { compact } from "es-toolkit";
 
 import { openChannelSession } from "./channelSession";
-import { queueSyncJob } from "./queueSyncJob";
+import { getJobPriority, queueSyncJob, type SyncRequest } from "./queueSyncJob";
 import { runChannelTask } from "./runChannelTask";
 import { sendSyncJob } from "./sendSyncJob";
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection, getCompanyReference, readRequired } from "../../../db/references";
 
-export interface PartChange {
+/** A bulk write fires many triggers at once. Past this backlog they leave sending to the sweep. */
+const MAX_IMMEDIATE_JOB_COUNT = 20;
+
+interface PartChange {
   /** Undefined for a new part. */
   before: Part | undefined;
   after: Part;
+}
+
+async function hasBacklog(
+  context: CompanyContext,
+  channelId: string,
+  priority: SyncPriority,
+): Promise<boolean> {
+  const pendingJobs = getCollection(context, SYNC_JOBS)
+    .where("channelId", "==", channelId)
+    .where("priority", "==", priority)
+    .where("state", "==", "pending")
+    .limit(MAX_IMMEDIATE_JOB_COUNT + 1);
+  return (await pendingJobs.count().get()).data().count > MAX_IMMEDIATE_JOB_COUNT;
+}
+
+async function makeFirstAttempt(context: CompanyContext, request: SyncRequest): Promise<void> {
+  const { channel, part } = request;
+  if (await hasBacklog(context, channel.id, getJobPriority(request))) return;
+  await runChannelTask(context, channel, async () =>
+    sendSyncJob(await openChannelSession(context, channel.id), getSyncJobId(channel.id, part.id)),
+  );
 }
 
 /**
@@ -40,18 +64,16 @@ export async function syncPartChange(
       compact([before, after]).some((part) => isOnOffer(part, channel, country)),
   );
   if (channels.length === 0) return;
-  const batch = context.firestore.batch();
-  for (const channel of channels) {
-    queueSyncJob(context, batch, { channel, part: after, country, priority: "change" });
-  }
-  await batch.commit();
+  const isSale = before && getAvailableQuantity(after) < getAvailableQuantity(before);
+  const requests = channels.map((channel): SyncRequest => ({
+    channel,
+    part: after,
+    country,
+    cause: isSale ? "sale" : "change",
+  }));
 
-  await Promise.all(
-    channels.map((channel) =>
-      runChannelTask(context, channel, async () => {
-        const session = await openChannelSession(context, channel.id);
-        await sendSyncJob(session, getSyncJobId(channel.id, after.id));
-      }),
-    ),
-  );
+  const batch = context.firestore.batch();
+  for (const request of requests) queueSyncJob(context, batch, request);
+  await batch.commit();
+  await Promise.all(requests.map((request) => makeFirstAttempt(context, request)));
 }

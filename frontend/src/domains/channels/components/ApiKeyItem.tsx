@@ -24,7 +24,7 @@ export function ApiKeyItem({ apiKey, onRevoke }: { apiKey: ApiKey; onRevoke(): v
       actions={
         !revokedAt && (
           <IconButton
-            icon="key-remove"
+            icon="cancel"
             label={t("channels.apiKeys.revokeNamed", { label })}
             onPress={onRevoke}
           />

@@ -1,12 +1,9 @@
 import type { Backfill } from "@bielora/core/channels/channel";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "react-native-paper";
 
-import { AppText } from "../../../components/ui/AppText";
+import { LabelledProgress } from "../../../components/ui/LabelledProgress";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { RADIUS, SPACING } from "../../../theme/tokens";
 
 export function BackfillProgress({ backfill }: { backfill: Backfill }): ReactNode {
   const { t } = useTranslation();
@@ -18,22 +15,6 @@ export function BackfillProgress({ backfill }: { backfill: Backfill }): ReactNod
     total: formatNumber(totalCount),
   });
   return (
-    <View style={styles.container}>
-      <View>
-        <ProgressBar
-          accessibilityLabel={label}
-          progress={backfill.scannedCount / Math.max(totalCount, 1)}
-          style={styles.bar}
-        />
-      </View>
-      <AppText variant="bodySmall" color="secondaryText">
-        {label}
-      </AppText>
-    </View>
+    <LabelledProgress label={label} fraction={backfill.scannedCount / Math.max(totalCount, 1)} />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: SPACING.xs, paddingTop: SPACING.xs },
-  bar: { height: SPACING.sm, borderRadius: RADIUS.pill },
-});

@@ -39,7 +39,7 @@ function ConnectionLinks({ connection }: { connection: ConnectionSummary }): Rea
         />
       )}
       {hasCategories && categoryCount === 0 && provider.requirements.includes("category") && (
-        <Notice tone="warning" message={t("channels.categories.required")} />
+        <Notice tone="warning" message={t("channels.errors.channel-categories-required")} />
       )}
     </>
   );

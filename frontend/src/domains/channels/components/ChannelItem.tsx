@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { BackfillProgress } from "./BackfillProgress";
 import { ICON_BY_KIND } from "./channelIcons";
 import { ChannelStatusBadge } from "./ChannelStatusBadge";
+import { Chevron } from "./Chevron";
 import { Row } from "../../../components/layout/Row";
 import { AppText } from "../../../components/ui/AppText";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -17,7 +18,8 @@ import { useConditionsText } from "../hooks/useConditionsText";
 export function ChannelItem({ channel }: { channel: Channel }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatPercent } = useFormatters();
-  const terms = `${useConditionsText(channel.conditions)} · +${formatPercent(channel.markupBps)}`;
+  const markupText = channel.markupBps > 0 ? ` · +${formatPercent(channel.markupBps)}` : "";
+  const terms = useConditionsText(channel.conditions) + markupText;
   const href = channel.id === STORE_CHANNEL_ID ? "/channels/storefront" : `/channels/${channel.id}`;
   return (
     <ListItem
@@ -27,6 +29,7 @@ export function ChannelItem({ channel }: { channel: Channel }): ReactNode {
       leading={
         <IconTile icon={ICON_BY_KIND[channel.kind]} tone={channel.enabled ? "info" : "neutral"} />
       }
+      trailing={<Chevron />}
       onPress={() => router.push(href)}
     >
       <Row>

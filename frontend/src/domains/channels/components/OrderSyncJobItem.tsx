@@ -30,14 +30,13 @@ export function OrderSyncJobItem({ job, channelName, variant }: OrderSyncJobItem
       title={t(`channels.orderJobs.${job.action}.title`, { reference: job.externalOrderId })}
       description={channelName}
     >
-      {error && <AppText color="error">{translateError(error)}</AppText>}
+      {error && <AppText>{translateError(error)}</AppText>}
       <AppText variant="labelLarge">{t(`channels.orderJobs.${job.action}.advice`)}</AppText>
       {canManage && (
         <Row>
           {job.action === "ship" && (
             <Button
               variant="text"
-              icon="refresh"
               label={t("common.retry")}
               isDisabled={request.isRunning}
               onPress={() => request.run("retryOrderSyncJob")}
@@ -45,7 +44,6 @@ export function OrderSyncJobItem({ job, channelName, variant }: OrderSyncJobItem
           )}
           <Button
             variant="text"
-            icon="check"
             label={t("channels.orderJobs.dismiss")}
             isDisabled={request.isRunning}
             onPress={() => request.run("dismissOrderSyncJob")}

@@ -1,6 +1,7 @@
 import type { SyncJob } from "@bielora/core/channels/syncJob";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { SyncJobBadge } from "./SyncJobBadge";
 import { Row } from "../../../components/layout/Row";
@@ -12,6 +13,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermission } from "../../../hooks/useSession";
 import { translateError } from "../../../i18n/i18n";
 import { callOperation } from "../../../services/callOperation";
+import { SPACING } from "../../../theme/tokens";
 
 interface SyncJobItemProps {
   job: SyncJob;
@@ -47,10 +49,14 @@ export function SyncJobItem({ job, ...itemProps }: SyncJobItemProps): ReactNode 
             : formatDateTime(job.updatedAt)}
         </AppText>
       </Row>
-      {error && <AppText color="error">{translateError(error)}</AppText>}
-      {job.error && job.priority === "withdrawal" && (
-        <AppText variant="labelLarge">{t("channels.jobs.stillListed")}</AppText>
+      {error && <AppText style={styles.reason}>{translateError(error)}</AppText>}
+      {job.error && job.isListed && (
+        <AppText variant="labelLarge" style={styles.reason}>
+          {t("channels.jobs.stillListed")}
+        </AppText>
       )}
     </ListItem>
   );
 }
+
+const styles = StyleSheet.create({ reason: { paddingRight: SPACING.sm } });

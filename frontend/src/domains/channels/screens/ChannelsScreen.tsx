@@ -5,20 +5,22 @@ import {
   WEBSITE_CHANNEL_ID,
 } from "@bielora/core/channels/channel";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
 
-import { Notice } from "../../../components/feedback/Notice";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
 import { Columns } from "../../../components/layout/Columns";
 import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
 import { LinkItem } from "../../../components/navigation/LinkItem";
-import { Button } from "../../../components/ui/Button";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListItem } from "../../../components/ui/ListItem";
 import { AddChannelButton } from "../components/AddChannelButton";
 import { AddWebsiteChannelButton } from "../components/AddWebsiteChannelButton";
 import { ApiKeysLink } from "../components/ApiKeysLink";
 import { ChannelItem } from "../components/ChannelItem";
+import { Chevron } from "../components/Chevron";
 import { useChannels } from "../hooks/useChannels";
 import { useFailedSyncCount } from "../hooks/useFailedSyncCount";
 
@@ -36,8 +38,11 @@ function KindSection({ kind, channels, children }: KindSectionProps): ReactNode 
       title={t(`channels.kinds.${kind}.title`)}
       description={kindChannels.length === 0 ? t(`channels.kinds.${kind}.description`) : undefined}
     >
-      {kindChannels.map((channel) => (
-        <ChannelItem key={channel.id} channel={channel} />
+      {kindChannels.map((channel, index) => (
+        <Fragment key={channel.id}>
+          {index > 0 && <Divider />}
+          <ChannelItem channel={channel} />
+        </Fragment>
       ))}
       {children}
     </Section>
@@ -49,16 +54,11 @@ function FailedSyncsNotice(): ReactNode {
   const count = useFailedSyncCount().data;
   if (!count) return null;
   return (
-    <Notice
-      tone="danger"
-      message={t("channels.failed.count", { count })}
-      action={
-        <Button
-          variant="text"
-          label={t("channels.failed.showAll")}
-          onPress={() => router.push("/channels/failed")}
-        />
-      }
+    <ListItem
+      title={t("channels.failed.count", { count })}
+      leading={<IconTile icon="sync-alert" tone="danger" />}
+      trailing={<Chevron />}
+      onPress={() => router.push("/channels/failed")}
     />
   );
 }
