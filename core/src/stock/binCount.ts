@@ -1,7 +1,7 @@
 import type { Part } from "./part";
 import type { CommandRequest } from "../offline/commands";
 
-export interface CountEntry {
+interface CountEntry {
   countedQuantity: number;
   /** The recorded quantity when the part was first counted. */
   expectedQuantity: number;

@@ -29,7 +29,7 @@ import { VEHICLES } from "../vehicles/vehicle";
 import { getNextVehicleState } from "../vehicles/vehicleState";
 
 export const ADJUSTMENT_REASONS = ["adjust", "return"] as const;
-export type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
+type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
 
 /** An absolute quantity, with the one that was displayed when the user entered it. */
 const typedQuantitySchema = z.object({

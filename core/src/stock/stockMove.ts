@@ -2,8 +2,7 @@ import { getAvailableQuantity, type Part } from "./part";
 import { type CompanyRecord, defineCollection } from "../common/collection";
 import { DomainError } from "../common/errors";
 
-export const MOVE_REASONS = ["dismantle", "adjust", "return", "reserve", "sale", "cancel"] as const;
-export type MoveReason = (typeof MOVE_REASONS)[number];
+export type MoveReason = "dismantle" | "adjust" | "return" | "reserve" | "sale" | "cancel";
 
 export interface StockMove extends CompanyRecord {
   partId: string;
@@ -21,7 +20,7 @@ export const STOCK_MOVES = defineCollection<StockMove>("stockMoves");
 
 export const SYSTEM_ACTOR_ID = "system";
 
-export type StockLevel = Pick<Part, "quantity" | "reserved">;
+type StockLevel = Pick<Part, "quantity" | "reserved">;
 
 /** Returns the level after `move`. Throws `insufficient-stock` unless 0 ≤ reserved ≤ quantity. */
 export function applyMove(

@@ -6,6 +6,7 @@ import { Keyboard } from "react-native";
 import { CameraScanner } from "./CameraScanner";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SearchField } from "../../../components/ui/SearchField";
+import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 
 interface ScanFieldProps {
   label: string;
@@ -29,6 +30,9 @@ export function ScanField({
   const { t } = useTranslation();
   const isScreenFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(startsWithCamera);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Only one preview can be active, and with the keyboard it would leave no room for other fields.
+  const isPreviewShown = isCameraOpen && isScreenFocused && !isKeyboardVisible;
 
   function toggleCamera(): void {
     Keyboard.dismiss();
@@ -55,8 +59,7 @@ export function ScanField({
           />
         }
       />
-      {/* Only one preview can be active, and covered screens stay mounted. */}
-      {isCameraOpen && isScreenFocused && <CameraScanner onScan={handleCameraScan} />}
+      {isPreviewShown && <CameraScanner onScan={handleCameraScan} />}
     </>
   );
 }

@@ -36,11 +36,13 @@ interface PartRowProps {
 function CardContent({ part }: { part: Part }): ReactNode {
   const language = useLanguage();
   return (
-    <View style={[styles.partColumn, styles.partCell]}>
-      <AppText variant="labelLarge" numberOfLines={2}>
-        {part.title}
-      </AppText>
-      <PartCodes part={part} />
+    <View style={styles.partColumn}>
+      <View style={styles.cardHeading}>
+        <AppText variant="labelLarge" numberOfLines={2}>
+          {part.title}
+        </AppText>
+        <PartCodes part={part} />
+      </View>
       <Row style={styles.badges}>
         <PartPrice priceCents={part.priceCents} />
         <LocationBadge location={part.location} />
@@ -105,7 +107,7 @@ export const PartRow = memo(function PartRow({
         onPress={() => onPress(part)}
         style={styles.pressable}
       >
-        <View style={styles.cells}>
+        <View style={[styles.cells, !isWide && styles.cardCells]}>
           {isSelecting ? (
             <View style={styles.leadingColumn}>
               <Icon
@@ -120,7 +122,9 @@ export const PartRow = memo(function PartRow({
           {isWide ? <TableCells part={part} /> : <CardContent part={part} />}
         </View>
       </TouchableRipple>
-      <QuantityButton part={part} onPress={() => onAdjust(part)} />
+      <View style={!isWide && styles.cardQuantity}>
+        <QuantityButton part={part} onPress={() => onAdjust(part)} />
+      </View>
     </Card>
   );
 });
@@ -168,6 +172,14 @@ const styles = StyleSheet.create({
     minHeight: THUMBNAIL_SIZE + SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
+  cardCells: { alignItems: "flex-start", paddingVertical: SPACING.md, paddingRight: 0 },
+  // The quantity button overlays the heading's corner, which leaves the full width to the badges.
+  cardHeading: {
+    minHeight: THUMBNAIL_SIZE,
+    gap: 2,
+    paddingRight: QUANTITY_BUTTON_WIDTH + SPACING.md,
+  },
+  cardQuantity: { position: "absolute", top: SPACING.md, right: SPACING.md },
   badges: { rowGap: SPACING.xs },
   leadingColumn: { width: THUMBNAIL_SIZE, alignItems: "center" },
   partColumn: { flex: 5, gap: 2 },

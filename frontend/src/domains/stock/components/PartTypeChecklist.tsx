@@ -93,7 +93,6 @@ export function PartTypeChecklist({
         onChange={selectGroup}
       />
       <Columns minColumnWidth={330}>
-        {" "}
         <Section>
           {singleTypes.length > 0 && <Row>{singleTypes.map(({ id }) => renderChip(id, null))}</Row>}
           {sidedTypes.map(({ id, sides }) => (

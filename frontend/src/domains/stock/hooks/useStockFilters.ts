@@ -25,7 +25,7 @@ const parametersSchema = z.object({
 });
 type FilterParameters = z.infer<typeof parametersSchema>;
 
-export interface StockFilters {
+interface StockFilters {
   parameters: FilterParameters;
   searchFilters: PartFilters;
   isFiltered: boolean;

@@ -128,7 +128,6 @@ export function StockListScreen(): ReactNode {
       <View style={styles.list}>
         {isWide && search.totalCount > 0 && <PartTableHeader />}
         <ChannelBadgesProvider>
-          {" "}
           <RecordList
             source={search}
             resetKey={JSON.stringify([searchField.value, searchFilters])}
