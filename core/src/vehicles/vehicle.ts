@@ -92,7 +92,7 @@ export interface Vehicle extends CompanyRecord, VehicleFields {
 export const VEHICLES = defineCollection<Vehicle>("vehicles");
 
 /** Reserves a plate and VIN within a company. Its id comes from `getVehicleKeyId`. */
-export interface VehicleKey extends CompanyRecord {
+interface VehicleKey extends CompanyRecord {
   vehicleId: string;
 }
 

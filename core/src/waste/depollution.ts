@@ -9,7 +9,7 @@ export const DEPOLLUTION_STEPS = [
   "tyres",
   "catalyst",
 ] as const;
-export type DepollutionStep = (typeof DEPOLLUTION_STEPS)[number];
+type DepollutionStep = (typeof DEPOLLUTION_STEPS)[number];
 
 /** Optional lines. A vehicle becomes depolluted without them. */
 export const EXTRA_STEPS = [

@@ -55,7 +55,7 @@ export interface RegisterEntry extends CompanyRecord, Movement {
 export const WASTE_REGISTER = defineCollection<RegisterEntry>("wasteRegister");
 
 /** Written with every vehicle command, and deleted once the register reflects that vehicle. */
-export interface RegisterTask extends CompanyRecord {
+interface RegisterTask extends CompanyRecord {
   requestedAt: Date;
   requestedBy: string;
 }

@@ -4,7 +4,7 @@ import type { PartFields } from "../stock/part";
 import type { PartTypeId } from "../stock/partTypes";
 
 /** Either restriction keeps a part off the public channels. */
-export type SaleRestriction = "barred" | "tradeOnly";
+type SaleRestriction = "barred" | "tradeOnly";
 
 export type RestrictablePart = Pick<PartFields, "partType" | "condition" | "title">;
 

@@ -29,7 +29,7 @@ export const wasteEntryFieldsSchema = z.object({
 });
 export type WasteEntryFields = z.infer<typeof wasteEntryFieldsSchema>;
 
-export interface MeasuredWaste extends WasteEntryFields {
+interface MeasuredWaste extends WasteEntryFields {
   isHazardous: boolean;
   massGrams: number;
 }

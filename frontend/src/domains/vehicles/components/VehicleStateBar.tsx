@@ -18,14 +18,15 @@ import { AppText } from "../../../components/ui/AppText";
 import { LegendDot, StackedBar } from "../../../components/ui/StackedBar";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useReplicaRecords } from "../../../hooks/useReplica";
+import { CHART_COLORS } from "../../../theme/chartColors";
 import { usePalette } from "../../../theme/theme";
 import { MIN_TOUCH_SIZE, type Palette, RADIUS, SPACING } from "../../../theme/tokens";
 
 function getStateColors(palette: Palette): Record<VehicleState, string> {
   return {
-    received: palette.tones.warning.text,
-    depolluting: palette.secondary,
-    depolluted: palette.tones.success.text,
+    received: CHART_COLORS.amber,
+    depolluting: CHART_COLORS.violet,
+    depolluted: CHART_COLORS.green,
     dismantling: palette.primary,
     closed: palette.divider,
   };

@@ -9,6 +9,7 @@ import { AppText } from "../../../components/ui/AppText";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { LegendDot, StackedBar } from "../../../components/ui/StackedBar";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { CHART_COLORS } from "../../../theme/chartColors";
 import { usePalette } from "../../../theme/theme";
 import { SPACING } from "../../../theme/tokens";
 import { useWasteTexts } from "../hooks/useWasteTexts";
@@ -21,10 +22,10 @@ export function MassBalanceSection({ balance }: { balance: MassBalance }): React
   const palette = usePalette();
   const colors = {
     reused: palette.primary,
-    recycled: palette.tones.success.text,
-    energyRecovered: palette.tones.warning.text,
+    recycled: CHART_COLORS.green,
+    energyRecovered: CHART_COLORS.amber,
     disposed: palette.error,
-    stored: palette.secondary,
+    stored: CHART_COLORS.violet,
     hulks: palette.hintText,
   };
   const segments = MASS_BALANCE_OUTPUTS.map((key) => ({

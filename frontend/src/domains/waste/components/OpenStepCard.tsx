@@ -102,6 +102,6 @@ export function OpenStepCard({ vehicle, step, onEdit }: OpenStepCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  quantity: { minWidth: MIN_TOUCH_SIZE, textAlign: "center" },
+  quantity: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2, textAlign: "center" },
   button: { flexGrow: 1 },
 });

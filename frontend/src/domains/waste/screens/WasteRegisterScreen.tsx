@@ -22,6 +22,7 @@ export function WasteRegisterScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const [selectedPane, setSelectedPane] = useState<Pane>("balance");
+  // Enters any vehicle change that its trigger missed; the lists below then update live.
   useRequest("waste/updateRegister", () => callOperation("waste", "updateRegister", {}));
   const visiblePanes = isWide ? PANES : [selectedPane];
   return (

@@ -22,11 +22,11 @@ function shareCsv(title: string, csv: string): Promise<void> {
   return shareFile({ fileName: `${title}.csv`, mimeType: "text/csv", chunks: [csv] });
 }
 
-/** The screen may be showing a cached report, so files are always built from a fresh one. */
 export function fetchYearlyReport(year: number): Promise<YearlyReport> {
   return callOperation("waste", "getYearlyReport", { year });
 }
 
+/** Fetches the report again, because the screen may be showing a cached one. */
 export async function shareReportPdf(company: Company, year: number): Promise<void> {
   const html = renderReportHtml(await fetchYearlyReport(year), company, new Date());
   await sharePdf(html, getFileTitle(company, "title", year));

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { fillFields, getButton, getField, getText, signIn } from "./support/ui";
+import { fillFields, getButton, getDialog, getField, getText, signIn } from "./support/ui";
 import { fillVehicleForm } from "./support/vehicles";
 import { insertVehicle } from "../../dev/seed/records/vehicles";
 import { createTestCompany } from "../support/backend";
@@ -24,4 +24,15 @@ test("a registered plate and VIN cannot be saved again", async ({ page }) => {
   await expect(
     getText(page, "A vehicle with this plate and VIN is already registered."),
   ).toBeVisible();
+});
+
+test("marking a vehicle depolluted records its open steps as not applicable", async ({ page }) => {
+  const yard = await createTestCompany();
+  await signIn(page, yard.operator, `/vehicles/${(await insertVehicle(yard)).id}`);
+  await getButton(page, "Mark depolluted").click();
+  await getDialog(page).getByRole("switch").click();
+  await getButton(getDialog(page), "Mark depolluted").click();
+
+  await expect(getText(page, "Depolluted")).toBeVisible();
+  await expect(page.getByRole("img", { name: /: Not applicable$/ })).toHaveCount(9);
 });
