@@ -108,5 +108,7 @@ test("saved photos are removed, reordered, cropped and viewed large", async ({ p
 
   await getButton(page, "View photo 1").click();
   await getButton(page, "Next photo").click();
-  await expect(page.getByRole("img", { name: "Photo 2 of 2" })).toBeInViewport();
+  const secondPhoto = page.getByRole("img", { name: "Photo 2 of 2" });
+  await expect(secondPhoto).toBeVisible();
+  await expect(secondPhoto).toBeInViewport({ ratio: 0.9 });
 });

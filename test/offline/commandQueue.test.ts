@@ -142,6 +142,19 @@ test("a replacement removes the rejected command", async () => {
   expect(device.database.view.commands).toMatchObject([{ input: { delta: -2 } }]);
 });
 
+test.each(["{", '{"type":"futureCommand"}'])(
+  "the stored entry %s is kept and blocks nothing",
+  async (value) => {
+    await device.adjustQuantity("P1", -1);
+    device.disk.queue.set("v1/user/company/unreadable", value);
+    await device.restartApp();
+    await reconnectDevice();
+
+    expect(server.getRecords(PARTS)).toMatchObject([{ quantity: 4 }]);
+    expect([...device.disk.queue.values()]).toEqual([value]);
+  },
+);
+
 test("two tabs send each command once", async () => {
   await device.adjustQuantity("P1", -1);
   const otherTab = new Device(server, device.disk);

@@ -1,5 +1,6 @@
 import { Mutex, sortBy } from "es-toolkit";
 
+import { COMMANDS } from "./commands";
 import type { KeyValueStorage } from "./ports";
 import type { DeviceScope, QueuedCommand } from "./queuedCommand";
 import { decodeDates, encodeDates } from "./serialization";
@@ -19,6 +20,16 @@ export interface CommandChanges {
   /** Added, or replaced by id. */
   saved?: QueuedCommand[];
   removedIds?: string[];
+}
+
+/** An entry that is corrupt, or that a newer release wrote, is skipped and stays in storage. */
+function parseStoredCommand(value: string): QueuedCommand[] {
+  try {
+    const command = decodeDates(JSON.parse(value)) as QueuedCommand;
+    return command.type in COMMANDS ? [command] : [];
+  } catch {
+    return [];
+  }
 }
 
 /** The durable list of commands. Each has its own key, so two tabs never overwrite each other's. */
@@ -44,7 +55,7 @@ export class CommandStore {
       const { storage } = this.options;
       const keys = (await storage.getKeys()).filter((key) => key.startsWith(this.keyPrefix));
       const values = (await storage.getValues(keys)).filter((value) => value !== null);
-      this.setCommands(values.map((value) => decodeDates(JSON.parse(value)) as QueuedCommand));
+      this.setCommands(values.flatMap(parseStoredCommand));
     });
   }
 

@@ -10,9 +10,9 @@ import { decodeRecords, encodeRecords } from "./serialization";
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = "replica/";
 
-/** About 60 kB of typical parts, and under Android's 2 MB per value with the largest. */
-const RECORDS_PER_CHUNK = 200;
-const CHUNKS_PER_BATCH = 10;
+/** About 45 kB of typical parts, and under Android's 2 MB per value with the largest. */
+const RECORDS_PER_CHUNK = 100;
+const CHUNKS_PER_BATCH = 20;
 
 /** Written after the chunks, so it never claims more than they hold. */
 interface Manifest extends Checkpoint {

@@ -37,8 +37,8 @@ export function CropDialog({ photoId, onCrop, onClose }: CropDialogProps): React
 
   const presets = [
     { value: FULL_AREA, label: t("photos.cropWhole") },
-    { value: getCenteredArea(displayedSize, 4 / 3), label: "4:3" },
-    { value: getCenteredArea(displayedSize, 1), label: t("photos.cropSquare") },
+    { value: getCenteredArea(sourceSize ?? bounds, 4 / 3), label: "4:3" },
+    { value: getCenteredArea(sourceSize ?? bounds, 1), label: t("photos.cropSquare") },
   ];
   return (
     <Dialog

@@ -9,7 +9,7 @@ import { Row } from "../../../components/layout/Row";
 import { usePalette } from "../../../theme/theme";
 import { RADIUS, SPACING } from "../../../theme/tokens";
 
-const COVER_HEIGHT = 240;
+const MAX_COVER_HEIGHT = 360;
 const TILE_SIZE = 64;
 
 /** The cover above the other photos; each opens the viewer. Renders nothing without photos. */
@@ -55,6 +55,12 @@ export function PhotoGallery({ photoIds }: { photoIds: readonly string[] }): Rea
 
 const styles = StyleSheet.create({
   gallery: { gap: SPACING.sm },
-  cover: { height: COVER_HEIGHT, borderRadius: RADIUS.control, overflow: "hidden" },
+  cover: {
+    width: "100%",
+    aspectRatio: 4 / 3,
+    maxHeight: MAX_COVER_HEIGHT,
+    borderRadius: RADIUS.control,
+    overflow: "hidden",
+  },
   pressed: { opacity: 0.7 },
 });

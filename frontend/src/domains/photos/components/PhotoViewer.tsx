@@ -10,6 +10,8 @@ import { IconButton } from "../../../components/ui/IconButton";
 import { DARK_THEME } from "../../../theme/theme";
 import { DARK_PALETTE, SPACING } from "../../../theme/tokens";
 
+const TOOLBAR_HEIGHT = 64;
+
 interface PhotoViewerProps {
   photoIds: readonly string[];
   initialIndex: number;
@@ -19,8 +21,9 @@ interface PhotoViewerProps {
 /** Full-screen photos, changed by swiping or by the arrows. Mount it to open it. */
 export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const photoHeight = height - insets.top - insets.bottom - 2 * TOOLBAR_HEIGHT;
   const listRef = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
   const getLabel = (photoIndex: number): string =>
@@ -62,7 +65,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
               <LargePhoto
                 photoId={item}
                 label={getLabel(itemIndex)}
-                style={[styles.page, { width }]}
+                style={{ width, height: photoHeight }}
               />
             )}
             onScroll={({ nativeEvent }) =>
@@ -99,8 +102,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xl,
-    padding: SPACING.sm,
+    height: TOOLBAR_HEIGHT,
+    paddingHorizontal: SPACING.sm,
   },
   header: { justifyContent: "flex-end" },
-  page: { height: "100%" },
 });
