@@ -10,7 +10,7 @@ import {
   describeQuantityScenarios,
 } from "./support/channelScenarios";
 import { connectProvider } from "./support/connectProvider";
-import { dropResponse } from "./support/fakeServer";
+import { dropResponse, respondWith } from "./support/fakeServer";
 import { describeOAuthScenarios, OAUTH_ATTEMPT } from "./support/oauthScenarios";
 import { buildInboundRequest, LISTING, WEBHOOK_URL } from "./support/samples";
 
@@ -67,6 +67,14 @@ describe("Wallapop", () => {
     });
     await connector.withdrawListing(connection, LISTING.sku);
     expect(fake.items.filter((item) => item.inactive)).toMatchObject([{ id: "40" }]);
+  });
+
+  test("does not scan the seller's items after a rate-limited create", async () => {
+    const { fake, server, connector, connection } = await connectProvider(createFakeWallapop());
+    server.interceptOnce(fake.createRoute, respondWith(429));
+    await expect(connector.publishListing(connection, LISTING)).rejects.toThrow("rate-limited");
+    await connector.publishListing(connection, LISTING);
+    expect(server.getRequests("GET /items")).toEqual([]);
   });
 
   test("does not report a request again once it is accepted", async () => {

@@ -10,6 +10,7 @@ import {
   describeQuantityScenarios,
 } from "./support/channelScenarios";
 import { connectProvider } from "./support/connectProvider";
+import { respondWith } from "./support/fakeServer";
 import { buildInboundRequest, LISTING, WEBHOOK_URL } from "./support/samples";
 
 describe("WooCommerce", () => {
@@ -49,6 +50,12 @@ describe("WooCommerce", () => {
       ...range(100).map((index) => ({ id: index + 2, parent: 1, name: `Lamp ${index}` })),
     );
     expect(await connector.listCategories(connection)).toHaveLength(102);
+  });
+
+  test("reads a response that starts with a byte order mark", async () => {
+    const { server, connector, connection } = await connectProvider(createFakeWooCommerce());
+    server.interceptOnce("GET /wp-json/wc/v3/products/categories", respondWith(200, "\uFEFF[]"));
+    expect(await connector.listCategories(connection)).toEqual([]);
   });
 
   test("converts the weight to the shop's unit", async () => {

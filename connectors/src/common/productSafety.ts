@@ -64,8 +64,9 @@ export function parseManufacturers({ manufacturers = "" }: ProviderSettings): Ma
     if (line.trim() === "") return [];
     const columns = zipObject(Object.keys(manufacturerSchema.shape), line.split(";"));
     const result = manufacturerSchema.safeParse(columns);
-    if (!result.success)
+    if (!result.success) {
       throw new ProviderError("provider-manufacturer-invalid", { line: index + 1 });
+    }
     return [result.data];
   });
 }

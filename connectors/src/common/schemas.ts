@@ -14,9 +14,9 @@ export const centsSchema = z
   .union([z.number(), z.string().regex(/^-?\d+(\.\d+)?$/)])
   .transform((amount) => multiplyAndRound(Math.round(Number(amount) * 1e6), 1, 1e4));
 
-/** Returns null for malformed JSON. */
+/** Returns null for malformed JSON. Ignores a byte order mark, which some PHP sites prepend. */
 export function parseJson(text: string): unknown {
-  const [, value] = attempt((): unknown => JSON.parse(text));
+  const [, value] = attempt((): unknown => JSON.parse(text.replace(/^\uFEFF/, "")));
   return value;
 }
 

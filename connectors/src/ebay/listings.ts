@@ -27,8 +27,9 @@ function isLive({ status, listing }: Offer): boolean {
   return status === "PUBLISHED" && !["ENDED", "EBAY_ENDED"].includes(listing.listingStatus);
 }
 
-function isSoldOut({ listing }: Offer): boolean {
-  return listing.soldQuantity > 0 && listing.listingStatus !== "ACTIVE";
+function getUnsoldQuantity({ listing, availableQuantity }: Offer): number | undefined {
+  const isSoldOut = listing.soldQuantity > 0 && listing.listingStatus !== "ACTIVE";
+  return isSoldOut ? 0 : availableQuantity;
 }
 
 async function fetchOffers(client: ApiClient, sku: string): Promise<Offer[]> {
@@ -90,9 +91,9 @@ export async function publishListing(
   const offer = (await fetchOffers(client, sku)).find(
     ({ marketplaceId }) => marketplaceId === site.id,
   );
-  if (offer && isSoldOut(offer) && state.hasSameQuantity(listing)) return;
+  const availableQuantity = state.getQuantityToPublish(listing, offer && getUnsoldQuantity(offer));
+  if (availableQuantity === 0) return;
 
-  const availableQuantity = state.getQuantityToPublish(listing, offer?.availableQuantity);
   const offeredListing = { ...listing, availableQuantity };
   const offerFields = buildOffer(
     connection,

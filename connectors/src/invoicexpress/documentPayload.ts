@@ -54,10 +54,11 @@ function getExemptionCode({ taxGroups }: OutgoingDocument): string | undefined {
   const codes = taxGroups.flatMap(({ treatment }) =>
     treatment === "standard" ? [] : [SAFT_EXEMPTION_CODES[treatment]],
   );
-  if (codes.length > 1)
+  if (codes.length > 1) {
     throw new ProviderError("provider-exemptions-mixed", {
       provider: INVOICEXPRESS_DESCRIPTOR.name,
     });
+  }
   return codes[0];
 }
 

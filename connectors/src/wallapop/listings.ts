@@ -38,6 +38,12 @@ async function findOwnItem(
   return item;
 }
 
+/** True if the request that failed with `error` cannot have created an item. */
+function isDefiniteRejection(error: unknown): boolean {
+  if (!(error instanceof ProviderError)) return false;
+  return !error.isRetryable || error.code === "provider-rate-limited";
+}
+
 async function createItem({ client, state, listing, fields }: Publication): Promise<string> {
   const { availableQuantity, photoUrls } = listing;
   const stock = availableQuantity > 1 ? { units: availableQuantity } : undefined;
@@ -51,9 +57,8 @@ async function createItem({ client, state, listing, fields }: Publication): Prom
     await state.saveQuantity(availableQuantity, { itemId: id, pendingTitle: "" });
     return id;
   } catch (error) {
-    // A rejected request created nothing, so the next attempt can skip the search.
-    if (error instanceof ProviderError && !error.isRetryable)
-      await state.save({ pendingTitle: "" });
+    // The next attempt can then skip the search, which reads all of the seller's items.
+    if (isDefiniteRejection(error)) await state.save({ pendingTitle: "" });
     throw error;
   }
 }
@@ -61,8 +66,9 @@ async function createItem({ client, state, listing, fields }: Publication): Prom
 /** Beyond the plan's listing limit, Wallapop leaves an item inactive without reporting an error. */
 async function assertItemActive(client: ApiClient, itemId: string): Promise<void> {
   const item = await findItem(client, itemId);
-  if (item?.inactive)
+  if (item?.inactive) {
     throw new ProviderError("listing-limit-reached", { provider: WALLAPOP_DESCRIPTOR.name });
+  }
 }
 
 async function publishNewItem(publication: Publication): Promise<void> {

@@ -59,7 +59,7 @@ export interface InboundRequest {
 }
 
 /** Order notifications for one connection. After a verified one, the backend calls `pullOrders`. */
-export interface ChannelWebhook {
+interface ChannelWebhook {
   /** Subscribes `url` at the provider. Idempotent. Absent if the admin must do it by hand. */
   register?(connection: ChannelConnection, url: string): Promise<void>;
   /** Shown beside the webhook URL when there is no `register`. */

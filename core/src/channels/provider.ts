@@ -52,7 +52,7 @@ export interface ProviderConnection {
   updateCredentials(update: (stored: Credentials) => Promise<Credentials>): Promise<Credentials>;
 }
 
-export interface OAuthAttempt {
+interface OAuthAttempt {
   redirectUri: string;
   /** PKCE verifier of 43 to 128 URL-safe characters, the same in both steps of an attempt. */
   codeVerifier: string;

@@ -3,16 +3,16 @@ import { FALLBACK_CATEGORY_KEY } from "@bielora/core/channels/categoryMap";
 import { ORDERS } from "@bielora/core/orders/order";
 import { expect, test } from "vitest";
 
-import { createSyncFixture } from "./channels/support/syncFixture";
-import { insertVehicle } from "../../dev/seed/records/vehicles";
-import { createFakeEbay } from "../connectors/fakes/ebay";
-import { AUTHORIZATION_CODE } from "../connectors/fakes/oauth";
-import { createFakeOvoko } from "../connectors/fakes/ovoko";
-import { createFakeWallapop } from "../connectors/fakes/wallapop";
-import { createFakeWooCommerce } from "../connectors/fakes/wooCommerce";
-import type { FakeChannel } from "../connectors/support/channelScenarios";
-import { startFakeServer } from "../connectors/support/fakeServer";
-import { CATEGORY_ID } from "../connectors/support/samples";
+import { insertVehicle } from "../../../dev/seed/records/vehicles";
+import { createFakeEbay } from "../../connectors/fakes/ebay";
+import { AUTHORIZATION_CODE } from "../../connectors/fakes/oauth";
+import { createFakeOvoko } from "../../connectors/fakes/ovoko";
+import { createFakeWallapop } from "../../connectors/fakes/wallapop";
+import { createFakeWooCommerce } from "../../connectors/fakes/wooCommerce";
+import type { FakeChannel } from "../../connectors/support/channelScenarios";
+import { startFakeServer } from "../../connectors/support/fakeServer";
+import { CATEGORY_ID } from "../../connectors/support/samples";
+import { createSyncFixture } from "../channels/support/syncFixture";
 
 /** Connects and enables the real connector for `fake`, through the callables that the app uses. */
 async function connectChannel({ createChannel, callChannels }, fake: FakeChannel) {
