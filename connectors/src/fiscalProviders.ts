@@ -9,6 +9,10 @@ import type {
 import type { InvoicingConnector } from "@bielora/core/invoices/invoicingConnector";
 import { z } from "zod";
 
+import { createFattureInCloudConnector } from "./fattureincloud/fattureInCloudConnector";
+import { publicTransport } from "./http/publicTransport";
+import { createInvoiceXpressConnector } from "./invoicexpress/invoiceXpressConnector";
+import { createPennylaneConnector } from "./pennylane/pennylaneConnector";
 import { createCertificateTransport, createVerifactuService } from "./verifactu/verifactuService";
 
 /** A longer key would give a signature that does not fit SAF-T's 172 characters. */
@@ -35,7 +39,11 @@ const portugalSchema = z.object({
 const verifactuSchema = z.object({ VERIFACTU_ENVIRONMENT: z.enum(["production", "test"]) });
 
 export function createInvoicingConnectors(): InvoicingConnector[] {
-  return [];
+  return [
+    createInvoiceXpressConnector(publicTransport),
+    createFattureInCloudConnector(publicTransport),
+    createPennylaneConnector(publicTransport),
+  ];
 }
 
 function createPortugueseCertification(environment: NodeJS.ProcessEnv): PortugueseCertification {

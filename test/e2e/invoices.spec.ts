@@ -57,25 +57,36 @@ test("a failure at the invoicing software leads from the dashboard to a retry", 
   await expect(page.getByRole("heading", { name: /^DEMO\// })).toBeVisible();
 });
 
+function countPdfPages(pdf: Buffer): number {
+  return pdf.toString("latin1").match(/\/Type \/Page\b/g).length;
+}
+
 const TITLES = {
   short: "Alternator",
   long: "SCHEINWERFER VORNE LINKS MIT KURVENLICHT UND STEUERGERÄT ".repeat(3),
 };
 
 for (const [titleLength, title] of Object.entries(TITLES)) {
+  const lines = range(60).map((index) => ({ sku: `A-${index}`, title, unitPriceCents: 8950 }));
+  const invoice = createSampleIssuer("PT").issueInvoice({ lines });
+  const pageCount = paginateInvoice(describePrintedInvoice(invoice), "pt").length;
+
   test(`both PDFs of 60 ${titleLength} lines have exactly the pages that they number`, async ({
     page,
   }) => {
-    const lines = range(60).map((index) => ({ sku: `A-${index}`, title, unitPriceCents: 8950 }));
-    const invoice = createSampleIssuer("PT").issueInvoice({ lines });
-    const expectedPageCount = paginateInvoice(describePrintedInvoice(invoice), "pt").length;
     await page.setContent(renderInvoiceHtml(invoice));
-
     for (const pdf of [
       await page.pdf({ preferCSSPageSize: true }),
       await renderInvoicePdf(invoice),
     ]) {
-      expect(pdf.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(expectedPageCount);
+      expect(countPdfPages(pdf)).toBe(pageCount);
     }
+  });
+
+  test(`60 ${titleLength} lines fit the smallest printable area`, async ({ page }) => {
+    await page.setContent(renderInvoiceHtml(invoice));
+    await page.addStyleTag({ content: "@page { size: 168mm 247mm; margin: 0 }" });
+    const pdf = await page.pdf({ preferCSSPageSize: true });
+    expect(countPdfPages(pdf)).toBe(pageCount);
   });
 }

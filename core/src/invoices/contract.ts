@@ -50,6 +50,8 @@ export interface InvoicePreview {
   content: InvoiceContent;
   /** Why Issue would be refused. */
   error: ErrorDetails | null;
+  /** A marketplace has already collected the buyer's payment. */
+  isMarketplaceOrder: boolean;
   status: InvoicingStatus;
 }
 

@@ -27,6 +27,7 @@ export const INVOICES_ERROR_CODES = [
   "certificate-invalid",
   "certificate-expired",
   "certificate-in-use",
+  "certificate-missing",
   "fiscal-service-unavailable",
   "saft-too-large",
 ] as const;

@@ -12,7 +12,7 @@ import type { CustomerFields } from "../customers/customer";
 export type InvoiceKind = "invoice" | "creditNote";
 
 /** A stored document is `draft` only while outside invoicing software has yet to issue it. */
-export type InvoiceState = "draft" | "issued" | "paid" | "credited";
+type InvoiceState = "draft" | "issued" | "paid" | "credited";
 
 export interface Seller {
   name: string;
@@ -71,7 +71,7 @@ export interface InvoiceContent extends Totals {
   original: { number: string; issueDate: string } | null;
 }
 
-export interface DocumentNumber {
+interface DocumentNumber {
   /** `prefix-YYYY-NNNNN`, or the outside software's number. Empty while the state is `draft`. */
   number: string;
   /** The number as printed and reported. Differs from `number` only in Portugal. */

@@ -6,7 +6,7 @@ import it from "./locales/it.json";
 import pt from "./locales/pt.json";
 import type { Language } from "../common/language";
 
-export type InvoiceTexts = typeof en;
+type InvoiceTexts = typeof en;
 
 /** The wording of documents and e-mails, which follows the company's language. */
 export const INVOICE_TEXTS: Record<Language, InvoiceTexts> = { de, en, es, fr, it, pt };

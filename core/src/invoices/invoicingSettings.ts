@@ -7,7 +7,7 @@ import { createTextSchema, withErrorCode } from "../common/validation";
 const MAX_SERIES_CODE_COUNT = 100;
 
 /** `prefix-YYYY`. */
-export const seriesNameSchema = z.string().regex(/^[A-Z0-9]{1,9}-\d{4}$/);
+const seriesNameSchema = z.string().regex(/^[A-Z0-9]{1,9}-\d{4}$/);
 
 /** The validation code that the Portuguese tax authority gives a series. Empty means not set. */
 export const seriesCodeSchema = z

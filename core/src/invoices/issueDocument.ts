@@ -19,7 +19,7 @@ export interface IssuerState extends FiscalConfiguration {
   chainHeads: ChainHeads;
 }
 
-export interface IssueResult {
+interface IssueResult {
   invoice: IssuedInvoice;
   counterChanges: Partial<Counters>;
   /** Null if the document is not part of a chain. */

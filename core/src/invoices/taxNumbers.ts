@@ -17,7 +17,7 @@ export function getNationalTaxId({ country, taxId }: TaxParty): string {
 }
 
 /** True for the 16-character tax code of an Italian natural person. */
-export function isItalianFiscalCode(nationalId: string): boolean {
+function isItalianFiscalCode(nationalId: string): boolean {
   return /^[A-Z]{6}[A-Z0-9]{10}$/.test(nationalId);
 }
 

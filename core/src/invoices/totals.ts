@@ -16,7 +16,7 @@ export interface PricedLine extends TaxCategory {
 }
 
 /** An order or invoice. Discount and shipping are in the same price basis as the lines. */
-export interface PricedDocument {
+interface PricedDocument {
   lines: readonly PricedLine[];
   discountCents: number;
   shippingCents: number;

@@ -27,7 +27,7 @@ export function getMonthsPeriod(month: string, monthCount: number, monthOffset =
   return { from: lightFormat(firstDay, "yyyy-MM-dd"), to: lightFormat(lastDay, "yyyy-MM-dd") };
 }
 
-export interface VatSummaryRow {
+interface VatSummaryRow {
   treatment: TaxTreatment;
   vatRateBps: number;
   /** Under the margin scheme, the margin without its VAT. */

@@ -1,4 +1,6 @@
 import { getCollection, getCompanyReference, readRequired } from "@bielora/backend/db/references";
+import { readInvoiceSource, writeInvoice } from "@bielora/backend/domains/invoices/issueInvoice";
+import { buildChannel, CHANNELS } from "@bielora/core/channels/channel";
 import { EMPTY_ADDRESS } from "@bielora/core/common/validation";
 import { CUSTOMERS } from "@bielora/core/customers/customer";
 import { DEFAULT_INVOICING_SETTINGS } from "@bielora/core/invoices/invoicingSettings";
@@ -24,6 +26,25 @@ test("twenty invoices issued at once get consecutive numbers", async () => {
   const invoices = await Promise.all(range(20).map(() => issueNewInvoice(yard)));
   const expected = range(1, 21).map((sequence) => `INV-2027-${formatSequence(sequence)}`);
   expect(invoices.map((invoice) => invoice.number).sort()).toEqual(expected);
+});
+
+test("the transaction alone keeps numbers unique when the counter lock is not held", async () => {
+  const yard = await createYard();
+  const orders = await Promise.all(range(2).map(() => insertOrder(yard, { state: "confirmed" })));
+  const invoices = await Promise.all(
+    orders.map((order) =>
+      yard.firestore.runTransaction(async (transaction) =>
+        writeInvoice(
+          yard,
+          transaction,
+          await readInvoiceSource(yard, transaction, order),
+          order,
+          {},
+        ),
+      ),
+    ),
+  );
+  expect(invoices.map((invoice) => invoice.sequence).sort()).toEqual([1, 2]);
 });
 
 test("two requests for one order give one invoice", async () => {
@@ -136,6 +157,24 @@ describe("in one company", async () => {
     expect(await readRequired(getCollection(yard, ORDERS).doc(orderId))).toMatchObject({
       invoiceId: null,
     });
+  });
+
+  test("a preview recognizes a marketplace order", async () => {
+    await getCollection(yard, CHANNELS)
+      .doc("market")
+      .set(
+        buildChannel({
+          companyId: yard.companyId,
+          kind: "marketplace",
+          providerId: null,
+          name: "Market",
+          createdAt: yard.getNow(),
+        }),
+      );
+    const order = await insertOrder(yard, { state: "confirmed", channel: "market" });
+    expect(
+      await yard.sales.call("invoices", "previewInvoice", { orderId: order.id }),
+    ).toMatchObject({ isMarketplaceOrder: true });
   });
 
   test("a walk-in order can be invoiced to a customer", async () => {

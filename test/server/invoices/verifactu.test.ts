@@ -102,6 +102,30 @@ test("a rejected record shows the agency's reason as a failure", async () => {
   });
 });
 
+test("a retry sends a rejected record again", async () => {
+  const yard = await createYard();
+  const { id: invoiceId } = await issueNewInvoice(yard);
+  yard.agency.mockImplementationOnce((request) =>
+    answerVerifactuRequest(request, "<EstadoRegistro>Incorrecto</EstadoRegistro>"),
+  );
+  await sendCompanyRecords(yard);
+  yard.advanceSeconds(60);
+  await yard.sales.call("invoices", "retryInvoice", { invoiceId });
+  expect(await readInvoice(yard, invoiceId)).toMatchObject({ submissionStatus: "accepted" });
+});
+
+test("a dismissed failure keeps its reason", async () => {
+  const yard = await createYard();
+  const { id: invoiceId } = await issueNewInvoice(yard);
+  yard.agency.mockRejectedValue(new Error("timeout"));
+  await sendCompanyRecords(yard);
+  await yard.sales.call("invoices", "dismissInvoiceFailure", { invoiceId });
+  expect(await readInvoice(yard, invoiceId)).toMatchObject({
+    hasFailure: false,
+    failure: { code: "provider-unavailable" },
+  });
+});
+
 test("a SOAP fault leaves the record pending, with a failure", async () => {
   const yard = await createYard();
   const invoice = await issueNewInvoice(yard);

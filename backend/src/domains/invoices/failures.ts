@@ -8,7 +8,7 @@ import {
 } from "./external/externalSession";
 import { runWithDocumentLock, submitExternalDocument } from "./external/submitExternalDocument";
 import { getInvoiceReference, stampChanges } from "./records";
-import { sendCompanyRecords } from "./verifactu/sendRecords";
+import { resendRecord } from "./verifactu/sendRecords";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection, readRequired } from "../../db/references";
 
@@ -20,15 +20,13 @@ export async function retryInvoice(
   context: CompanyContext,
   { invoiceId }: InvoiceInput,
 ): Promise<void> {
-  const reference = getInvoiceReference(context, invoiceId);
-  const { external, submissionStatus } = await readRequired(reference);
+  const { external, submissionStatus } = await readRequired(
+    getInvoiceReference(context, invoiceId),
+  );
   if (external) {
     await submitExternalDocument(context, invoiceId, { isForced: true });
   } else if (submissionStatus === "rejected" || submissionStatus === "pending") {
-    await reference.update(
-      stampChanges({ submissionStatus: "pending", failure: null, hasFailure: false }),
-    );
-    await sendCompanyRecords(context);
+    await resendRecord(context, invoiceId);
   }
 }
 

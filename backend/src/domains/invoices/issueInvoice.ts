@@ -1,3 +1,4 @@
+import { CHANNELS } from "@bielora/core/channels/channel";
 import { DomainError } from "@bielora/core/common/errors";
 import { CUSTOMERS } from "@bielora/core/customers/customer";
 import type { InvoicePreview, InvoiceTarget, IssueResponse } from "@bielora/core/invoices/contract";
@@ -26,7 +27,7 @@ import type { CompanyContext } from "../../auth/context";
 import { getCollection, readRequired } from "../../db/references";
 import { readPartsById, writeOrderChanges } from "../orders/writeTransition";
 
-export interface InvoiceSource extends IssuerState, Pick<InvoiceRecords, "customer"> {
+interface InvoiceSource extends IssuerState, Pick<InvoiceRecords, "customer"> {
   parts: Map<string, Part>;
   externalIssuer: ExternalIssuer | null;
 }
@@ -106,13 +107,14 @@ export function previewInvoice(
     async (transaction) => {
       const order = await readOrder(context, transaction, target);
       if (!isInvoiceable(order)) throw new DomainError("order-not-invoiceable");
-      const [source, status] = await Promise.all([
+      const [source, status, channel] = await Promise.all([
         readInvoiceSource(context, transaction, order),
         getInvoicingStatus(context),
+        getCollection(context, CHANNELS).doc(order.channel).get(),
       ]);
       const content = buildInvoiceContent({ ...source, order }, {}, context.getNow());
       const error = findIssueError(content, source.externalIssuer ? null : source);
-      return { content, error, status };
+      return { content, error, status, isMarketplaceOrder: channel.data()?.kind === "marketplace" };
     },
     { readOnly: true },
   );

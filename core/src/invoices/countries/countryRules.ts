@@ -7,7 +7,7 @@ import type { MissingDetails } from "../requiredDetails";
 export const XML_FORMATS = ["xrechnung", "cii", "ubl", "fatturapa", "verifactu"] as const;
 export type XmlFormat = (typeof XML_FORMATS)[number];
 
-export type Parties = Pick<InvoiceContent, "seller" | "buyer">;
+type Parties = Pick<InvoiceContent, "seller" | "buyer">;
 
 export interface FiscalConfiguration {
   settings: InvoicingSettings;
@@ -24,7 +24,7 @@ export interface ChainInput extends FiscalConfiguration {
 }
 
 /** Links each document to the one before it, inside the transaction that numbers it. */
-export interface FiscalChain {
+interface FiscalChain {
   /** Documents with the same chain id form one chain. */
   getChainId(series: string): string;
   /** True if the tax authority's code for `series` must be entered before its first document. */

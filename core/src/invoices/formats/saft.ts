@@ -24,7 +24,7 @@ const UNKNOWN = "Desconhecido";
 
 type SaftInvoice = IssuedInvoice & Pick<Invoice, "createdBy">;
 
-export interface SaftExport {
+interface SaftExport {
   company: Pick<Company, "name" | "taxId" | "country" | "address">;
   certification: PortugueseCertification;
   period: VatPeriod;

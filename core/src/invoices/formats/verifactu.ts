@@ -20,7 +20,7 @@ const CLASSIFICATIONS: Record<TaxTreatment, XmlNode> = {
   reverseCharge: { ClaveRegimen: "01", CalificacionOperacion: "S2" },
 };
 
-export interface VerifactuSubmission {
+interface VerifactuSubmission {
   taxpayer: TaxParty & { name: string };
   producer: SoftwareProducer;
   installationId: string;

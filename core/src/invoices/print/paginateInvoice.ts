@@ -22,45 +22,53 @@ export const QR_SIZE = 32;
 export const FIGURE_COLUMN_WIDTHS = [14, 26, 16, 28];
 const PAGE_WIDTH = 168;
 const DESCRIPTION_WIDTH = 82;
-const PARTY_WIDTH = 52;
+const ADDRESS_WIDTH = 100;
+const ADDRESS_WIDTH_BESIDE_QR = 52;
+/** The width at which 9-point text wraps like the 12-point seller name. */
+const SELLER_NAME_WIDTH = 70;
+const TITLE_HEIGHT = 14;
+const TOTAL_HEIGHT = 8;
 const SECTION_GAP = 6;
+const ROW_SPACING = 2 * ROW_PADDING + 0.3;
+const SINGLE_ROW_HEIGHT = LINE_HEIGHT + ROW_SPACING;
 
-/** Overestimates the height of 9-point text that wraps at `width`. */
-function estimateTextHeight(text: string, width: number): number {
-  const textWidth = sumBy([...text], (character) => {
-    if (/[MW\u2E80-\u{10FFFF}]/u.test(character)) return 3.4;
-    return /[a-z\s.,'-]/.test(character) ? 1.75 : 2.3;
-  });
-  return Math.max(1, Math.ceil(textWidth / width)) * LINE_HEIGHT;
+function estimateCharacterWidth(character: string): number {
+  if (/[MW\u2E80-\u{10FFFF}]/u.test(character)) return 3.4;
+  if (/[ijlt\s.,:']/.test(character)) return 1.1;
+  return /[a-z\u00DF-\u00FF]/.test(character) ? 1.9 : 2.3;
 }
 
-function estimateBlockHeight(lines: string[], width: number): number {
-  return sumBy(lines, (line) => estimateTextHeight(line, width)) + SECTION_GAP;
+/** Overestimates the height of 9-point paragraphs that wrap at `width`. */
+function estimateTextHeight(paragraphs: string[], width: number): number {
+  const lineCount = sumBy(paragraphs, (text) =>
+    Math.ceil(sumBy([...text], estimateCharacterWidth) / width),
+  );
+  return lineCount * LINE_HEIGHT;
 }
 
 function estimateRowHeight({ title, sku }: PrintedRow): number {
-  return estimateTextHeight(`${title} ${sku}`, DESCRIPTION_WIDTH) + 2 * ROW_PADDING + 0.3;
+  return estimateTextHeight([`${title} ${sku}`], DESCRIPTION_WIDTH) + ROW_SPACING;
 }
 
-/** The height left for rows after the title, table heading, running totals and footer. */
-function estimateBodyHeight(invoice: PrintedInvoice): number {
-  const titleHeight = 14 + estimateBlockHeight([invoice.sellerName], PARTY_WIDTH);
-  const warningHeight = invoice.warning ? 2 * LINE_HEIGHT : 0;
-  const fixedRowsHeight = 3 * (LINE_HEIGHT + 2 * ROW_PADDING);
-  const footerHeight = estimateBlockHeight(invoice.footerLines, PAGE_WIDTH) + LINE_HEIGHT;
-  return PAGE_HEIGHT - titleHeight - warningHeight - fixedRowsHeight - footerHeight;
+/** The height that the header, table heading and footer leave on each page. */
+function estimateBodyHeight({ sellerName, warning, footerLines }: PrintedInvoice): number {
+  const nameHeight = 1.4 * estimateTextHeight([sellerName], SELLER_NAME_WIDTH);
+  const headerHeight = Math.max(nameHeight, TITLE_HEIGHT + (warning ? LINE_HEIGHT : 0));
+  const footerHeight = estimateTextHeight(footerLines, PAGE_WIDTH) + SINGLE_ROW_HEIGHT;
+  return PAGE_HEIGHT - headerHeight - SINGLE_ROW_HEIGHT - footerHeight - 2 * SECTION_GAP;
 }
 
 function estimatePartiesHeight(invoice: PrintedInvoice): number {
   const { sellerLines, buyerHeading, buyerName, buyerLines, qr } = invoice;
-  const addressesHeight =
-    estimateBlockHeight(sellerLines, PARTY_WIDTH) +
-    estimateBlockHeight([buyerHeading, buyerName, ...buyerLines], PARTY_WIDTH);
-  return Math.max(addressesHeight, qr ? QR_SIZE + 4 * LINE_HEIGHT + SECTION_GAP : 0);
+  const addressLines = [...sellerLines, buyerHeading, buyerName, ...buyerLines];
+  const addressWidth = qr ? ADDRESS_WIDTH_BESIDE_QR : ADDRESS_WIDTH;
+  const qrHeight = qr ? QR_SIZE + 2 * LINE_HEIGHT : 0;
+  return Math.max(estimateTextHeight(addressLines, addressWidth), qrHeight) + 2 * SECTION_GAP;
 }
 
 function estimateSummaryHeight({ subtotals, notes }: PrintedInvoice): number {
-  return (subtotals.length + 3) * LINE_HEIGHT + estimateBlockHeight(notes, PAGE_WIDTH);
+  const totalsHeight = subtotals.length * LINE_HEIGHT + TOTAL_HEIGHT;
+  return totalsHeight + estimateTextHeight(notes, PAGE_WIDTH) + 2 * SECTION_GAP;
 }
 
 function splitRows(invoice: PrintedInvoice): PrintedRow[][] {
@@ -69,16 +77,17 @@ function splitRows(invoice: PrintedInvoice): PrintedRow[][] {
   const pages = [pageRows];
   let usedHeight = estimatePartiesHeight(invoice);
   for (const row of invoice.rows) {
+    const rowHeight = estimateRowHeight(row);
     // The last row stays with the totals, so that they never stand alone on a page.
-    const isLast = row === invoice.rows.at(-1);
-    const height = estimateRowHeight(row) + (isLast ? estimateSummaryHeight(invoice) : 0);
-    if (usedHeight + height > bodyHeight && pageRows.length > 0) {
+    const closingHeight =
+      row === invoice.rows.at(-1) ? estimateSummaryHeight(invoice) : SINGLE_ROW_HEIGHT;
+    if (usedHeight + rowHeight + closingHeight > bodyHeight && pageRows.length > 0) {
       pageRows = [];
       pages.push(pageRows);
-      usedHeight = 0;
+      usedHeight = SINGLE_ROW_HEIGHT;
     }
     pageRows.push(row);
-    usedHeight += height;
+    usedHeight += rowHeight;
   }
   return pages;
 }

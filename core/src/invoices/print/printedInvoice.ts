@@ -42,6 +42,11 @@ export interface PrintedInvoice {
   footerLines: string[];
 }
 
+/** Page breaks are computed from text lengths, which a typed line break would falsify. */
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ");
+}
+
 export function listAddressLines(
   { address, country }: Seller | Buyer,
   language: Language,
@@ -50,7 +55,7 @@ export function listAddressLines(
   return compact([address.street, locality, getCountryName(country, language)]);
 }
 
-export function getDocumentTitle(invoice: IssuedInvoice): string {
+function getDocumentTitle(invoice: IssuedInvoice): string {
   const texts = INVOICE_TEXTS[invoice.language];
   if (!invoice.isFiscal) return invoice.kind === "invoice" ? texts.salesRecord : texts.returnRecord;
   if (invoice.kind === "creditNote" || invoice.buyer?.taxId) return texts[invoice.kind];
@@ -91,7 +96,7 @@ function listRows(invoice: InvoiceContent, formatters: Formatters): PrintedRow[]
   return invoice.lines.map((line) => {
     runningCents += getLineAmount(line);
     return {
-      title: line.title,
+      title: collapseWhitespace(line.title),
       sku: line.sku,
       figures: [
         formatNumber(line.qty),
@@ -128,7 +133,7 @@ function listNotes(invoice: InvoiceContent, formatters: Formatters): string[] {
   const { seller, mentions } = invoice;
   const isPayable = invoice.kind === "invoice" && !invoice.isPrepaid;
   return compact([
-    invoice.note,
+    collapseWhitespace(invoice.note),
     ...invoice.taxGroups.map(
       (group) =>
         group.treatment !== "standard" &&
@@ -147,7 +152,7 @@ export function formatLegalFooter(seller: Seller, language: Language): string {
     seller.name,
     `${texts.taxId}: ${seller.taxId}`,
     `${texts.wasteLicence}: ${seller.wasteLicence}`,
-    seller.registration,
+    collapseWhitespace(seller.registration),
   ]).join(" · ");
 }
 

@@ -4,7 +4,7 @@ import QRCode from "qrcode";
 /** Portugal requires byte mode and at least this version. Both countries require level M. */
 const MIN_VERSION = 9;
 
-export interface QrCodeShape {
+interface QrCodeShape {
   moduleCount: number;
   /** SVG path data in which one unit is one module. */
   path: string;

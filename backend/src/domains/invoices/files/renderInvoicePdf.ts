@@ -71,7 +71,7 @@ function drawText(
   pdf.text(printableText, toPoints(left), toPoints(top), {
     width: toPoints(right - left),
     align,
-    lineGap: 1,
+    lineGap: 1.5,
   });
   return pdf.y / POINTS_PER_MILLIMETER;
 }

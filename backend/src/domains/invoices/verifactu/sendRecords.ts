@@ -94,6 +94,15 @@ export async function sendCompanyRecords(context: CompanyContext): Promise<void>
     await runWithLock(context, "verifactu", () => sendPendingRecords(context));
 }
 
+export async function resendRecord(context: CompanyContext, invoiceId: string): Promise<void> {
+  if (!(await getSenderReference(context).get()).exists)
+    throw new DomainError("certificate-missing");
+  await getInvoiceReference(context, invoiceId).update(
+    stampChanges({ submissionStatus: "pending", failure: null, hasFailure: false }),
+  );
+  await sendCompanyRecords(context);
+}
+
 export async function sweepVerifactuRecords(dependencies: Dependencies): Promise<void> {
   const senders = await dependencies.firestore
     .collectionGroup(VERIFACTU_SENDERS.name)

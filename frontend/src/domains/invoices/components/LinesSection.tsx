@@ -1,7 +1,6 @@
 import { type InvoiceContent, type InvoiceLine } from "@bielora/core/invoices/invoice";
 import { formatLegalFooter } from "@bielora/core/invoices/print/printedInvoice";
 import { getLineAmount } from "@bielora/core/invoices/totals";
-import { compact } from "es-toolkit";
 import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
@@ -22,11 +21,7 @@ export function LinesSection({ content }: { content: InvoiceContent }): ReactNod
       line.treatment === "standard"
         ? formatPercent(line.vatRateBps)
         : t(`invoices.treatments.${line.treatment}`);
-    return compact([
-      `${formatNumber(line.qty)} × ${formatMoney(line.unitPriceCents)}`,
-      tax,
-      line.sku,
-    ]).join(" · ");
+    return `${formatNumber(line.qty)} × ${formatMoney(line.unitPriceCents)} · ${tax}`;
   }
 
   const legalTexts = [
@@ -43,7 +38,13 @@ export function LinesSection({ content }: { content: InvoiceContent }): ReactNod
           title={line.title}
           description={describeLine(line)}
           trailing={<AppText variant="labelLarge">{formatMoney(getLineAmount(line))}</AppText>}
-        />
+        >
+          {line.sku ? (
+            <AppText isMonospace variant="bodySmall" color="hintText">
+              {line.sku}
+            </AppText>
+          ) : null}
+        </ListItem>
       ))}
       <Divider />
       <TotalsSummary totals={content} pricesIncludeVat={content.pricesIncludeVat} />

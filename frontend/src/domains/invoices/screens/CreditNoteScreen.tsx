@@ -6,7 +6,7 @@ import {
 import { type Invoice, INVOICES } from "@bielora/core/invoices/invoice";
 import { ORDERS } from "@bielora/core/orders/order";
 import { randomUUID } from "expo-crypto";
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -35,7 +35,13 @@ export function CreditNoteScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RecordScreen title={t("invoices.kinds.creditNote")} source={useDocument(INVOICES, id)}>
-      {(invoice) => <CreditNoteForm invoice={invoice} />}
+      {(invoice) =>
+        invoice.kind === "invoice" ? (
+          <CreditNoteForm invoice={invoice} />
+        ) : (
+          <Redirect href={`/invoices/${id}`} />
+        )
+      }
     </RecordScreen>
   );
 }
@@ -44,6 +50,7 @@ function CreditNoteForm({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const [creditNoteId] = useState(randomUUID);
+  const storedCreditNote = useDocument(INVOICES, creditNoteId).data;
   const order = useDocument(ORDERS, invoice.orderId).data;
   const remainingQuantities = getRemainingQuantities(invoice);
   const form = useZodForm(createCreditFormSchema(remainingQuantities), {
@@ -61,6 +68,8 @@ function CreditNoteForm({ invoice }: { invoice: Invoice }): ReactNode {
     useToday(),
   );
   const canRestock = order?.state === "shipped" && invoice.lines.some((line) => line.partId);
+  // Also leaves the form when the request was committed but its response was lost.
+  if (storedCreditNote) return <Redirect href={`/invoices/${creditNoteId}`} />;
   return (
     <IssueScreen
       title={t("invoices.kinds.creditNote")}

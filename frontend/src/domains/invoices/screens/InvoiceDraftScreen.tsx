@@ -84,8 +84,8 @@ function DraftForm({ order, target, preview, onReload, buyerPicker }: DraftFormP
     },
   );
   const form = useZodForm(schema, {
-    paymentMethod: "transfer",
-    isPaid: false,
+    paymentMethod: preview.isMarketplaceOrder ? "marketplace" : "transfer",
+    isPaid: preview.isMarketplaceOrder,
     dueDate: null,
     note: "",
   });

@@ -10,7 +10,7 @@ export const INVOICE_FILTERS = [
   "creditNotes",
   "failed",
 ] as const;
-export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
 const NEWEST_FIRST = {
   collection: INVOICES,

@@ -18,8 +18,10 @@ const INVOICE = {
   seller: {
     name: "Desguaces La Ribera",
     country: "ES",
+    registration: "",
     address: { street: "", postcode: "", city: "" },
   },
+  note: "",
   lines: [],
   taxGroups: [],
   legalNotes: [],
