@@ -35,6 +35,14 @@ test("deleting a customer who is on an order archives the customer", async () =>
   });
 });
 
+test("deleting a customer who is named only on an invoice archives the customer", async () => {
+  const { id: customerId } = await insertCustomer(yard);
+  const walkInOrder = await insertOrder(yard, { state: "shipped" });
+  await yard.sales.call("invoices", "issueInvoice", { orderId: walkInOrder.id, customerId });
+  await yard.sales.call("customers", "removeCustomer", { customerId });
+  expect(await readCustomer(customerId)).toMatchObject({ status: "archived" });
+});
+
 test("an archived customer can be restored", async () => {
   const { id: customerId } = await insertCustomer(yard, { status: "archived" });
   await yard.sales.call("customers", "restoreCustomer", { customerId });

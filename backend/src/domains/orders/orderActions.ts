@@ -1,18 +1,13 @@
 import { DomainError } from "@bielora/core/common/errors";
 import { parseInput } from "@bielora/core/common/validation";
-import {
-  getOrderPartIds,
-  type Order,
-  orderFieldsSchema,
-  ORDERS,
-  type Shipment,
-} from "@bielora/core/orders/order";
+import { getOrderPartIds, type Order, ORDERS, type Shipment } from "@bielora/core/orders/order";
+import { createOrderSchema } from "@bielora/core/orders/orderSchema";
 import { ORDER_TRANSITIONS, type OrderAction } from "@bielora/core/orders/orderState";
 import type { Transaction } from "firebase-admin/firestore";
 
 import { readPartsById, writeOrderChanges, writeTransition } from "./writeTransition";
 import type { CompanyContext } from "../../auth/context";
-import { getCollection, readRequired } from "../../db/references";
+import { getCollection, getCompanyReference, readRequired } from "../../db/references";
 import { queueShipmentNotice } from "../channels/queueShipmentNotice";
 
 /** Calls `applyAction` in a transaction, unless the order is already in the target state of `action`. */
@@ -28,14 +23,15 @@ function runOrderAction(
   });
 }
 
-export function confirmOrder(
+export async function confirmOrder(
   context: CompanyContext,
   { orderId, version }: { orderId: string; version: number },
 ): Promise<void> {
+  const { country } = await readRequired(getCompanyReference(context));
   return runOrderAction(context, orderId, "confirm", async (transaction, order) => {
     if (order.version !== version) throw new DomainError("version-conflict");
     // Security rules cannot iterate over a list, so `lines` and `partIds` are untrusted until here.
-    const { lines } = parseInput(orderFieldsSchema, order);
+    const { lines } = parseInput(createOrderSchema(country), order);
     const partIds = getOrderPartIds(lines);
     const partsById = await readPartsById(context, transaction, partIds);
     writeTransition(context, transaction, { order, partsById }, "confirm", { lines, partIds });

@@ -1,3 +1,4 @@
+import { vatRateBpsSchema } from "@bielora/core/common/validation";
 import { getLineAmount } from "@bielora/core/invoices/totals";
 import { getAvailableQuantity, PARTS } from "@bielora/core/stock/part";
 import { compact } from "es-toolkit";
@@ -36,7 +37,10 @@ export function OrderLineEditor({ editor, index }: OrderLineEditorProps): ReactN
   const line = useWatch({ control, name: `lines.${index}` });
   const part = useLocalRecord(PARTS, line.partId);
   const vatLabel = useVatLabel(line);
-  const [isEditingVat, setIsEditingVat] = useState(false);
+  // The fields start open for any rate that validation could reject, so that its error is visible.
+  const [isEditingVat, setIsEditingVat] = useState(
+    () => !vatRateBpsSchema.positive().safeParse(line.vatRateBps).success,
+  );
 
   const title = line.partId ? line.title : t("orders.lines.freeText");
   const available = part ? getAvailableQuantity(part) : Infinity;

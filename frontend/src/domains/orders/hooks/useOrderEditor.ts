@@ -1,6 +1,7 @@
 import type { IdentifiedCustomer } from "@bielora/core/customers/customer";
-import { type OrderFields, orderFieldsSchema } from "@bielora/core/orders/order";
+import type { OrderFields } from "@bielora/core/orders/order";
 import { addLine, buildLine, getTreatmentForCustomer } from "@bielora/core/orders/orderLines";
+import { createOrderSchema } from "@bielora/core/orders/orderSchema";
 import { type Part, PARTS } from "@bielora/core/stock/part";
 import { useState } from "react";
 import { useFieldArray, type UseFormReturn, useWatch } from "react-hook-form";
@@ -30,7 +31,7 @@ export interface OrderEditor {
 /** The form state that the order form and the counter sale share. */
 export function useOrderEditor(initialValues: OrderEditorValues): OrderEditor {
   const seller = useLineSeller();
-  const form = useZodForm(orderFieldsSchema, initialValues.fields);
+  const form = useZodForm(createOrderSchema(seller.country), initialValues.fields);
   const lineArray = useFieldArray({ control: form.control, name: "lines" });
   const [customer, setCustomer] = useState(initialValues.customer);
   const terms = {
