@@ -17,7 +17,7 @@ const batchSchema = importSettingsSchema.extend({ fileKey: z.string().regex(/^[0
 
 /** The last document of a page: its id and, if the export has a date range, its date field. */
 const exportCursorSchema = z.object({
-  id: z.string().regex(/^(?!__|\.\.?$)[^/]{1,700}$/),
+  id: z.string().regex(/^(?!__|\.\.?$)[^/]{1,400}$/),
   date: z
     .union([
       z.string().max(10),

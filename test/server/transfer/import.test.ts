@@ -2,6 +2,7 @@ import { CUSTOMERS } from "@bielora/core/customers/customer";
 import { PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { VEHICLES } from "@bielora/core/vehicles/vehicle";
+import { REGISTER_TASKS } from "@bielora/core/waste/register";
 import { sumBy } from "es-toolkit";
 import { beforeEach, describe, expect, test } from "vitest";
 
@@ -59,6 +60,11 @@ describe("parts", () => {
     ]);
   });
 
+  test("a part that the file marks as sold comes in archived", async () => {
+    await importAsAdmin("parts", "title;status\nDoor;verkauft");
+    expect(await listRecords(yard, PARTS)).toMatchObject([{ status: "archived" }]);
+  });
+
   test("an old file does not restock a sold part", async () => {
     await insertPart(yard, { sku: "A1", quantity: 0 });
     await importAsAdmin("parts", "sku;title;quantity\nA1;Alternator;1");
@@ -106,7 +112,8 @@ describe("parts", () => {
     expect(errors).toMatchObject([{ code: "vehicle-not-depolluted" }]);
   });
 
-  test("an unknown donor rejects the row", async () => {
+  test("a deleted donor counts as unknown", async () => {
+    await insertVehicle(yard, { vin: VIN, status: "deleted" });
     const { errors } = await importAsAdmin("parts", `title;vin\nDoor;${VIN}`);
     expect(errors).toMatchObject([{ code: "import-donor-not-found", params: { vehicle: VIN } }]);
   });
@@ -126,6 +133,14 @@ describe("vehicles", () => {
     expect(await listRecords(yard, VEHICLES)).toMatchObject([
       { state: "received", isImported: false },
     ]);
+  });
+
+  test.each([
+    ["received", 1],
+    ["closed", 0],
+  ])("a %s car asks for %i waste register updates", async (state, taskCount) => {
+    await importAsAdmin("vehicles", `${VEHICLE_CSV.replace("\n", ";state\n")};${state}`);
+    expect(await listRecords(yard, REGISTER_TASKS)).toHaveLength(taskCount);
   });
 
   test("a registered plate and VIN is left as it is", async () => {

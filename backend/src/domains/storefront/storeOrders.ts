@@ -38,21 +38,24 @@ export const BUYER_LIMITS = {
   links: {
     mailbox: { name: "store-link-mailbox", maxCount: 10, windowMs: millisecondsInHour },
     ipAddress: { name: "store-link-ip", maxCount: 20, windowMs: millisecondsInHour },
+    allBuyers: { name: "store-link-total", maxCount: 500, windowMs: millisecondsInHour },
   },
   orders: {
     mailbox: { name: "store-order-mailbox", maxCount: 5, windowMs: millisecondsInDay },
     ipAddress: { name: "store-order-ip", maxCount: 10, windowMs: millisecondsInDay },
+    allBuyers: { name: "store-order-total", maxCount: 300, windowMs: millisecondsInDay },
   },
 };
 
 async function consumeBuyerLimits(
   store: Store,
-  limits: Record<"mailbox" | "ipAddress", RateLimit>,
+  limits: Record<"mailbox" | "ipAddress" | "allBuyers", RateLimit>,
   email: string,
   ipAddress: string,
 ): Promise<void> {
   await consumeRateLimit(store, limits.ipAddress, `${store.companyId}/${ipAddress}`);
   await consumeRateLimit(store, limits.mailbox, `${store.companyId}/${getMailboxKey(email)}`);
+  await consumeRateLimit(store, limits.allBuyers, store.companyId);
 }
 
 /** Returns the current prices for `form`. Throws if the store cannot serve it. */

@@ -22,7 +22,9 @@ export async function findDonorCandidates(
     findByFieldValues(vehicles, "vin", vins),
     findByFieldValues(vehicles, "plate", plates),
   ]);
-  return unionBy(byVin, byPlate, (vehicle) => vehicle.id);
+  return unionBy(byVin, byPlate, (vehicle) => vehicle.id).filter(
+    (vehicle) => vehicle.status !== "deleted",
+  );
 }
 
 /** Rereads in `transaction` the candidates whose state a first part would change. */

@@ -17,6 +17,7 @@ import { readRowRecords, writeRows } from "./writeRows";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection } from "../../db/references";
 import { writeVehicle } from "../vehicles/writeVehicle";
+import { requestRegisterUpdate } from "../waste/registerTasks";
 
 function buildRowVehicle(
   context: CompanyContext,
@@ -47,7 +48,9 @@ export function importVehicles(
     const keysById = await readRowRecords(transaction, keys, keyedRows);
     return writeRows(keyedRows, ({ documentId, values }) => {
       if (keysById.get(documentId)) return "unchanged";
-      writeVehicle(context, transaction, buildRowVehicle(context, values, donorState));
+      const vehicle = buildRowVehicle(context, values, donorState);
+      writeVehicle(context, transaction, vehicle);
+      if (!vehicle.isImported) requestRegisterUpdate(context, transaction, vehicle.id);
       return "created";
     });
   });

@@ -54,9 +54,8 @@ export const YARD_TABLES = {
   }),
   vehicles: defineDerivedTable(
     VEHICLES,
-    (vehicle: Vehicle, { getPhotoUrl }: ExportLookups) => [
-      { ...vehicle, photos: vehicle.photos.map(getPhotoUrl) },
-    ],
+    (vehicle: Vehicle, { getPhotoUrl }: ExportLookups) =>
+      vehicle.status === "deleted" ? [] : [{ ...vehicle, photos: vehicle.photos.map(getPhotoUrl) }],
     {
       calendarDateField: "entryDate",
       fields: [

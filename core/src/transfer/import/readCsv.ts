@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit";
+import { delay, maxBy } from "es-toolkit";
 import Papa from "papaparse";
 
 import { findHeader } from "./columnMap";
@@ -9,12 +9,23 @@ import { DomainError } from "../../common/errors";
 const DELIMITERS = [";", ",", "\t", "|"] as const;
 const CHUNK_LENGTH = 256 * 1024;
 
-function decodeText(bytes: Uint8Array): string {
+/** A longer row is a quoted cell that swallowed the rest of the file. */
+const MAX_ROW_LENGTH = 4 * CHUNK_LENGTH;
+
+/** Decodes in chunks, because on a phone `TextDecoder` is written in JavaScript. */
+async function decodeText(bytes: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  let text = "";
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    for (let start = 0; start < bytes.length; start += CHUNK_LENGTH) {
+      if (start > 0) await delay(0);
+      const end = start + CHUNK_LENGTH;
+      text += decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    }
   } catch {
     throw new DomainError("import-encoding");
   }
+  return text;
 }
 
 /** Picks the delimiter by the header, because decimal commas and titles mislead a guess by counts. */
@@ -29,12 +40,14 @@ function chooseDelimiter(entity: ImportEntity, text: string): string {
 function parseInChunks(text: string, delimiter: string): Promise<Cell[][]> {
   const { rows, addRow } = createRowCollector();
   let rowIndex = 0;
+  let unfinishedRowLength = 0;
 
   function appendChunk({ data, errors }: Papa.ParseResult<string[]>): void {
     // An error in the chunk's unfinished last row is reported again, if real, with the next chunk.
     const errorIndex = errors.find(({ row = 0 }) => row < data.length)?.row;
-    if (errorIndex !== undefined) {
-      throw new DomainError("import-unclosed-quote", { row: rowIndex + errorIndex + 1 });
+    unfinishedRowLength = data.length > 0 ? 0 : unfinishedRowLength + CHUNK_LENGTH;
+    if (errorIndex !== undefined || unfinishedRowLength > MAX_ROW_LENGTH) {
+      throw new DomainError("import-unclosed-quote", { row: rowIndex + (errorIndex ?? 0) + 1 });
     }
     for (const cells of data) {
       addRow(rowIndex, cells);
@@ -62,7 +75,7 @@ function parseInChunks(text: string, delimiter: string): Promise<Cell[][]> {
 }
 
 export async function readCsv(entity: ImportEntity, bytes: Uint8Array): Promise<Table> {
-  const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+  const text = (await decodeText(bytes)).replace(/\r\n?/g, "\n");
   const rows = await parseInChunks(text, chooseDelimiter(entity, text));
   return { format: "csv", rows, sheetName: null, sheetNames: [] };
 }

@@ -83,20 +83,20 @@ async function restoreLeadingZeros(archive: Uint8Array, table: Table): Promise<v
   }
 }
 
-/** Returns the first sheet that has the required columns of `entity`, or else the first sheet. */
+/** Returns the first sheet that has the required columns of `entity`, or else the longest sheet. */
 async function findDataSheet(
   entity: ImportEntity,
   archive: Uint8Array,
   sheetNames: string[],
 ): Promise<Pick<Table, "rows" | "sheetName">> {
-  let firstSheet: Pick<Table, "rows" | "sheetName"> | undefined;
+  let longestSheet: Pick<Table, "rows" | "sheetName"> = { sheetName: null, rows: [] };
   for (const sheetName of sheetNames) {
     const sheet = { sheetName, rows: await readSheetRows(archive, sheetName) };
     const { suggestedMap } = findHeader(entity, sheet.rows);
     if (listMissingFields(entity, suggestedMap).length === 0) return sheet;
-    firstSheet ??= sheet;
+    if (sheet.rows.length > longestSheet.rows.length) longestSheet = sheet;
   }
-  return firstSheet ?? { sheetName: null, rows: [] };
+  return longestSheet;
 }
 
 export async function readWorkbook(

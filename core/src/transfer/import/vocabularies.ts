@@ -75,18 +75,25 @@ const VOCABULARIES = {
       electric: "ev, elektro, elektrisch, elétrico, eléctrico, électrique, elettrico, elettrica",
       lpg: "autogas, flüssiggas, gpl, glp",
       cng: "erdgas, gnc, gnv, metano",
-      other: "sonstige, andere, outro, otro, autre, altro",
+      other: "sonstige, sonstiger, andere, outro, otro, autre, altro",
     }),
   vehicleState: () =>
     listSpellings(VEHICLE_STATES, {
       received: "angenommen, eingegangen, recebido, recibido, reçu, ricevuto",
+      depolluting: "in trockenlegung, em despoluição, descontaminando, en dépollution, in bonifica",
       depolluted: "trockengelegt, despoluído, descontaminado, dépollué, bonificato",
       dismantling:
-        "demontage, in demontage, em desmantelamento, en desmontaje, en desguace, en démontage, in smontaggio",
+        "demontage, in demontage, em desmontagem, em desmantelamento, en despiece, en desmontaje, en desguace, en démontage, in smontaggio",
       closed:
         "scrapped, crushed, abgeschlossen, verschrottet, fechado, encerrado, cerrado, clôturé, broyé, chiuso, rottamato",
     }),
-  papers: () => listSpellings(PAPERS_STATUSES),
+  papers: () =>
+    listSpellings(PAPERS_STATUSES, {
+      received: "handed in, übergeben, entregues, entregada, remis, consegnati",
+      destroyed: "vernichtet, destruídos, destruida, détruits, distrutti",
+      paperless:
+        "electronic only, nur elektronisch, só eletrónicos, solo electrónica, dématérialisés, solo elettronici",
+    }),
   country: () => [
     ...countryCodes.map(([alpha2 = "", alpha3 = ""]): Spelling => [alpha3, alpha2]),
     ...listSpellings(

@@ -76,7 +76,19 @@ export function renderSearchForm({ t, homeUrl }: Store, query = ""): Markup {
       aria-label="${t("searchLabel")}"
       placeholder="${t("searchPlaceholder")}"
     />
-    <button class="button">${t("search")}</button>
+    <button class="button" aria-label="${t("search")}">
+      <svg
+        width="22"
+        viewBox="0 0 24 24"
+        fill="none"
+        stroke="currentColor"
+        stroke-width="2.5"
+        aria-hidden="true"
+      >
+        <circle cx="10" cy="10" r="7" />
+        <path d="m15 15 6 6" />
+      </svg>
+    </button>
   </form>`;
 }
 

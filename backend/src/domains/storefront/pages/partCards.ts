@@ -35,14 +35,15 @@ export function renderCover(store: Store, { photos: [photoId] }: PublicPart): Ma
 }
 
 function renderPartCard(store: Store, part: PublicPart): Markup {
+  const donorName = part.vehicle ? getVehicleName(part.vehicle) : "";
   return html`<li>
     <a class="card part" href="${store.homeUrl}${getPartPath(part)}">
       ${renderCover(store, part)}
       <div class="part-body">
         <p class="part-title">${part.title}</p>
-        ${part.vehicle && html`<p class="secondary">${getVehicleName(part.vehicle)}</p>`}
+        ${!part.title.includes(donorName) && html`<p class="secondary">${donorName}</p>`}
         ${part.oeRef && html`<p class="secondary code">${part.oeRef}</p>`}
-        <p class="badge">${getConditionName(part.condition, store.language)}</p>
+        <p class="secondary">${getConditionName(part.condition, store.language)}</p>
         <p class="part-price">${store.formatMoney(part.priceCents)}</p>
       </div>
     </a>

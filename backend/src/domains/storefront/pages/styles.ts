@@ -10,7 +10,7 @@ export const STORE_STYLES = `
 }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body { display: flex; flex-direction: column; min-height: 100vh; background: var(--background); color: var(--text);
-  font: 16px/1.5 Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif; overflow-wrap: anywhere; }
+  font: 16px/1.5 Inter, -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 h1 { font-size: 1.5rem; line-height: 1.25; }
 h2 { font-size: 1.125rem; }
 a { color: var(--primary); text-decoration: none; }
@@ -57,9 +57,12 @@ header .container { display: flex; flex-wrap: wrap; align-items: center; gap: 8p
 .brand { display: flex; flex: 1; align-items: center; gap: 12px; min-height: 48px; color: inherit; font-weight: 700; line-height: 1.2; }
 .brand img { flex: none; max-width: 96px; height: 40px; border-radius: 8px; object-fit: contain; }
 .search { display: flex; gap: 8px; width: 100%; max-width: 640px; }
+.search .button { width: 48px; padding: 12px; }
 header .search { order: 1; margin-bottom: 4px; }
 .languages { position: relative; flex: none; }
-.languages summary { padding: 12px 4px; font-weight: 600; cursor: pointer; }
+.languages summary { display: flex; align-items: center; gap: 8px; padding: 12px 4px; font-weight: 600; cursor: pointer; }
+.languages summary::-webkit-details-marker { display: none; }
+.languages summary::after { content: ""; width: 8px; height: 8px; margin-top: -4px; border: solid; border-width: 0 2px 2px 0; rotate: 45deg; }
 .languages ul { position: absolute; right: 0; z-index: 1; width: 160px; padding: 4px; box-shadow: 0 8px 24px #0f172a33; }
 .languages a { display: block; padding: 10px 12px; }
 footer { padding-block: 24px; border-top: 1px solid var(--divider); background: var(--card); }
@@ -70,17 +73,16 @@ footer a { display: block; padding-block: 8px; }
 .hero { padding: 24px 16px; border-radius: 16px; background: linear-gradient(120deg, #172554, #1d4ed8); color: #fff; }
 .hero .button { border-color: #fff; background: #0f172a; color: #fff; }
 .hero :focus-visible { outline-color: #fff; }
-.makes { display: grid; grid-template-columns: repeat(auto-fill, minmax(150px, 1fr)); gap: 8px; }
+.makes { display: grid; grid-template-columns: repeat(auto-fill, minmax(140px, 1fr)); gap: 8px; }
 .makes a { height: 100%; padding: 12px; gap: 4px; color: inherit; font-size: 0.875rem; font-weight: 600; }
 .count { flex: none; color: var(--secondary); font-size: 0.75rem; font-weight: 400; }
-.parts { display: grid; grid-template-columns: repeat(auto-fill, minmax(150px, 1fr)); gap: 12px; }
-.part { position: relative; display: flex; flex-direction: column; height: 100%; padding: 0; overflow: hidden; color: inherit; }
+.parts { display: grid; grid-template-columns: repeat(auto-fill, minmax(136px, 1fr)); gap: 12px; }
+.part { display: flex; flex-direction: column; height: 100%; padding: 0; overflow: hidden; color: inherit; }
 .part:hover, .makes a:hover { border-color: var(--primary); text-decoration: none; }
-.part .badge { position: absolute; top: 8px; left: 8px; }
 .part-body { display: flex; flex: 1; flex-direction: column; gap: 2px; padding: 12px; }
 .part-body .secondary { font-size: 0.75rem; }
 .part-title { display: -webkit-box; overflow: hidden; font-size: 0.875rem; font-weight: 600; line-height: 1.35;
-  -webkit-box-orient: vertical; -webkit-line-clamp: 3; }
+  -webkit-box-orient: vertical; -webkit-line-clamp: 3; hyphens: auto; }
 .part-price { margin-top: auto; padding-top: 8px; font-size: 1.125rem; font-weight: 700; }
 .photo { display: block; width: 100%; aspect-ratio: 4 / 3; background: var(--well); color: var(--hint); object-fit: cover; }
 .listing, .product { display: grid; gap: 16px; align-items: start; }
@@ -95,12 +97,14 @@ footer a { display: block; padding-block: 8px; }
 .thumbnails .photo { width: 72px; border-radius: 8px; }
 .price { font-size: 2rem; line-height: 1.2; }
 dl > div { padding-block: 10px; border-top: 1px solid var(--divider); font-size: 0.875rem; }
-dt { color: var(--secondary); overflow-wrap: normal; min-width: auto; }
+dt { flex: 1; min-width: auto; color: var(--secondary); overflow-wrap: normal; }
 dd { font-weight: 600; text-align: right; }
 .order-line { display: grid; grid-template-columns: 96px 1fr; gap: 12px; align-items: center; }
 .order-line .photo { border-radius: 8px; }
 
 @media (max-width: 899px) {
+  .makes li:nth-child(n + 7) { display: none; }
+  .product h1 { font-size: 1.25rem; }
   .filter li:first-child { order: -2; }
   .filter li:not(:first-child):has([aria-current="true"]) { order: -1; }
 }

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../../../components/feedback/Notice";
 import { FieldFrame } from "../../../components/forms/FieldFrame";
-import { Row } from "../../../components/layout/Row";
+import { Columns } from "../../../components/layout/Columns";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { Chip } from "../../../components/ui/Chip";
@@ -36,9 +36,9 @@ export function ExportEntitiesField({ control }: { control: Control<ExportReques
       }
     >
       {error?.message ? <Notice tone="danger" message={error.message} /> : null}
-      {GROUP_NAMES.map((group) => (
-        <FieldFrame key={group} label={t(`common.navigationGroups.${group}`)}>
-          <Row>
+      <Columns minColumnWidth={210}>
+        {GROUP_NAMES.map((group) => (
+          <FieldFrame key={group} label={t(`common.navigationGroups.${group}`)}>
             {EXPORT_GROUPS[group].map((entity) => (
               <Chip
                 key={entity}
@@ -48,9 +48,9 @@ export function ExportEntitiesField({ control }: { control: Control<ExportReques
                 onPress={() => onChange(intersection(EXPORT_ENTITIES, xor(value, [entity])))}
               />
             ))}
-          </Row>
-        </FieldFrame>
-      ))}
+          </FieldFrame>
+        ))}
+      </Columns>
     </Section>
   );
 }

@@ -13,7 +13,6 @@ import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
 import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
-import { Card } from "../../../components/ui/Card";
 import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSession } from "../../../hooks/useSession";
@@ -86,7 +85,7 @@ export function FileStep({ onRead }: { onRead(source: ImportSource): void }): Re
           {t("transfer.import.requiredFields", { fields: requiredFields.join(", ") })}
         </AppText>
       </Section>
-      <Card>
+      <Section>
         <EmptyState
           icon="file-table-outline"
           title={t("transfer.import.formatsTitle")}
@@ -103,7 +102,7 @@ export function FileStep({ onRead }: { onRead(source: ImportSource): void }): Re
             />
           }
         />
-      </Card>
+      </Section>
     </Screen>
   );
 }
