@@ -13,8 +13,8 @@ export interface PrintedPage {
   pageLabel: string;
 }
 
-// Sizes are in millimetres. They assume the smallest page area among the renderers, which is
-// WebKit's: it prints a CSS millimetre about 7% larger than Chromium does.
+// Sizes are in millimetres. The page area is about 7% below A4's 180 × 267, so that a page still
+// fits when a phone's print engine scales CSS units up.
 export const PAGE_HEIGHT = 246;
 export const LINE_HEIGHT = 4.4;
 export const ROW_PADDING = 1.2;
