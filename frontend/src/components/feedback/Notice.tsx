@@ -1,7 +1,7 @@
 import type { ErrorDetails } from "@bielora/core/common/errors";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
+import { Icon, ThemeProvider, useTheme } from "react-native-paper";
 
 import { translateError } from "../../i18n/i18n";
 import { usePalette } from "../../theme/theme";
@@ -20,12 +20,18 @@ const ICON_BY_TONE: Record<Tone, IconName> = {
 interface NoticeProps {
   message: string;
   tone?: Tone;
-  /** Shown under the message, usually a `Button`. */
+  /** Shown beside the message, or under it on a phone, usually a `Button`. */
   action?: ReactNode;
 }
 
 export function Notice({ message, tone = "info", action }: NoticeProps): ReactNode {
   const colors = usePalette().tones[tone];
+  const theme = useTheme();
+  // The primary blue lacks contrast on some fills, so buttons take the tone's text color.
+  const actionTheme = {
+    ...theme,
+    colors: { ...theme.colors, primary: colors.text, onPrimary: colors.fill, outline: colors.text },
+  };
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
@@ -36,7 +42,11 @@ export function Notice({ message, tone = "info", action }: NoticeProps): ReactNo
         <Icon source={ICON_BY_TONE[tone]} size={20} color={colors.text} />
         <AppText style={{ color: colors.text }}>{message}</AppText>
       </View>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={styles.action}>
+          <ThemeProvider theme={actionTheme}>{action}</ThemeProvider>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -53,7 +63,15 @@ export function ErrorNotice({
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
-  message: { flexDirection: "row", gap: SPACING.sm },
-  action: { alignItems: "flex-end" },
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  message: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: SPACING.sm },
+  action: { maxWidth: "100%" },
 });
