@@ -14,7 +14,7 @@ export default defineConfig({
         test: {
           name: "unit",
           include: [
-            "{core,connectors,backend,dev,scripts,test/connectors,test/offline}/**/*.test.ts",
+            "{core,connectors,backend,dev,scripts,test/connectors,test/offline,test/production}/**/*.test.ts",
           ],
           testTimeout: 60_000,
         },
