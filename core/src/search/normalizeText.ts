@@ -17,8 +17,7 @@ const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join
 
 // Digits and Latin, Greek and Cyrillic letters.
 const WORDS = /[a-z0-9\u0370-\u052f]+/g;
-const SEPARATORS = /[^a-z0-9\u0370-\u052f]+/g;
-const PUNCTUATED_CODE = /\d\S*[.,/_-]|[.,/_-]\S*\d/;
+const SEPARATORS = /[^a-z0-9\u0370-\u052f\n]+/g;
 
 function foldText(text: string): string {
   const lowercase = text.toLowerCase();
@@ -34,7 +33,7 @@ export function tokenizeText(text: string): string[] {
   return foldText(text).match(WORDS) ?? [];
 }
 
-/** Removes case, accents, spaces and punctuation: "1K0 615-301" becomes "1k0615301". */
+/** Keeps only lowercase letters, digits and line breaks: "1K0 615-301" becomes "1k0615301". */
 export function compactText(text: string): string {
   return foldText(text).replace(SEPARATORS, "");
 }
@@ -51,6 +50,5 @@ export function tokenizeKeepingCodes(text: string): string[] {
 
 /** Returns the tokens of both tokenizers, so that a query finds `text` through either. */
 export function getIndexedWords(text: string): string[] {
-  const words = tokenizeText(text);
-  return PUNCTUATED_CODE.test(text) ? union(words, tokenizeKeepingCodes(text)) : words;
+  return union(tokenizeText(text), tokenizeKeepingCodes(text));
 }

@@ -60,6 +60,8 @@ function getTags(filters: PartFilters): string[] {
   return tags;
 }
 
+const getPartTypeTags = memoize((partType: string | null) => getTags({ partType }));
+
 function getVehicleTag(vehicleId: string): string {
   return `vehicle:${vehicleId}`;
 }
@@ -77,31 +79,36 @@ function sortNames(names: string[]): string[] {
 export class PartSearch {
   private readonly index = new SearchIndex<Part>();
   private readonly donorById = new Map<string | null, Donor>();
+  /** Memoized, like donors and part types, because building each part's tags slows the start. */
+  private readonly getLocation = memoize((text: string) => ({
+    text,
+    tags: getTags({ location: text }),
+  }));
   /** Facets depend only on the donors and the tags in use, which most changes leave alone. */
   private facetCache: { tags: string[]; getFacets(make: string): PartFacets } | null = null;
 
   setPart(part: Part): void {
     const donor = this.donorById.get(part.vehicleId);
-    const ownTags = getTags({
+    const location = this.getLocation(part.location);
+    const tags = getTags({
       condition: part.condition,
-      location: part.location,
-      vehicleId: part.vehicleId,
-      partType: part.partType,
       isAvailable: getAvailableQuantity(part) > 0,
       isUnpriced: part.priceCents === 0,
       isUnlisted: part.isUnlisted,
     });
+    tags.push(part.status);
+    const donorTags = donor?.tags ?? getTags({ vehicleId: part.vehicleId });
     this.index.setItem(part.id, part, {
       text: part.title,
       sharedTexts: [
         getPartTypeText(part.partType),
         getSideText(part.side),
         part.brand,
-        part.location,
+        location.text,
         donor?.text ?? "",
-      ].filter(Boolean),
-      references: [part.sku, part.oeRef, part.location, donor?.plate ?? ""].concat(part.iamRefs),
-      tags: ownTags.concat(part.status, donor?.tags ?? []),
+      ],
+      references: [part.sku, part.oeRef, part.location, donor?.plate ?? "", ...part.iamRefs],
+      tags: [...tags, ...location.tags, ...getPartTypeTags(part.partType), ...donorTags],
       sortKey: part.createdAt.getTime(),
     });
   }
@@ -113,7 +120,13 @@ export class PartSearch {
   setVehicle({ id, plate, make, model, year }: Vehicle): void {
     const text = `${make} ${model} ${year} ${plate}`;
     if (this.donorById.get(id)?.text === text) return;
-    this.donorById.set(id, { plate, make, model, text, tags: getTags({ make, model }) });
+    this.donorById.set(id, {
+      plate,
+      make,
+      model,
+      text,
+      tags: getTags({ vehicleId: id, make, model }),
+    });
     this.facetCache = null;
     for (const part of this.index.getTaggedItems(getVehicleTag(id))) this.setPart(part);
   }

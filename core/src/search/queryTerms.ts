@@ -1,6 +1,7 @@
 import { sortBy, sumBy } from "es-toolkit";
 
 import { countPostings, type PostingList } from "./postingList";
+import { getPrefixNeedle } from "./referenceIndex";
 import type { Vocabulary } from "./vocabulary";
 
 /** Shorter substrings occur inside most references. */
@@ -17,29 +18,26 @@ export interface QueryTerm {
   needles: string[];
 }
 
-function isNeedle(text: string): boolean {
+export function isNeedle(text: string): boolean {
   return text.length >= MIN_NEEDLE_LENGTH;
 }
 
-/** Indexed as a word, so that the first keystrokes of a reference already find it. */
-export function abbreviateReference(reference: string): string {
-  return isNeedle(reference) ? `${reference.slice(0, MIN_NEEDLE_LENGTH - 1)}.` : reference;
-}
-
-/** A short token is searched together with a neighbor, as "aa" is in "1K0 615 301 AA". */
+/** A short token must start a reference or join a neighbor, as "aa" does in "1K0 615 301 AA". */
 function getNeedles(tokens: string[], index: number): string[] {
   const token = tokens[index]!;
   if (isNeedle(token)) return [token];
+  if (tokens.length === 1) return [];
   const previous = tokens[index - 1] ?? "";
   const next = tokens[index + 1] ?? "";
   const pairs = [previous + token, token + next].filter(isNeedle);
-  return pairs.length > 0 ? pairs : [tokens.join("")].filter(isNeedle);
+  const joined = pairs.length > 0 ? pairs : [tokens.join("")].filter(isNeedle);
+  return /\d/.test(token) ? [...joined, getPrefixNeedle(token)] : joined;
 }
 
 function estimateCost({ lists, needles }: QueryTerm): number {
-  const numericNeedles = needles.filter((needle) => /\d/.test(needle));
+  const slowNeedles = needles.filter((needle) => /[^a-z]/.test(needle));
   // Subtracting the length prefers the longer of two needles, which has fewer matches.
-  const scanCost = sumBy(numericNeedles, (needle) => REFERENCE_SCAN_COST - needle.length);
+  const scanCost = sumBy(slowNeedles, (needle) => REFERENCE_SCAN_COST - needle.length);
   return countPostings(lists) + scanCost;
 }
 

@@ -1,4 +1,5 @@
 import { Bitset } from "./bitset";
+import { compactText } from "./normalizeText";
 
 const ROWS_PER_BLOCK = 1024;
 
@@ -9,6 +10,11 @@ interface Block {
   text: string;
   /** The offset in `text` at which each row ends. */
   endOffsets: number[];
+}
+
+/** Returns the needle that matches references that start with `prefix`. */
+export function getPrefixNeedle(prefix: string): string {
+  return `\n${prefix}`;
 }
 
 /** Binary search for the first row that ends after `offset`. */
@@ -25,19 +31,19 @@ function findRowAtOffset(endOffsets: number[], offset: number): number {
 
 /** Substring search over normalized references, by native `indexOf` on blocks of joined rows. */
 export class ReferenceIndex {
-  /** Each row's references, every one between spaces. */
+  /** Each row's normalized references, every one between line breaks. */
   private readonly rowTexts: string[] = [];
   /** Built on demand, and dropped when one of its rows changes. */
   private readonly blocks: (Block | undefined)[] = [];
 
   setRow(row: number, references: string[]): void {
-    this.rowTexts[row] = ["", ...references, ""].join(" ");
+    this.rowTexts[row] = compactText(`\n${references.join("\n")}\n`);
     this.blocks[Math.floor(row / ROWS_PER_BLOCK)] = undefined;
   }
 
   /** Returns the `candidates` with a reference equal to `reference`. */
   findExactMatches(reference: string, candidates: Bitset): Bitset {
-    return this.findPartialMatches(` ${reference} `, candidates);
+    return this.findPartialMatches(`\n${reference}\n`, candidates);
   }
 
   /** Returns the `candidates` with a reference that contains `needle`. */

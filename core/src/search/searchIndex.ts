@@ -1,9 +1,9 @@
-import { partition, sumBy } from "es-toolkit";
+import { difference, partition, sumBy } from "es-toolkit";
 
 import { Bitset } from "./bitset";
-import { compactText, getIndexedWords, tokenizeKeepingCodes, tokenizeText } from "./normalizeText";
+import { tokenizeKeepingCodes, tokenizeText } from "./normalizeText";
 import { countPostings, mergePostingLists, PostingList } from "./postingList";
-import { abbreviateReference, buildQueryTerms, type QueryTerm } from "./queryTerms";
+import { buildQueryTerms, isNeedle, type QueryTerm } from "./queryTerms";
 import { ReferenceIndex } from "./referenceIndex";
 import { RowOrder } from "./rowOrder";
 import { Vocabulary } from "./vocabulary";
@@ -48,21 +48,11 @@ export class SearchIndex<T> {
   private readonly order = new RowOrder();
 
   setItem(id: string, item: T, document: SearchDocument): void {
-    const { vocabulary } = this;
     const row = this.rowById.get(id) ?? this.items.length;
-    const references = (document.references ?? []).map(compactText).filter(Boolean);
-    const lists = getIndexedWords(document.text)
-      .map((word) => vocabulary.getWordList(word))
-      .concat(
-        (document.sharedTexts ?? []).map((text) => vocabulary.getSharedTextList(text)),
-        references.map((reference) => vocabulary.getWordList(abbreviateReference(reference))),
-        (document.tags ?? []).map((tag) => this.getTagList(tag)),
-        this.activeList,
-      );
-    this.setRowLists(row, lists);
+    this.setRowLists(row, this.getDocumentLists(document));
     this.rowById.set(id, row);
     this.items[row] = item;
-    this.references.setRow(row, references);
+    this.references.setRow(row, document.references ?? []);
     this.order.setKey(row, document.sortKey ?? 0);
   }
 
@@ -115,6 +105,8 @@ export class SearchIndex<T> {
 
     const terms = buildQueryTerms(this.vocabulary, tokens, "unknownWords");
     const matches = this.matchTerms(terms, candidates);
+    // The first keystrokes of a reference are too short to search, which is not yet "no match".
+    if (matches.rows.isEmpty() && !isNeedle(compactQuery)) return [candidates];
     const words = tokenizeText(query);
     if (matches.rows.isEmpty() && words.length > 1) {
       return [
@@ -170,10 +162,38 @@ export class SearchIndex<T> {
     return nonEmptySets.reduce((union, rows) => union.addSet(rows), new Bitset(this.items.length));
   }
 
-  /** Touches only the lists that differ, because removal is linear in a list's length. */
+  private getDocumentLists({
+    text,
+    sharedTexts = [],
+    references = [],
+    tags = [],
+  }: SearchDocument): PostingList[] {
+    const { vocabulary } = this;
+    const lists = [this.activeList];
+    const segments = text.split(" ");
+    for (const reference of references) {
+      if (!isNeedle(reference)) segments.push(reference);
+    }
+    for (const segment of segments) {
+      for (const list of vocabulary.getSegmentLists(segment)) lists.push(list);
+    }
+    for (const sharedText of sharedTexts) {
+      if (sharedText) lists.push(vocabulary.getSharedTextList(sharedText));
+    }
+    for (const tag of tags) lists.push(this.getTagList(tag));
+    return lists;
+  }
+
   private setRowLists(row: number, lists: PostingList[]): void {
-    const [kept, removed] = partition(this.listsByRow[row] ?? [], (list) => lists.includes(list));
-    const added = kept.length > 0 ? lists.filter((list) => !kept.includes(list)) : lists;
+    const previousLists = this.listsByRow[row];
+    if (!previousLists) {
+      for (const list of lists) list.addRow(row);
+      this.listsByRow[row] = lists;
+      return;
+    }
+    // Only the lists that differ are touched, because removal is linear in a list's length.
+    const [kept, removed] = partition(previousLists, (list) => lists.includes(list));
+    const added = difference(lists, kept);
     for (const list of removed) list.removeRow(row);
     for (const list of added) list.addRow(row);
     this.listsByRow[row] = kept.concat(added);

@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit";
+
 import { getIndexedWords } from "./normalizeText";
 import { PostingList } from "./postingList";
 
@@ -30,9 +32,10 @@ export class Vocabulary {
   /** Every word between spaces, so that the engine's native `indexOf` does the scanning. */
   private joinedWords = " ";
 
-  getWordList(word: string): PostingList {
-    return this.registerWord(word)[0];
-  }
+  /** Returns the lists of the words in `segment`, a run of text without spaces. */
+  readonly getSegmentLists = memoize((segment: string) =>
+    getIndexedWords(segment).map((word) => this.registerWord(word)[0]),
+  );
 
   /** A shared text is tokenized once, however many rows contain it. */
   getSharedTextList(text: string): PostingList {
@@ -40,7 +43,7 @@ export class Vocabulary {
     if (existingList) return existingList;
     const list = new PostingList();
     this.listBySharedText.set(text, list);
-    for (const word of new Set(getIndexedWords(text))) this.registerWord(word).push(list);
+    for (const word of getIndexedWords(text)) this.registerWord(word).push(list);
     return list;
   }
 
