@@ -1,9 +1,10 @@
-import { delay, maxBy } from "es-toolkit";
+import { maxBy } from "es-toolkit";
 import Papa from "papaparse";
 
 import { findHeader } from "./columnMap";
 import type { ImportEntity } from "./importRow";
 import { type Cell, createRowCollector, HEADER_SEARCH_ROW_COUNT, type Table } from "./table";
+import { createTimeSlicer } from "./timeSlice";
 import { DomainError } from "../../common/errors";
 
 const DELIMITERS = [";", ",", "\t", "|"] as const;
@@ -15,10 +16,11 @@ const MAX_ROW_LENGTH = 4 * CHUNK_LENGTH;
 /** Decodes in chunks, because on a phone `TextDecoder` is written in JavaScript. */
 async function decodeText(bytes: Uint8Array): Promise<string> {
   const decoder = new TextDecoder("utf-8", { fatal: true });
+  const yieldIfDue = createTimeSlicer();
   let text = "";
   try {
     for (let start = 0; start < bytes.length; start += CHUNK_LENGTH) {
-      if (start > 0) await delay(0);
+      await yieldIfDue();
       const end = start + CHUNK_LENGTH;
       text += decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
     }
@@ -39,6 +41,7 @@ function chooseDelimiter(entity: ImportEntity, text: string): string {
 
 function parseInChunks(text: string, delimiter: string): Promise<Cell[][]> {
   const { rows, addRow } = createRowCollector();
+  const yieldIfDue = createTimeSlicer();
   let rowIndex = 0;
   let unfinishedRowLength = 0;
 
@@ -64,7 +67,9 @@ function parseInChunks(text: string, delimiter: string): Promise<Cell[][]> {
         parser.pause();
         try {
           appendChunk(result);
-          setTimeout(() => parser.resume(), 0);
+          yieldIfDue()
+            .then(() => parser.resume())
+            .catch(reject);
         } catch (error) {
           reject(error);
         }

@@ -66,7 +66,7 @@ export function createRowCollector(): RowCollector {
     filledRowCount += 1;
     assertRowCount(filledRowCount - HEADER_SEARCH_ROW_COUNT);
     while (rows.length < rowIndex) rows.push(EMPTY_ROW);
-    rows.push(cells.slice(0, MAX_COLUMN_COUNT));
+    rows.push(cells.length > MAX_COLUMN_COUNT ? cells.slice(0, MAX_COLUMN_COUNT) : cells);
   }
 
   return { rows, addRow };

@@ -15,10 +15,10 @@ jest.mock("../../../services/storage/snapshotCache", () => ({
 
 const JOB = {
   companyId: "company",
-  source: { entity: "parts", file: { name: "parts.csv" }, fileKey: "0A1B2C3D" },
-  options: { columnMap: { title: 0 } },
+  source: { entity: "customers", file: { name: "customers.csv" }, fileKey: "0A1B2C3D" },
+  options: { columnMap: { name: 0 } },
   settings: DEFAULT_IMPORT_SETTINGS,
-  rows: range(1200).map((index) => ({ rowNumber: index + 2, values: { title: "Door" } })),
+  rows: range(1200).map((index) => ({ rowNumber: index + 2, values: { name: "Garage" } })),
 };
 
 async function acceptBatch(_callable, _operation, { rows }) {
@@ -55,8 +55,13 @@ test("resumes at the batch that failed, and counts the earlier ones", async () =
 
 test("starts over when the column map has changed", async () => {
   await interruptAfterFirstBatch();
-  await startImport({ ...JOB, options: { columnMap: { title: 1 } } });
+  await startImport({ ...JOB, options: { columnMap: { name: 1 } } });
   expect(listFirstRowNumbers()).toEqual([2, 502, 1002]);
+});
+
+test("adds up the results of concurrent batches", async () => {
+  const result = await startImport({ ...JOB, source: { ...JOB.source, entity: "parts" } });
+  expect(result.counts.created).toBe(1200);
 });
 
 test("sends no further batch after an abort", async () => {

@@ -8,6 +8,7 @@ import {
   mergeResults,
 } from "@bielora/core/transfer/import/importBatch";
 import type { ImportRow } from "@bielora/core/transfer/import/importRow";
+import { chunk } from "es-toolkit";
 
 import type { ImportSource } from "./importSource";
 import { callOperation } from "../../../services/callOperation";
@@ -29,6 +30,9 @@ export interface ImportCheckpoint {
   totalCount: number;
   result: ImportResult;
 }
+
+/** A customer's row can match one from an earlier batch by e-mail, so those batches go in order. */
+const CONCURRENT_BATCH_COUNTS = { parts: 3, vehicles: 3, customers: 1 };
 
 export async function readCheckpoint(companyId: string): Promise<ImportCheckpoint | null> {
   return (await readSnapshot<ImportCheckpoint | null>(`import/${companyId}`)) ?? null;
@@ -52,23 +56,30 @@ async function findStartingPoint(job: ImportJob): Promise<ImportCheckpoint> {
   };
 }
 
+function sendBatch({ source, settings }: ImportJob, rows: ImportRow[]): Promise<ImportResult> {
+  const batch = { ...settings, entity: source.entity, fileKey: source.fileKey, rows };
+  return callOperation("transfer", "importRows", batch as ImportBatch);
+}
+
 /** Sends the rows in batches, from where an earlier run of the same job stopped. Null if aborted. */
 export async function runImport(
   job: ImportJob,
   signal: AbortSignal,
   onProgress: (sentCount: number) => void,
 ): Promise<ImportResult | null> {
+  const rowsPerCheckpoint = IMPORT_BATCH_SIZE * CONCURRENT_BATCH_COUNTS[job.source.entity];
   let checkpoint = await findStartingPoint(job);
   onProgress(checkpoint.sentCount);
   while (checkpoint.sentCount < job.rows.length) {
     if (signal.aborted) return null;
-    const rows = job.rows.slice(checkpoint.sentCount, checkpoint.sentCount + IMPORT_BATCH_SIZE);
-    const batch = { ...job.settings, entity: job.source.entity, fileKey: job.source.fileKey, rows };
-    const result = await callOperation("transfer", "importRows", batch as ImportBatch);
+    const rows = job.rows.slice(checkpoint.sentCount, checkpoint.sentCount + rowsPerCheckpoint);
+    const results = await Promise.all(
+      chunk(rows, IMPORT_BATCH_SIZE).map((batchRows) => sendBatch(job, batchRows)),
+    );
     checkpoint = {
       ...checkpoint,
       sentCount: checkpoint.sentCount + rows.length,
-      result: mergeResults(checkpoint.result, result),
+      result: results.reduce(mergeResults, checkpoint.result),
     };
     await writeCheckpoint(job.companyId, checkpoint);
     onProgress(checkpoint.sentCount);
