@@ -1,14 +1,13 @@
-import { writeFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { pick } from "es-toolkit";
 import { build } from "esbuild";
 
 import { PROJECT_ROOT } from "./paths";
-import backendPackage from "../backend/package.json";
 
 // Installed at deployment instead of bundled: the Firebase SDKs with the HTTP packages that they
-// already depend on, and packages that read their own files at run time.
+// already depend on, packages that read their own files at run time, and large packages that load
+// on first use, which every cold start would otherwise parse.
 const EXTERNAL_PACKAGES = [
   "firebase-admin",
   "firebase-functions",
@@ -16,7 +15,18 @@ const EXTERNAL_PACKAGES = [
   "cors",
   "pdfkit",
   "@expo-google-fonts/inter",
-] as const;
+  "node-forge",
+  "nodemailer",
+  "undici",
+];
+
+/** Returns the exact version of each external package, so that the tested one is deployed. */
+async function readLockedVersions(): Promise<Record<string, string>> {
+  const lockFile = JSON.parse(await readFile(path.join(PROJECT_ROOT, "package-lock.json"), "utf8"));
+  return Object.fromEntries(
+    EXTERNAL_PACKAGES.map((name) => [name, lockFile.packages[`node_modules/${name}`].version]),
+  );
+}
 
 /**
  * Bundles an entry point, whose default export maps names to functions, into a deployable
@@ -34,7 +44,7 @@ export async function bundleFunctions(
     platform: "node",
     format: "cjs",
     target: "node20",
-    external: [...EXTERNAL_PACKAGES],
+    external: EXTERNAL_PACKAGES,
     metafile: true,
   });
   const manifest = {
@@ -42,7 +52,7 @@ export async function bundleFunctions(
     private: true,
     main: "index.js",
     engines: { node: "22" },
-    dependencies: pick(backendPackage.dependencies, EXTERNAL_PACKAGES),
+    dependencies: await readLockedVersions(),
   };
   await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
   await writeFile(

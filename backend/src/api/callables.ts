@@ -2,6 +2,7 @@ import { DomainError, type ErrorCode, getErrorDetails } from "@bielora/core/comm
 import { type CallableName, CONTRACTS } from "@bielora/core/contracts";
 import { mapValues } from "es-toolkit";
 import {
+  type CallableOptions,
   type CallableRequest,
   type FunctionsErrorCode,
   HttpsError,
@@ -23,6 +24,21 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   "server-busy": "aborted",
 };
 
+/** For requests that hold thousands of records. By default, 80 requests share one instance. */
+const BULK_OPTIONS = { memory: "2GiB", concurrency: 10 } as const;
+
+/** For requests that wait for a lock and then for several provider calls. The default is 60 s. */
+const PROVIDER_OPTIONS = { timeoutSeconds: 300 };
+
+const OPTIONS_BY_CALLABLE: Partial<Record<CallableName, CallableOptions>> = {
+  catalogue: PROVIDER_OPTIONS,
+  channels: PROVIDER_OPTIONS,
+  invoices: { ...BULK_OPTIONS, ...PROVIDER_OPTIONS },
+  offline: BULK_OPTIONS,
+  transfer: BULK_OPTIONS,
+  waste: BULK_OPTIONS,
+};
+
 function getTokenClaims({ auth }: CallableRequest): TokenClaims | null {
   if (!auth) return null;
   return {
@@ -38,7 +54,7 @@ export function createCallables(
   getDependencies: DependenciesProvider,
 ): Record<CallableName, HttpsFunction> {
   return mapValues(CONTRACTS, (_contract, callableName) =>
-    onCall(async (request) => {
+    onCall(OPTIONS_BY_CALLABLE[callableName] ?? {}, async (request) => {
       const context = {
         ...getDependencies(),
         token: getTokenClaims(request),

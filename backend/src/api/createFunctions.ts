@@ -15,7 +15,8 @@ export function createFunctions(
   getDependencies: DependenciesProvider,
   options: GlobalOptions = {},
 ): Record<string, unknown> {
-  setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", ...options });
+  // maxInstances bounds the cost of the public endpoints and the fan-out of a bulk write's triggers.
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: "512MiB", maxInstances: 10, ...options });
   return {
     ...createCallables(getDependencies),
     ...createSchedules(getDependencies),

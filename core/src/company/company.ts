@@ -42,7 +42,12 @@ export const companySetupSchema = companySettingsSchema
   });
 export type CompanySetup = z.infer<typeof companySetupSchema>;
 
+/** The newest layout of stored records that this release understands. See docs/data-model.md. */
+export const DATA_FORMAT_VERSION = 1;
+
 export interface Company extends CompanyRecord, CompanySettings, InvoiceSeries {
+  /** The layout of all the company's records. */
+  formatVersion: number;
   country: CompanyCountry;
   currency: string;
   timeZone: string;

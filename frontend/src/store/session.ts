@@ -1,5 +1,5 @@
 import { getMemberLanguage, type Member } from "@bielora/core/access/member";
-import type { Company } from "@bielora/core/company/company";
+import { type Company, DATA_FORMAT_VERSION } from "@bielora/core/company/company";
 import { create } from "zustand";
 
 import { getDeviceLanguage, setLanguage } from "../i18n/i18n";
@@ -14,8 +14,8 @@ export interface ActiveSession {
 export type Session =
   | { status: "loading" }
   | { status: "signedOut" }
-  /** Signed in, but the company is neither cached nor reachable. */
-  | { status: "unreachable" }
+  /** Signed in, but the company is neither cached nor reachable, or needs a newer release. */
+  | { status: "unreachable"; isAppOutdated?: boolean }
   | { status: "noCompany"; email: string }
   | ActiveSession;
 
@@ -27,7 +27,13 @@ export function setSession(session: Session): void {
       ? getMemberLanguage(session.member, session.company)
       : getDeviceLanguage(),
   );
-  useSessionStore.setState(session, true);
+  // An installed app must not misread newer records, or replay its queue against them.
+  const isAppOutdated =
+    session.status === "active" && session.company.formatVersion > DATA_FORMAT_VERSION;
+  useSessionStore.setState(
+    isAppOutdated ? { status: "unreachable", isAppOutdated } : session,
+    true,
+  );
 }
 
 export function requireActiveSession(session: Session = useSessionStore.getState()): ActiveSession {

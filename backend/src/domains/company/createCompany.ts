@@ -1,5 +1,9 @@
 import { EMPTY_ADDRESS } from "@bielora/core/common/validation";
-import type { Company, CompanySetup } from "@bielora/core/company/company";
+import {
+  type Company,
+  type CompanySetup,
+  DATA_FORMAT_VERSION,
+} from "@bielora/core/company/company";
 import { COUNTRY_DEFAULTS } from "@bielora/core/company/countries";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -23,6 +27,7 @@ export async function createCompany(
       ...setup,
       id: reference.id,
       companyId: reference.id,
+      formatVersion: DATA_FORMAT_VERSION,
       currency: defaults.currency,
       timeZone: defaults.timeZone,
       defaultVatRateBps: defaults.vatRateBps,
