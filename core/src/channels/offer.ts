@@ -11,12 +11,12 @@ export const UNRESTRICTED_TERMS: OfferTerms = {
   markupBps: 0,
 };
 
-export type OfferedPart = Pick<
+type OfferedPart = Pick<
   Part,
   "status" | "quantity" | "priceCents" | "condition" | "isUnlisted" | "partType" | "title"
 >;
 
-export type ExclusionReason = "archived" | "restricted" | "unlisted" | "soldOut" | "unpriced";
+type ExclusionReason = "archived" | "restricted" | "unlisted" | "soldOut" | "unpriced";
 
 /** Returns why `part` is excluded from every channel, or null. `country` is the company's. */
 export function getExclusionReason(part: OfferedPart, country: string): ExclusionReason | null {

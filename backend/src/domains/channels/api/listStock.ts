@@ -13,6 +13,9 @@ import { getCollection } from "../../../db/references";
 /** A page ends early, with a cursor, once it has skipped this many parts that are not on offer. */
 const MAX_SKIPPED_COUNT = 5000;
 
+/** Reading this much more than `limit` usually saves a second query. */
+const EXPECTED_SKIP_RATIO = 0.1;
+
 /** Covers writes whose timestamp precedes a read but whose commit follows it. */
 const CHANGE_OVERLAP_SECONDS = 30;
 
@@ -51,8 +54,9 @@ async function scanParts(
   let remainingQuery = query.withConverter(null).select(...CHANNEL_PART_FIELDS, "updatedAt");
   let skippedCount = 0;
   while (true) {
-    // The skipped count so far estimates the next batch's. The extra document detects the end.
-    const batchSize = limit - parts.length + skippedCount;
+    const expectedSkipCount = Math.max(skippedCount, Math.ceil(limit * EXPECTED_SKIP_RATIO));
+    const batchSize = limit - parts.length + expectedSkipCount;
+    // The extra document detects the end.
     const { docs } = await remainingQuery.limit(batchSize + 1).get();
     for (const [index, snapshot] of docs.slice(0, batchSize).entries()) {
       const fields = snapshot.data();

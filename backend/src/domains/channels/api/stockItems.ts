@@ -1,14 +1,18 @@
 import { isOnOffer } from "@bielora/core/channels/offer";
-import { type ChannelPart, toPublicPart } from "@bielora/core/channels/publicPart";
+import {
+  type ChannelPart,
+  PUBLIC_VEHICLE_FIELDS,
+  type PublicVehicle,
+  toPublicPart,
+} from "@bielora/core/channels/publicPart";
 import { formatDecimalAmount, type StockItem } from "@bielora/core/channels/stockApi";
 import { getPhotoUrl } from "@bielora/core/photos/photo";
 import { getPartId, PARTS } from "@bielora/core/stock/part";
-import { type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicle";
-import { compact } from "es-toolkit";
+import { VEHICLES } from "@bielora/core/vehicles/vehicle";
+import { compact, uniq } from "es-toolkit";
 
 import { ApiError } from "./apiError";
 import type { ApiContext } from "./authenticateApiKey";
-import { readRecordsById } from "../../../db/readRecordsById";
 import { getCollection } from "../../../db/references";
 
 export type ApiPart = ChannelPart & { updatedAt: Date };
@@ -17,17 +21,26 @@ export function isVisibleToKey({ apiKey, terms, company }: ApiContext, part: Api
   return apiKey.allowsChanges ? part.status !== "deleted" : isOnOffer(part, terms, company.country);
 }
 
-export function readDonorVehicles(
+export async function readDonorVehicles(
   context: ApiContext,
   parts: ApiPart[],
-): Promise<Map<string, Vehicle>> {
-  return readRecordsById(context, VEHICLES, compact(parts.map((part) => part.vehicleId)));
+): Promise<Map<string, PublicVehicle | undefined>> {
+  const vehicles = getCollection(context, VEHICLES).withConverter(null);
+  const references = uniq(compact(parts.map((part) => part.vehicleId))).map((id) =>
+    vehicles.doc(id),
+  );
+  if (references.length === 0) return new Map();
+  const fieldMask = [...PUBLIC_VEHICLE_FIELDS];
+  const snapshots = await context.firestore.getAll(...references, { fieldMask });
+  return new Map(
+    snapshots.map((vehicle) => [vehicle.id, vehicle.data() as PublicVehicle | undefined]),
+  );
 }
 
 export function toStockItem(
   { apiKey, company, terms, functionsUrl }: ApiContext,
   part: ApiPart,
-  vehiclesById: Map<string, Vehicle>,
+  vehiclesById: Map<string, PublicVehicle | undefined>,
 ): StockItem {
   const vehicle = part.vehicleId ? vehiclesById.get(part.vehicleId) : null;
   const { priceCents, availableQuantity, photos, ...fields } = toPublicPart(part, vehicle, terms);
