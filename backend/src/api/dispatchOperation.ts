@@ -2,10 +2,10 @@ import { DomainError } from "@bielora/core/common/errors";
 import type { Contract, Operation } from "@bielora/core/common/operation";
 import { parseInput } from "@bielora/core/common/validation";
 import { type CallableName, CONTRACTS, type Contracts } from "@bielora/core/contracts";
-import { GrpcStatus } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { authorizeRequest, type Handlers, type RequestContext } from "../auth/context";
+import { isContentionError } from "../db/contention";
 import { accessHandlers } from "../domains/access/handlers";
 import { catalogueHandlers } from "../domains/catalogue/handlers";
 import { channelsHandlers } from "../domains/channels/handlers";
@@ -60,9 +60,6 @@ export async function dispatchOperation(
   try {
     return await handler(authorizedContext, parseInput(operation.input, request.input));
   } catch (error) {
-    // Firestore gives up on a transaction that keeps losing its locks; nothing was written.
-    if ((error as { code?: unknown }).code === GrpcStatus.ABORTED)
-      throw new DomainError("server-busy");
-    throw error;
+    throw isContentionError(error) ? new DomainError("server-busy") : error;
   }
 }
