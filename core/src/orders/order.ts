@@ -24,7 +24,7 @@ export const MANUAL_CHANNELS = ["counter", "phone", "email"] as const;
 export const API_CHANNEL = "api";
 
 export const ORDER_FLAGS = ["unknown-sku", "insufficient-stock", "cancellation-requested"] as const;
-export type OrderFlag = (typeof ORDER_FLAGS)[number];
+type OrderFlag = (typeof ORDER_FLAGS)[number];
 
 export const MAX_ORDER_LINES = 100;
 

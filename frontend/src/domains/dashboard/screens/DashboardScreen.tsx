@@ -17,14 +17,13 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useSession();
   const canReadOrders = usePermission("orders.manage");
-  const canReadInvoices = usePermission("invoices.manage");
   return (
     <Screen title={t("common.navigation.dashboard")} subtitle={company.name}>
       <CountTiles />
       <Columns minColumnWidth={340}>
         <>
           {canReadOrders && <FlaggedOrdersNotice />}
-          {canReadInvoices && <InvoiceFailuresNotice />}
+          <InvoiceFailuresNotice />
           <OverdueVehiclesNotice />
           <QuickActions />
           <VehicleStateBar />
