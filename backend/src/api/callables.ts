@@ -12,7 +12,8 @@ import {
 
 import type { TokenClaims } from "../auth/context";
 import { getClientIpAddress } from "../auth/ipAddress";
-import type { DependenciesProvider } from "../dependencies";
+import type { Dependencies, DependenciesProvider } from "../dependencies";
+import { withBodyLimits } from "./callableBody";
 import { dispatchOperation } from "./dispatchOperation";
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
@@ -25,7 +26,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 };
 
 /** For requests that hold thousands of records. By default, 80 requests share one instance. */
-const BULK_OPTIONS = { memory: "2GiB", concurrency: 10 } as const;
+const BULK_OPTIONS = { memory: "2GiB", concurrency: 20 } as const;
 
 /** For requests that wait for a lock and then for several provider calls. The default is 60 s. */
 const PROVIDER_OPTIONS = { timeoutSeconds: 300 };
@@ -50,23 +51,33 @@ function getTokenClaims({ auth }: CallableRequest): TokenClaims | null {
   };
 }
 
+async function handleRequest(
+  dependencies: Dependencies,
+  callableName: CallableName,
+  request: CallableRequest,
+): Promise<unknown> {
+  const context = {
+    ...dependencies,
+    token: getTokenClaims(request),
+    ipAddress: getClientIpAddress(request.rawRequest),
+  };
+  try {
+    return await dispatchOperation(context, callableName, request.data);
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    const status = STATUS_BY_ERROR_CODE[error.code] ?? "failed-precondition";
+    throw new HttpsError(status, error.code, getErrorDetails(error));
+  }
+}
+
 export function createCallables(
   getDependencies: DependenciesProvider,
 ): Record<CallableName, HttpsFunction> {
   return mapValues(CONTRACTS, (_contract, callableName) =>
-    onCall(OPTIONS_BY_CALLABLE[callableName] ?? {}, async (request) => {
-      const context = {
-        ...getDependencies(),
-        token: getTokenClaims(request),
-        ipAddress: getClientIpAddress(request.rawRequest),
-      };
-      try {
-        return await dispatchOperation(context, callableName, request.data);
-      } catch (error) {
-        if (!(error instanceof DomainError)) throw error;
-        const status = STATUS_BY_ERROR_CODE[error.code] ?? "failed-precondition";
-        throw new HttpsError(status, error.code, getErrorDetails(error));
-      }
-    }),
+    withBodyLimits(
+      onCall(OPTIONS_BY_CALLABLE[callableName] ?? {}, (request) =>
+        handleRequest(getDependencies(), callableName, request),
+      ),
+    ),
   );
 }
