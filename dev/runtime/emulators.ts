@@ -20,6 +20,8 @@ interface EmulatorOptions {
   basePort: number;
   /** False starts only Auth and Firestore. */
   includeFunctions: boolean;
+  /** Relative to the project root. */
+  functionsEntry?: string;
   /** A LAN address makes Auth, Firestore and Functions listen on every interface. */
   publicHost?: string;
   /** Data is imported from this directory at startup and exported to it at shutdown. */
@@ -37,6 +39,7 @@ export interface Emulators {
 async function writeProjectDirectory({
   basePort,
   includeFunctions,
+  functionsEntry = "dev/functions.ts",
   publicHost = LOOPBACK_HOST,
 }: EmulatorOptions): Promise<string> {
   const directory = path.join(RUN_DIRECTORY, String(basePort));
@@ -61,7 +64,7 @@ async function writeProjectDirectory({
   await writeFile(path.join(directory, "firebase.json"), JSON.stringify(config, null, 2));
   await writeFile(path.join(directory, "firestore.rules"), assembleRules());
   if (includeFunctions) {
-    await bundleFunctions("dev/functions.ts", path.join(directory, "functions"));
+    await bundleFunctions(functionsEntry, path.join(directory, "functions"));
     await writeFile(
       path.join(directory, "functions/.env"),
       `BASE_PORT=${basePort}\nPUBLIC_HOST=${publicHost}\n`,
