@@ -32,6 +32,7 @@ test("a long task renews its lock and then releases it", async () => {
 
 test("an operation that times out waiting for a lock fails with server-busy", async () => {
   const yard = await createTestCompany();
+  // After this write the lock counts as another process's, so it is not released.
   await runWithLock(yard, "invoiceCounter", async () => {
     await (await readLock(yard)).ref.update({ expiresAt: new Date("2999-01-01") });
   });

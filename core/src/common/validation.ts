@@ -10,13 +10,15 @@ export function withErrorCode(code: ErrorCode): { error: string } {
 // C0 control characters other than tab and line breaks, and unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/u;
 
+export const STORABLE_TEXT_CHECK = z.refine<string>(
+  (text) => !UNSTORABLE_CHARACTERS.test(text),
+  withErrorCode("invalid-characters"),
+);
+
 /** Trimmed text that may be empty. Chain `.min(1)` for a required field. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine((text) => !UNSTORABLE_CHARACTERS.test(text), withErrorCode("invalid-characters"));
+  // `abort` skips the later checks, whose patterns can overflow the stack on megabytes of text.
+  return z.string().trim().max(maxLength, { abort: true }).check(STORABLE_TEXT_CHECK);
 }
 
 /** A Firestore document id that is safe as a single path segment. */

@@ -10,7 +10,12 @@ import { requiredDetailsSchema } from "./requiredDetails";
 import { vatPeriodSchema, type VatSummary } from "./vatSummary";
 import type { ErrorDetails } from "../common/errors";
 import type { Contract } from "../common/operation";
-import { calendarDateSchema, documentIdSchema, emailSchema } from "../common/validation";
+import {
+  calendarDateSchema,
+  documentIdSchema,
+  emailSchema,
+  STORABLE_TEXT_CHECK,
+} from "../common/validation";
 
 export const MAX_CERTIFICATE_BYTES = 60_000;
 
@@ -35,7 +40,7 @@ export const certificateUploadSchema = z.object({
     .base64()
     .min(1)
     .max((MAX_CERTIFICATE_BYTES * 4) / 3),
-  password: z.string().max(200),
+  password: z.string().max(200).check(STORABLE_TEXT_CHECK),
 });
 
 /** Who issues the company's invoices, and which fiscal services this deployment has. */
