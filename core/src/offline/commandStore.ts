@@ -1,4 +1,4 @@
-import { Mutex, sortBy } from "es-toolkit";
+import { isEqual, Mutex, sortBy } from "es-toolkit";
 
 import { COMMANDS } from "./commands";
 import type { KeyValueStorage } from "./ports";
@@ -16,7 +16,7 @@ interface CommandStoreOptions {
   onChange(commands: readonly QueuedCommand[]): void;
 }
 
-export interface CommandChanges {
+interface CommandChanges {
   /** Added, or replaced by id. */
   saved?: QueuedCommand[];
   removedIds?: string[];
@@ -55,7 +55,8 @@ export class CommandStore {
       const { storage } = this.options;
       const keys = (await storage.getKeys()).filter((key) => key.startsWith(this.keyPrefix));
       const values = (await storage.getValues(keys)).filter((value) => value !== null);
-      this.setCommands(values.flatMap(parseStoredCommand));
+      const commands = sortBy(values.flatMap(parseStoredCommand), ["sequence"]);
+      if (!isEqual(commands, this.commands)) this.setCommands(commands);
     });
   }
 

@@ -15,7 +15,7 @@ const pageTokenSchema = z.object({
 });
 
 const changesRequestSchema = z.object({
-  collectionName: z.string().max(50),
+  collectionName: documentIdSchema,
   sinceMs: z
     .int()
     .min(0)

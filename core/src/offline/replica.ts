@@ -9,7 +9,7 @@ export interface Checkpoint {
   isComplete: boolean;
 }
 
-export const INITIAL_CHECKPOINT: Checkpoint = { cursorMs: 0, isComplete: false };
+const INITIAL_CHECKPOINT: Checkpoint = { cursorMs: 0, isComplete: false };
 
 /** The device's in-memory copy of one collection, as the server last reported it. */
 export class Replica {

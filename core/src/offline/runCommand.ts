@@ -96,7 +96,7 @@ export function getCommandWrites(
   }));
 }
 
-export interface CommandTransaction {
+interface CommandTransaction {
   /** `applyWrite` stores a field that holds this very object as the server timestamp. */
   serverTime: Date;
   readRecord(collectionName: string, id: string): Promise<CompanyRecord | null>;

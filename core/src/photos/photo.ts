@@ -12,7 +12,7 @@ export const PHOTO_SIZES = {
 export type PhotoSize = keyof typeof PHOTO_SIZES;
 
 /** The app generates random UUIDs, which make a photo's public URL unguessable. */
-export const photoIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+const photoIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 
 /** The first id is the cover. */
 export const photoIdsSchema = z.array(photoIdSchema).max(MAX_PHOTOS_PER_RECORD);

@@ -8,7 +8,7 @@ import { useOfflineStore } from "../store/offlineState";
 
 const PAGE_SIZE = 50;
 
-export interface PartSearchResult extends PagedQuery<Part>, ReplicaData<Part[]> {
+interface PartSearchResult extends PagedQuery<Part>, ReplicaData<Part[]> {
   totalCount: number;
   /** Returns every match, not only the loaded pages. */
   getAll(): Part[];

@@ -17,7 +17,7 @@ interface CollectionView {
  * The database is mutable, so that a change costs the same at any size. The store exposes it through
  * objects whose identity changes with their data.
  */
-export interface OfflineState {
+interface OfflineState {
   database: LocalDatabase | null;
   /** By collection name. Both are empty until stored data has loaded. */
   views: Record<string, CollectionView>;
