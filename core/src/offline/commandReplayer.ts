@@ -1,39 +1,8 @@
+import { rejectDependents } from "./commandDependencies";
 import type { CommandStore } from "./commandStore";
 import type { LockRunner, SyncServer } from "./ports";
-import { getRecordKey, type QueuedCommand } from "./queuedCommand";
-import { isReplicated } from "./replicatedCollections";
+import type { QueuedCommand } from "./queuedCommand";
 import { RetryTimer } from "./retryTimer";
-import { getCommandReads } from "./runCommand";
-
-/**
- * Whether `command` relies on a record that `rejected` would have created, or on a version that it
- * would have written. A colleague's edit may have that same version, so the server cannot tell.
- */
-function dependsOn(command: QueuedCommand, rejected: QueuedCommand): boolean {
-  const writeByKey = new Map(
-    rejected.writes.map((write) => [getRecordKey(write.collectionName, write.id), write]),
-  );
-  return getCommandReads(command).some(({ collection, id, expectedVersion }) => {
-    const write = writeByKey.get(getRecordKey(collection.name, id));
-    if (!write) return false;
-    const isCreation = write.type === "set" && isReplicated(collection.name);
-    return isCreation || (expectedVersion !== undefined && "version" in write.fields);
-  });
-}
-
-function rejectDependents(
-  commands: readonly QueuedCommand[],
-  rejected: QueuedCommand,
-): QueuedCommand[] {
-  return commands
-    .filter(({ id, status }) => status === "pending" && id !== rejected.id)
-    .filter((command) => dependsOn(command, rejected))
-    .map((command) => ({
-      ...command,
-      status: "rejected",
-      error: { code: "earlier-edit-rejected", params: {} },
-    }));
-}
 
 interface CommandReplayerOptions {
   store: CommandStore;

@@ -1,1 +1,6 @@
-export const OFFLINE_ERROR_CODES = ["storage-full", "queue-full", "earlier-edit-rejected"] as const;
+export const OFFLINE_ERROR_CODES = [
+  "storage-full",
+  "queue-full",
+  "earlier-edit-rejected",
+  "part-not-created",
+] as const;

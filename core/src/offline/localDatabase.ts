@@ -1,5 +1,6 @@
 import { delay } from "es-toolkit";
 
+import { assertPartsCreated, unblockDependents } from "./commandDependencies";
 import { CommandReplayer } from "./commandReplayer";
 import type { CommandType } from "./commands";
 import { CommandStore } from "./commandStore";
@@ -121,8 +122,12 @@ export class LocalDatabase {
       if (pendingCount + submitted.length > MAX_PENDING_COMMANDS) {
         throw new DomainError("queue-full", { maximum: MAX_PENDING_COMMANDS });
       }
-      const saved = this.view.predictCommands(submitted, scope);
-      return { saved, removedIds: replacedId ? [replacedId] : [] };
+      const queued = this.view.predictCommands(submitted, scope);
+      const replaced = commands.find(({ id }) => id === replacedId);
+      assertPartsCreated(commands, queued, replaced);
+      if (!replaced) return { saved: queued };
+      const unblocked = unblockDependents(commands, queued);
+      return { saved: [...queued, ...unblocked], removedIds: [replaced.id] };
     });
     void this.replayer.replayCommands();
   }

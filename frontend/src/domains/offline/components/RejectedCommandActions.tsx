@@ -1,3 +1,4 @@
+import { isOrphaned } from "@bielora/core/offline/commandDependencies";
 import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { getCommandReads } from "@bielora/core/offline/runCommand";
 import { router } from "expo-router";
@@ -22,8 +23,10 @@ export function RejectedCommandActions({ command, href }: RejectedCommandActions
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const retry = useAsyncAction(() => retryCommand(command));
+  const canReopen = !isOrphaned(command);
   // A form's values must be reviewed against the current record instead of being sent blindly.
-  const canRetry = getCommandReads(command).every((read) => read.expectedVersion === undefined);
+  const canRetry =
+    canReopen && getCommandReads(command).every((read) => read.expectedVersion === undefined);
   return (
     <>
       {retry.error && (
@@ -40,10 +43,12 @@ export function RejectedCommandActions({ command, href }: RejectedCommandActions
           onPress={() => setIsDiscarding(true)}
         />
         {canRetry && <Button variant="secondary" label={t("common.retry")} onPress={retry.run} />}
-        <Button
-          label={t("offline.reopen")}
-          onPress={() => router.push(getReopenHref(href, command.id))}
-        />
+        {canReopen && (
+          <Button
+            label={t("offline.reopen")}
+            onPress={() => router.navigate(getReopenHref(href, command.id))}
+          />
+        )}
       </ButtonRow>
       {isDiscarding && (
         <DiscardCommandsDialog commandIds={[command.id]} onClose={() => setIsDiscarding(false)} />

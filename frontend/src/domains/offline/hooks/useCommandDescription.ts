@@ -1,3 +1,4 @@
+import { isOrphaned } from "@bielora/core/offline/commandDependencies";
 import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { isReplicated } from "@bielora/core/offline/replicatedCollections";
 import { getCommandReads } from "@bielora/core/offline/runCommand";
@@ -18,6 +19,8 @@ const PRESENTERS = { ...STOCK_COMMAND_PRESENTERS, ...VEHICLE_COMMAND_PRESENTERS 
 function useCommandSubject(command: QueuedCommand): string | undefined {
   const read = getCommandReads(command).find(({ collection }) => isReplicated(collection.name));
   const storedRecord = useLocalRecord<Part | Vehicle>(read?.collection ?? PARTS, read?.id);
+  // The stored record with this id, if any, is a different part.
+  if (isOrphaned(command)) return undefined;
   const creation = command.writes.find(
     (write) => write.type === "set" && isReplicated(write.collectionName),
   );

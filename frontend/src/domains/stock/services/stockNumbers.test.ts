@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { takeStockNumber } from "./stockNumbers";
+import { replaceCollidingPrefix, takeStockNumber } from "./stockNumbers";
 import { callOperation } from "../../../services/callOperation";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -36,4 +36,15 @@ test("a device that lost its storage restarts with a new prefix", async () => {
   await takeStockNumber();
   await AsyncStorage.clear();
   expect(await takeStockNumber()).toBe("AC-0001");
+});
+
+test("a duplicate of one of the device's numbers gives it a new prefix", async () => {
+  await replaceCollidingPrefix(await takeStockNumber());
+  expect(await takeStockNumber()).toBe("AC-0001");
+});
+
+test("a duplicate of a typed number keeps the prefix", async () => {
+  await takeStockNumber();
+  await replaceCollidingPrefix("ABS-17");
+  expect(await takeStockNumber()).toBe("AB-0002");
 });

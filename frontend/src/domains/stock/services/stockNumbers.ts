@@ -31,6 +31,15 @@ export async function loadStockNumberSequence(): Promise<StockNumberSequence> {
   );
 }
 
+/** A phone that was restored from another's backup shares its prefix, until a number collides. */
+export async function replaceCollidingPrefix(duplicateSku: string): Promise<void> {
+  const sequence = await loadStockNumberSequence();
+  if (!duplicateSku.startsWith(`${sequence.prefix}-`)) return;
+  const storageKey = getStorageKey();
+  const { prefix } = await callOperation("stock", "allocatePrefix", {});
+  await updateDeviceValue<StockNumberSequence>(storageKey, () => ({ prefix, counter: 0 }));
+}
+
 /** The counter is stored before the number is returned, so a crash can skip a number but not repeat it. */
 export async function takeStockNumber(): Promise<string> {
   const loadedSequence = await loadStockNumberSequence();
