@@ -1,11 +1,12 @@
+import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { useEffect } from "react";
 
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import { type OfflineState, useOfflineStore } from "../../../store/offlineState";
+import { useOfflineStore } from "../../../store/offlineState";
 import { loadStockNumberSequence, replaceCollidingPrefix } from "../services/stockNumbers";
 
 /** Returns the stock number that the server last rejected as a duplicate. */
-function selectDuplicateSku({ commands }: OfflineState): string | undefined {
+function findDuplicateSku(commands: readonly QueuedCommand[]): string | undefined {
   const errors = commands.flatMap((command) =>
     command.status === "rejected" ? [command.error] : [],
   );
@@ -15,7 +16,7 @@ function selectDuplicateSku({ commands }: OfflineState): string | undefined {
 /** Fetches the device's stock number prefix while online, so that parts can be created offline. */
 export function usePreparedStockNumbers(): void {
   const isOnline = useIsOnline();
-  const duplicateSku = useOfflineStore(selectDuplicateSku);
+  const duplicateSku = useOfflineStore((state) => findDuplicateSku(state.commands));
   useEffect(() => {
     if (!isOnline) return;
     const request = duplicateSku ? replaceCollidingPrefix(duplicateSku) : loadStockNumberSequence();
