@@ -4,6 +4,8 @@ const ESM_PACKAGES = ["firebase", "@firebase", "devalue"];
 
 module.exports = {
   preset: "jest-expo",
+  roots: ["<rootDir>/src", "<rootDir>/../test/phone"],
+  setupFiles: ["<rootDir>/../test/phone/removeApisMissingInHermes.js"],
   testTimeout: 60_000,
   transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { disableNetwork, enableNetwork } from "firebase/firestore";
+import { AppState, type AppStateStatus } from "react-native";
 import { create } from "zustand";
 
 import { getServices } from "../services/services";
@@ -26,11 +27,23 @@ async function reconnectFirestore(): Promise<void> {
   await enableNetwork(firestore);
 }
 
+/** A suspended iOS app receives no network events, and the system closes its connections. */
+function handleAppStateChange(appState: AppStateStatus): void {
+  if (appState !== "active") return;
+  void NetInfo.refresh();
+  if (!useConnectivityStore.getState().isServerReachable) void reconnectFirestore();
+}
+
 export function startConnectivityMonitor(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => {
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     const hasNetwork = isConnected !== false;
     if (hasNetwork && !useConnectivityStore.getState().hasNetwork) void reconnectFirestore();
     useConnectivityStore.setState({ hasNetwork });
   });
+  const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
+  return () => {
+    unsubscribeFromNetwork();
+    appStateSubscription.remove();
+  };
 }

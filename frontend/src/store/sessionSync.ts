@@ -1,6 +1,6 @@
 import { type Member, MEMBERS } from "@bielora/core/access/member";
 import type { Company } from "@bielora/core/company/company";
-import { isEqual } from "es-toolkit";
+import { delay, isEqual } from "es-toolkit";
 import { onAuthStateChanged, type User } from "firebase/auth";
 import { onSnapshot } from "firebase/firestore";
 
@@ -14,6 +14,7 @@ import { clearCache } from "../services/storage/cacheStorage";
 import { loadStoredSession, storeSession } from "../services/storage/sessionStorage";
 
 const RETRY_DELAY_MS = 5000;
+const AUTH_STARTUP_TIMEOUT_MS = 3000;
 
 type MemberClaims = Pick<Member, "companyId" | "role">;
 
@@ -120,7 +121,20 @@ export function signOut(): Promise<void> {
   return getServices().auth.signOut();
 }
 
+/**
+ * Firebase Auth reloads a stored user from the server before it reports any state, which takes 60 s
+ * on a stalled connection. The app then opens offline, unless `signal` aborts first.
+ */
+async function restoreSessionAfterTimeout(signal: AbortSignal): Promise<void> {
+  await delay(AUTH_STARTUP_TIMEOUT_MS);
+  const stored = await loadStoredSession();
+  if (signal.aborted || !stored) return;
+  setSession({ status: "active", userId: stored.member.id, ...stored });
+  setServerReachable(false);
+}
+
 export function startSessionSync(): () => void {
+  void restoreSessionAfterTimeout(restartSync());
   const unsubscribe = onAuthStateChanged(getServices().auth, (user) => void handleUserChange(user));
   return () => {
     unsubscribe();

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "./AppModal";
 import { CONTENT_WIDTH, RADIUS, SPACING } from "../../theme/tokens";
 import { ButtonRow } from "../layout/ButtonRow";
 import { AppText } from "../ui/AppText";
@@ -37,14 +38,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
@@ -64,11 +58,19 @@ export function Dialog({
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </View>
           {body === "scroll" ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollBody}
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.body, styles.staticBody]}>{children}</View>
+            <View
+              style={[styles.body, body === "static" ? styles.staticBody : styles.fullHeightBody]}
+            >
+              {children}
+            </View>
           )}
           {actions ? (
             <View style={styles.body}>
@@ -77,7 +79,7 @@ export function Dialog({
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -104,5 +106,8 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  staticBody: { flexGrow: 1, flexShrink: 1 },
+  // Unlike a browser, React Native stretches a content-sized parent whose child has `flexGrow`.
+  scrollBody: { flexGrow: 0 },
+  staticBody: { flexShrink: 1 },
+  fullHeightBody: { flex: 1 },
 });

@@ -56,6 +56,7 @@ export function OptionDialog<Value>({
         initialNumToRender={30}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={NoMatchState}
+        style={styles.list}
         renderItem={({ item: option }) => (
           <TouchableRipple
             role="radio"
@@ -82,6 +83,7 @@ export function OptionDialog<Value>({
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
   option: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,7 @@
 import type { ErrorDetails } from "@bielora/core/common/errors";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../theme/tokens";
 import { ErrorState } from "../feedback/ErrorState";
@@ -60,6 +60,8 @@ export function RecordList<T extends { id: string }>({
       // New records and new search results must appear at the top instead of above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // An iPhone's keyboard has no key that hides it. The web would blur the field on any scroll.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={styles.content}
     />
   );

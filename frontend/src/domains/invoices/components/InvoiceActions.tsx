@@ -24,7 +24,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
           <Button
             variant="secondary"
             label={t("invoices.credit.start")}
-            onPress={() => router.push(`/invoices/${invoice.id}/credit`)}
+            onPress={() => router.navigate(`/invoices/${invoice.id}/credit`)}
           />
         )}
         <Button

@@ -30,7 +30,7 @@ export function OrderInvoiceSection({ order }: { order: Order }): ReactNode {
           variant={order.state === "shipped" ? "primary" : "secondary"}
           icon="file-document-plus-outline"
           label={t("invoices.draft.create")}
-          onPress={() => router.push(`/invoices/new?orderId=${order.id}`)}
+          onPress={() => router.navigate(`/invoices/new?orderId=${order.id}`)}
         />
       )}
     </Section>

@@ -56,7 +56,7 @@ export function InvoicesScreen(): ReactNode {
         {
           icon: "calculator-variant-outline",
           label: t("invoices.vat.title"),
-          onPress: () => router.push("/invoices/vat-summary"),
+          onPress: () => router.navigate("/invoices/vat-summary"),
         },
       ]}
       isScrollable={false}

@@ -8,8 +8,8 @@ import { EmptyState } from "../../../components/feedback/EmptyState";
 import type { ScanResult } from "../services/resolveScan";
 
 function openResult(result: ScanResult): void {
-  if (result.kind === "part") router.push(`/stock/${result.part.id}`);
-  else if (result.kind === "vehicle") router.push(`/vehicles/${result.vehicleId}`);
+  if (result.kind === "part") router.navigate(`/stock/${result.part.id}`);
+  else if (result.kind === "vehicle") router.navigate(`/vehicles/${result.vehicleId}`);
   else router.dismissTo({ pathname: "/stock", params: { location: result.location } });
 }
 

@@ -54,7 +54,7 @@ export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayou
         {
           icon: "printer-outline",
           label: t("labels.bins.title"),
-          onPress: () => router.push("/labels"),
+          onPress: () => router.navigate("/labels"),
         },
       ]}
       width="form"

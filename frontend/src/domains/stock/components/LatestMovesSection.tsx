@@ -25,7 +25,7 @@ function LatestMoveItem({ move }: { move: StockMove }): ReactNode {
       title={part?.title ?? t(part === null ? "stock.moves.deletedPart" : "stock.part")}
       description={`${t(`stock.reasons.${move.reason}`)} · ${formatDateTime(move.at)}`}
       trailing={<DeltaBadge move={move} />}
-      onPress={part ? () => router.push(`/stock/${part.id}`) : undefined}
+      onPress={part ? () => router.navigate(`/stock/${part.id}`) : undefined}
     />
   );
 }

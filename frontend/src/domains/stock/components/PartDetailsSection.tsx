@@ -37,7 +37,7 @@ export function PartDetailsSection({ part }: { part: Part }): ReactNode {
           variant="plain"
           leading={<IconTile icon="car-outline" />}
           title={getVehicleName(donor)}
-          onPress={() => router.push(`/vehicles/${donor.id}`)}
+          onPress={() => router.navigate(`/vehicles/${donor.id}`)}
         >
           <AppText isMonospace variant="bodySmall" color="secondaryText">
             {`${donor.plate} · ${donor.vin}`}

@@ -34,7 +34,7 @@ function HistoryItem({ move }: { move: StockMove }): ReactNode {
         isAutomatic ? t("stock.moves.automatic") : author?.displayName,
       ]).join(" · ")}
       trailing={<DeltaBadge move={move} />}
-      onPress={canOpenOrder ? () => router.push(`/orders/${move.refId}`) : undefined}
+      onPress={canOpenOrder ? () => router.navigate(`/orders/${move.refId}`) : undefined}
     />
   );
 }

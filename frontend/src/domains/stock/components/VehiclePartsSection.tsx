@@ -31,7 +31,7 @@ export function VehiclePartsSection({ vehicleId }: { vehicleId: string }): React
               key={part.id}
               variant="plain"
               part={part}
-              onPress={() => router.push(`/stock/${part.id}`)}
+              onPress={() => router.navigate(`/stock/${part.id}`)}
             >
               <Row>
                 <PartPrice priceCents={part.priceCents} variant="labelLarge" />

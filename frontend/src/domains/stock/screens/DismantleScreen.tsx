@@ -51,7 +51,7 @@ function SavedParts({ parts }: { parts: DismantledPart[] }): ReactNode {
             variant="plain"
             title={title}
             trailing={<PartPrice priceCents={priceCents} variant="labelLarge" />}
-            onPress={() => router.push(`/stock/${getPartId(sku)}`)}
+            onPress={() => router.navigate(`/stock/${getPartId(sku)}`)}
           >
             <AppText isMonospace color="secondaryText">
               {sku}

@@ -50,7 +50,7 @@ function PartDetail({ part }: { part: Part }): ReactNode {
         {
           icon: "pencil-outline",
           label: t("common.edit"),
-          onPress: () => router.push(`/stock/${part.id}/edit`),
+          onPress: () => router.navigate(`/stock/${part.id}/edit`),
         },
       ]}
       footer={
@@ -64,7 +64,7 @@ function PartDetail({ part }: { part: Part }): ReactNode {
             <Button
               label={t("stock.sell")}
               onPress={() =>
-                router.push({ pathname: "/counter-sale", params: { partIds: part.id } })
+                router.navigate({ pathname: "/counter-sale", params: { partIds: part.id } })
               }
             />
           )}

@@ -22,11 +22,11 @@ import { StockFilterBar } from "../components/StockFilterBar";
 import { useStockFilters } from "../hooks/useStockFilters";
 
 function openPart(part: Part): void {
-  router.push(`/stock/${part.id}`);
+  router.navigate(`/stock/${part.id}`);
 }
 
 function openPartForm(): void {
-  router.push("/stock/new");
+  router.navigate("/stock/new");
 }
 
 function EmptyStock(): ReactNode {

@@ -1,0 +1,106 @@
+import path from "node:path";
+
+import { registerServices } from "@bielora/frontend/src/services/services";
+import { type Session, setSession } from "@bielora/frontend/src/store/session";
+import {
+  act,
+  fireEvent,
+  getMockContext,
+  renderRouter,
+  screen,
+  testRouter,
+} from "expo-router/testing-library";
+import type { ReactTestRendererJSON } from "react-test-renderer";
+
+import { SAMPLE_COMPANY, SAMPLE_ID, SAMPLE_MEMBER } from "./sampleRecords";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => ({}));
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("firebase/auth", () => ({}));
+jest.mock("firebase/firestore", () => jest.requireActual("./fakeFirestore").fakeFirestore);
+// Callables never answer, so the parts of a screen that need one stay in their loading state.
+jest.mock("firebase/functions", () => ({ httpsCallable: () => () => new Promise(() => {}) }));
+
+const ROUTES_DIRECTORY = path.resolve(__dirname, "../../frontend/app");
+
+/** Some routes redirect without these. */
+const SEARCH_PARAMS = `?orderId=${SAMPLE_ID}&vehicleId=${SAMPLE_ID}`;
+
+const ACTIVE_SESSION = {
+  status: "active",
+  userId: SAMPLE_ID,
+  member: SAMPLE_MEMBER,
+  company: SAMPLE_COMPANY,
+} as Session;
+
+const consoleError = jest.spyOn(console, "error");
+
+// Imported before the tests, so that compiling the app does not count toward the first one's timeout.
+const routeContext = getMockContext(ROUTES_DIRECTORY);
+for (const fileName of routeContext.keys()) routeContext(fileName);
+
+function listSignedInPathnames(): string[] {
+  return routeContext
+    .keys()
+    .filter((fileName) => fileName.startsWith("./(app)/") && !fileName.endsWith("_layout.tsx"))
+    .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, "") || "/")
+    .map((pathname) => pathname.replace("[id]", SAMPLE_ID));
+}
+
+/** A browser displays a string outside `Text`, whereas React Native reports an error. */
+function findUnwrappedStrings(node: ReactTestRendererJSON | string): string[] {
+  if (typeof node === "string") return [node];
+  return node.type === "Text" ? [] : (node.children ?? []).flatMap(findUnwrappedStrings);
+}
+
+async function openRoute(pathname: string, session = ACTIVE_SESSION): Promise<void> {
+  setSession(session);
+  renderRouter(ROUTES_DIRECTORY, { initialUrl: pathname + SEARCH_PARAMS });
+  // The first pass loads the screen's record, and the second what its sections then request.
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+function expectRenderedRoute(pathname: string): void {
+  expect(screen).toHavePathname(pathname);
+  expect(screen.getAllByRole("heading")).not.toHaveLength(0);
+  expect([screen.toJSON()].flat().flatMap(findUnwrappedStrings)).toEqual([]);
+  expect(consoleError).not.toHaveBeenCalled();
+}
+
+beforeEach(() => {
+  consoleError.mockClear();
+  registerServices({ auth: {}, functionsUrl: "https://functions.example" });
+});
+
+test.each(listSignedInPathnames())("%s renders on a phone", async (pathname) => {
+  await openRoute(pathname);
+
+  expectRenderedRoute(pathname);
+});
+
+test.each<[string, Session]>([
+  ["/sign-in", { status: "signedOut" }],
+  ["/setup", { status: "noCompany", email: SAMPLE_MEMBER.email }],
+  ["/unreachable", { status: "unreachable" }],
+])("%s renders on a phone", async (pathname, session) => {
+  await openRoute(pathname, session);
+
+  expectRenderedRoute(pathname);
+});
+
+test("a double tap on a part opens its screen once", async () => {
+  await openRoute("/stock");
+  const row = screen.getByText("Alternator");
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  testRouter.back();
+
+  expect(screen).toHavePathname("/stock");
+});
