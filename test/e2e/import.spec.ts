@@ -92,7 +92,7 @@ test("an interrupted import continues after a restart", async ({ page }) => {
 
   await page.unrouteAll();
   await page.reload();
-  await expect(getText(page, /customers\.csv stopped after 500 of 600 rows/)).toBeVisible();
+  await expect(getText(page, /customers\.csv stopped after 400 of 600 rows/)).toBeVisible();
   await startImport();
 
   await expect(getText(page, "Added").locator("..")).toHaveText("Added600");

@@ -2,8 +2,11 @@ import { z } from "zod";
 
 import type { RowError } from "./importRow";
 
-/** The rows of one request, which the server writes in one transaction. */
-export const IMPORT_BATCH_SIZE = 500;
+/**
+ * The rows of one request and one transaction. Firestore limits a transaction to 10 MiB including
+ * index entries; a part with 50 references takes about 22 KB.
+ */
+export const IMPORT_BATCH_SIZE = 400;
 
 export const importSettingsSchema = z.object({
   /** Parts only. False leaves the quantity of every existing part as it is. */

@@ -43,7 +43,7 @@ export function ExportEntitiesField({ control }: { control: Control<ExportReques
               <Chip
                 key={entity}
                 label={t(`transfer.entities.${entity}`)}
-                icon={value.includes(entity) ? "checkbox-marked" : "checkbox-blank-outline"}
+                icon={value.includes(entity) ? "check" : undefined}
                 isSelected={value.includes(entity)}
                 onPress={() => onChange(intersection(EXPORT_ENTITIES, xor(value, [entity])))}
               />

@@ -49,14 +49,14 @@ beforeEach(() => {
 test("resumes at the batch that failed, and counts the earlier ones", async () => {
   await interruptAfterFirstBatch();
   const result = await startImport();
-  expect(listFirstRowNumbers()).toEqual([502, 1002]);
+  expect(listFirstRowNumbers()).toEqual([402, 802]);
   expect(result.counts.created).toBe(1200);
 });
 
 test("starts over when the column map has changed", async () => {
   await interruptAfterFirstBatch();
   await startImport({ ...JOB, options: { columnMap: { name: 1 } } });
-  expect(listFirstRowNumbers()).toEqual([2, 502, 1002]);
+  expect(listFirstRowNumbers()).toEqual([2, 402, 802]);
 });
 
 test("adds up the results of concurrent batches", async () => {
