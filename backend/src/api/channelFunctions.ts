@@ -38,7 +38,8 @@ export function createChannelFunctions(
   getDependencies: DependenciesProvider,
 ): Record<string, unknown> {
   return {
-    api: onRequest(createApiApp(getDependencies)),
+    // Each request can hold a page of 1,000 parts in memory.
+    api: onRequest({ memory: "1GiB", concurrency: 20 }, createApiApp(getDependencies)),
     webhook: onRequest({ timeoutSeconds: 120 }, createWebhookApp(getDependencies)),
     oauthCallback: onRequest(async (request, response) => {
       const callback = callbackQuerySchema.parse(request.query);

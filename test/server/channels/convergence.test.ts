@@ -8,7 +8,8 @@ import { buildOrderLine, insertOrder } from "../../../dev/seed/records/orders";
 import { insertParts } from "../../../dev/seed/records/parts";
 import { createRandom } from "../../support/random";
 
-const STEP_COUNT = 60;
+const ROUND_COUNT = 6;
+const STEPS_PER_ROUND = 7;
 const CHANNEL_TERMS = [
   { markupBps: 0, conditions: PART_CONDITIONS },
   { markupBps: 10_000, conditions: ["used"] },
@@ -16,7 +17,7 @@ const CHANNEL_TERMS = [
 
 /**
  * Runs random edits and sales. Their trigger events are delivered late, repeatedly and out of order,
- * and a send can fail before or after it takes effect, or have another step run in its middle.
+ * and a send can fail before or after it takes effect, or have its part change meanwhile.
  */
 async function simulateYard(seed: number) {
   const random = createRandom(seed);
@@ -31,19 +32,18 @@ async function simulateYard(seed: number) {
   const relistedSkus: string[] = [];
   let hasFaults = true;
 
-  async function editPart() {
+  async function editPart(part = random.pickItem(parts)) {
     const changes = random.pickItem([
       { priceCents: random.nextInt(0, 5) * 1000 },
       { condition: random.pickItem(PART_CONDITIONS) },
       { isUnlisted: random.nextInt(0, 3) === 0 },
     ]);
-    events.push(await fixture.writePart(random.pickItem(parts), changes));
+    events.push(await fixture.writePart(part, changes));
   }
 
-  async function sellUnit() {
+  async function sellUnit(part = random.pickItem(parts)) {
     // The last two parts are never sold, so that the final state has listings to compare.
-    const part = random.pickItem(parts.slice(0, -2));
-    if (soldSkus.has(part.sku)) return;
+    if (soldSkus.has(part.sku) || parts.slice(-2).includes(part)) return editPart(part);
     const order = {
       lines: [buildOrderLine(part)],
       state: random.pickItem(["confirmed", "shipped"]),
@@ -58,6 +58,10 @@ async function simulateYard(seed: number) {
     await fixture.deliverChange(event);
   }
 
+  async function deliverLatestEvent() {
+    if (events.length > 0) await deliverEvent(events.at(-1));
+  }
+
   async function deliverAnyEvent() {
     if (events.length > 0) await deliverEvent(random.pickItem(events));
   }
@@ -70,11 +74,11 @@ async function simulateYard(seed: number) {
   function injectFaults({ connector, listings }, channelIndex: number) {
     const faultRandom = createRandom(seed * 10 + channelIndex);
     const withdrawnSoldSkus = new Set<string>();
-    async function sendWithFault(applyRequest: () => void) {
+    async function sendWithFault(sku: string, applyRequest: () => void) {
       const fault = hasFaults && faultRandom.pickItem(["none", "refused", "lostReply", "slow"]);
       // Only one channel runs steps, so that two sales never race for the same unit.
       if (fault === "slow" && channelIndex === 0) {
-        await random.pickItem([editPart, sellUnit])();
+        await random.pickItem([editPart, sellUnit])(parts.find((part) => part.sku === sku));
         await deliverEvent(events.at(-1));
       }
       if (fault !== "refused") applyRequest();
@@ -82,13 +86,13 @@ async function simulateYard(seed: number) {
         throw new ProviderError("provider-unavailable");
     }
     connector.publishListing.mockImplementation((_connection, listing) =>
-      sendWithFault(() => {
+      sendWithFault(listing.sku, () => {
         if (withdrawnSoldSkus.has(listing.sku)) relistedSkus.push(listing.sku);
         listings.set(listing.sku, listing);
       }),
     );
     connector.withdrawListing.mockImplementation((_connection, sku) =>
-      sendWithFault(() => {
+      sendWithFault(sku, () => {
         if (soldSkus.has(sku)) withdrawnSoldSkus.add(sku);
         listings.delete(sku);
       }),
@@ -99,55 +103,61 @@ async function simulateYard(seed: number) {
   for (const terms of CHANNEL_TERMS)
     channels.push({ ...terms, ...(await fixture.addChannel(terms)) });
   channels.forEach(injectFaults);
-  for (let step = 0; step < STEP_COUNT; step += 1) {
-    await random.pickItem([
-      editPart,
-      editPart,
-      sellUnit,
-      deliverAnyEvent,
-      deliverAnyEvent,
-      deliverAnyEvent,
-      advanceAndSweep,
-    ])();
+
+  /** Every event arrives at least once, the providers recover, and an admin retries what failed. */
+  async function drainQueues() {
+    hasFaults = false;
+    for (const event of events.toReversed()) {
+      if (!deliveredEvents.has(event)) await deliverEvent(event);
+    }
+    await fixture.callChannels("retryFailedSyncJobs", null);
+    fixture.advanceSeconds(1800);
+    await fixture.runSweep();
+    hasFaults = true;
   }
 
-  // Every event arrives at least once, the providers recover, and an admin retries what failed.
-  hasFaults = false;
-  for (const event of events.toReversed()) {
-    if (!deliveredEvents.has(event)) await deliverEvent(event);
+  const steps = [
+    editPart,
+    editPart,
+    sellUnit,
+    deliverLatestEvent,
+    deliverLatestEvent,
+    deliverAnyEvent,
+    advanceAndSweep,
+  ];
+  const comparisons = [];
+  for (let round = 0; round < ROUND_COUNT; round += 1) {
+    for (let step = 0; step < STEPS_PER_ROUND; step += 1) await random.pickItem(steps)();
+    await drainQueues();
+    const currentParts = await Promise.all(parts.map(fixture.readPart));
+    comparisons.push(...channels.map((channel) => buildComparison(channel, currentParts)));
   }
-  await fixture.callChannels("retryFailedSyncJobs", null);
-  fixture.advanceSeconds(1800);
-  await fixture.runSweep();
-  return {
-    channels,
-    parts: await Promise.all(parts.map(fixture.readPart)),
-    soldSkus,
-    relistedSkus,
-  };
+  return { comparisons, soldSkus, relistedSkus };
+}
+
+function buildComparison({ listings, conditions, markupBps }, parts) {
+  const expected = parts
+    .filter((part) => !part.isUnlisted && part.priceCents > 0 && part.quantity > part.reserved)
+    .filter((part) => conditions.includes(part.condition))
+    .map((part) => [
+      part.sku,
+      part.quantity - part.reserved,
+      part.priceCents * (1 + markupBps / 10_000),
+    ]);
+  const actual = [...listings.values()].map((listing) => [
+    listing.sku,
+    listing.availableQuantity,
+    listing.priceCents,
+  ]);
+  return { actual: actual.sort(), expected };
 }
 
 describe.each([1, 2, 3])("seed %i", (seed) => {
   let result: Awaited<ReturnType<typeof simulateYard>>;
   beforeAll(async () => void (result = await simulateYard(seed)));
 
-  test("each channel ends equal to the available stock", () => {
-    for (const { listings, conditions, markupBps } of result.channels) {
-      const expected = result.parts
-        .filter((part) => !part.isUnlisted && part.priceCents > 0 && part.quantity > part.reserved)
-        .filter((part) => conditions.includes(part.condition))
-        .map((part) => [
-          part.sku,
-          part.quantity - part.reserved,
-          part.priceCents * (1 + markupBps / 10_000),
-        ]);
-      const actual = [...listings.values()].map((listing) => [
-        listing.sku,
-        listing.availableQuantity,
-        listing.priceCents,
-      ]);
-      expect(actual.sort()).toEqual(expected);
-    }
+  test("each channel ends every round equal to the available stock", () => {
+    for (const { actual, expected } of result.comparisons) expect(actual).toEqual(expected);
   });
 
   test("a sold part is never relisted", () => {

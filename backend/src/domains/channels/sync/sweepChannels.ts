@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { type Channel, CHANNELS, isSyncActive } from "@bielora/core/channels/channel";
 import { getRetryAfterMs } from "@bielora/core/channels/syncJob";
 import { createRecordConverter } from "@bielora/core/common/collection";
@@ -14,11 +12,11 @@ import { createSystemContext } from "../../../auth/systemContext";
 import { getCompanyReference, readRequired } from "../../../db/references";
 import type { Dependencies } from "../../../dependencies";
 
-/** No new provider request starts after this time. */
-const WORK_TIMEOUT_MS = 45_000;
-
-/** Cloud Scheduler does not overlap runs, so a sweep must not wait longer for a slow provider. */
-const SWEEP_TIMEOUT_MS = 57_000;
+/**
+ * No job or order page starts after this time. Scheduled runs do not overlap, so the rest of the
+ * minute is left for a hanging provider request to time out.
+ */
+const WORK_TIMEOUT_MS = 35_000;
 
 async function sweepChannel(dependencies: Dependencies, channel: Channel): Promise<void> {
   const context = createSystemContext(dependencies, channel.companyId);
@@ -55,5 +53,5 @@ export async function sweepChannels(dependencies: Dependencies): Promise<void> {
         logError(`Sweep of ${snapshot.ref.path} failed`, error),
       ),
     );
-  await Promise.race([Promise.all(sweeps), sleep(SWEEP_TIMEOUT_MS, undefined, { ref: false })]);
+  await Promise.all(sweeps);
 }
