@@ -10,13 +10,13 @@ test("a change on one device appears in another device's list", async ({ page, o
   await insertPart(yard, { title: "Injector", quantity: 4 });
   const counter = await openDevice({ viewport: DESKTOP_VIEWPORT });
   await Promise.all([signIn(page, yard.operator, "/stock"), signIn(counter, yard.sales, "/stock")]);
-  await expect(getButton(counter, "Adjust quantity: Injector")).toContainText("4");
+  await expect(getButton(counter, /^Adjust quantity: Injector/)).toContainText("4");
 
-  await getButton(page, "Adjust quantity: Injector").click();
+  await getButton(page, /^Adjust quantity: Injector/).click();
   await getButton(page, "Decrease").click();
   await getButton(page, "Save").click();
 
-  await expect(getButton(counter, "Adjust quantity: Injector")).toContainText("3");
+  await expect(getButton(counter, /^Adjust quantity: Injector/)).toContainText("3");
 });
 
 test("a stale form is refused until it is reloaded", async ({ page, openDevice }) => {

@@ -10,7 +10,7 @@ test("check 8: an offline adjustment shows as pending until it syncs", async ({ 
   await insertPart(yard, { title: "Alternator", quantity: 5 });
   await signIn(page, yard.operator, "/stock");
   const row = page.getByTestId("part-row");
-  const quantityButton = getButton(row, "Adjust quantity: Alternator");
+  const quantityButton = getButton(row, /^Adjust quantity: Alternator/);
   await expect(quantityButton).toContainText("5");
 
   await goOffline(page);

@@ -11,7 +11,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = usePalette().divider;
   return (
-    <View role="progressbar" aria-label={t("common.loading")} style={styles.list}>
+    <View role="progressbar" testID="skeleton" aria-label={t("common.loading")} style={styles.list}>
       {range(rowCount).map((rowIndex) => (
         <Card key={rowIndex} style={styles.row}>
           <View style={[styles.bar, { backgroundColor, width: "55%" }]} />

@@ -1,5 +1,5 @@
-import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { useIsFocused, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -14,9 +14,26 @@ export function DiscardChangesGuard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isFocused = useIsFocused();
+  const [blockedNavigation, setBlockedNavigation] = useState<{ resume(): void } | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedNavigation({ resume: () => navigation.dispatch(data.action) }),
+  );
+
+  // The browser's back button resets the root state, which `usePreventRemove` does not intercept.
+  useEffect(() => {
+    if (Platform.OS !== "web" || !hasUnsavedChanges || !isFocused) return;
+    function blockTraversal(event: NavigateEvent): void {
+      if (event.navigationType !== "traverse" || !event.userInitiated || !event.cancelable) return;
+      event.preventDefault();
+      const { key } = event.destination;
+      setBlockedNavigation({ resume: () => window.navigation.traverseTo(key) });
+    }
+    // Older browsers lack the Navigation API.
+    window.navigation?.addEventListener("navigate", blockTraversal);
+    return () => window.navigation?.removeEventListener("navigate", blockTraversal);
+  }, [hasUnsavedChanges, isFocused]);
 
   useEffect(() => {
     if (Platform.OS !== "web" || !hasUnsavedChanges) return;
@@ -25,7 +42,7 @@ export function DiscardChangesGuard({
     return () => window.removeEventListener("beforeunload", preventUnload);
   }, [hasUnsavedChanges]);
 
-  if (!blockedAction) return null;
+  if (!blockedNavigation) return null;
   return (
     <ConfirmDialog
       isDestructive
@@ -33,8 +50,8 @@ export function DiscardChangesGuard({
       message={t("common.discard.message")}
       confirmLabel={t("common.discard.confirm")}
       cancelLabel={t("common.discard.cancel")}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
+      onConfirm={blockedNavigation.resume}
+      onClose={() => setBlockedNavigation(null)}
     />
   );
 }

@@ -23,7 +23,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         onPress={() => onChange(!value)}
         style={styles.texts}
       >
-        <AppText variant="bodyLarge">{label}</AppText>
+        <AppText variant="labelLarge">{label}</AppText>
         {hint ? (
           <AppText variant="bodySmall" color="hintText">
             {hint}
@@ -47,5 +47,5 @@ export function SwitchField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  texts: { flex: 1, justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
+  texts: { flex: 1, gap: 2, justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
 });

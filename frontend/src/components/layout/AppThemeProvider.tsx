@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, useEffect } from "react";
+import { Platform, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { DARK_THEME, LIGHT_THEME } from "../../theme/theme";
@@ -18,6 +19,13 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
     ...(isDark ? DarkTheme : DefaultTheme),
     colors: { primary, background, card, text, border: divider, notification: error },
   };
+
+  // The root view shows during overscroll and rotation. The color scheme themes the scrollbars.
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+    if (Platform.OS === "web") document.documentElement.style.colorScheme = "light dark";
+  }, [background]);
+
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>

@@ -1,8 +1,9 @@
-import { useRoute } from "expo-router";
+import { useIsFocused, useRoute } from "expo-router";
 import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SPACING } from "../../theme/tokens";
 import { isDestinationRoute } from "../navigation/destinations";
@@ -26,8 +27,15 @@ export function ScreenHeader({ title, subtitle, actions = [] }: ScreenHeaderProp
   const isTabScreen = useContext(TabScreenContext);
   const route = useRoute();
   const hasBackButton = !isTabScreen && !(isWide && isDestinationRoute(route.name));
+  useDocumentTitle(title, useIsFocused());
   return (
-    <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+    <View
+      style={[
+        styles.header,
+        isWide && styles.wideHeader,
+        hasBackButton && styles.headerWithBackButton,
+      ]}
+    >
       {hasBackButton && (
         <IconButton icon="arrow-left" label={t("common.back")} onPress={navigateBack} />
       )}
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
     minHeight: 72,
     paddingVertical: SPACING.sm,
   },
+  wideHeader: { minHeight: 96, paddingTop: SPACING.xl, paddingBottom: SPACING.lg },
   titles: { flex: 1 },
   headerWithBackButton: { marginLeft: -SPACING.md },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import { usePalette } from "../../theme/theme";
 import { CONTENT_WIDTH, SPACING } from "../../theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -16,6 +17,7 @@ interface StandaloneScreenProps {
 /** A centered column under the brand mark, for screens outside the signed-in navigation. */
 export function StandaloneScreen({ title, subtitle, children }: StandaloneScreenProps): ReactNode {
   const palette = usePalette();
+  useDocumentTitle(title);
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: palette.background }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>

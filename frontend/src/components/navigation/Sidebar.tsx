@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   sidebar: { width: SIDEBAR_WIDTH, borderRightWidth: 1 },
   brand: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.lg },
   brandTexts: { flex: 1 },
-  group: { padding: SPACING.sm, borderTopWidth: 1 },
+  group: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderTopWidth: 1 },
   item: { borderRadius: RADIUS.control },
   itemContent: {
     flexDirection: "row",

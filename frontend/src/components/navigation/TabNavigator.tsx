@@ -45,7 +45,9 @@ export function TabNavigator(): ReactNode {
             fontWeight: "normal",
             fontSize: 11,
             lineHeight: 16,
-            marginHorizontal: -4,
+            // Extends over the item's padding, so that "Encomendas" fits at 360 px.
+            marginHorizontal: -5,
+            maxWidth: "120%",
           },
           tabBarStyle: {
             display: isWide ? "none" : "flex",

@@ -13,7 +13,6 @@ interface ChipProps {
   onPress(): void;
   role?: "radio" | "checkbox" | "button";
   icon?: IconName;
-  isStretched?: boolean;
 }
 
 export function Chip({
@@ -22,7 +21,6 @@ export function Chip({
   onPress,
   role = "checkbox",
   icon,
-  isStretched,
 }: ChipProps): ReactNode {
   const palette = usePalette();
   const colors = isSelected
@@ -35,13 +33,9 @@ export function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       aria-label={label}
       onPress={() => onPress()}
-      style={[
-        styles.chip,
-        isStretched && styles.stretched,
-        { backgroundColor: colors.fill, borderColor: colors.border },
-      ]}
+      style={[styles.chip, { backgroundColor: colors.fill, borderColor: colors.border }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, !icon && styles.centered]}>
         {icon && <Icon source={icon} size={18} color={colors.text} />}
         <AppText variant="labelLarge" style={{ color: colors.text }}>
           {label}
@@ -61,11 +55,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  stretched: { flexGrow: 1 },
   content: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
     gap: SPACING.xs,
   },
+  centered: { justifyContent: "center" },
 });

@@ -1,9 +1,13 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "./Chip";
+import { ChipScroller } from "./ChipScroller";
 import type { Option } from "./option";
-import { SPACING } from "../../theme/tokens";
+import { Row } from "../layout/Row";
+
+/** Width kept visible before the selected chip, so that the previous chip can be tapped. */
+const SCROLL_MARGIN = 120;
 
 interface ChipGroupProps<Value> {
   /** Accessible name of the group. */
@@ -11,10 +15,8 @@ interface ChipGroupProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
-  /** Keeps the chips on one scrolling line, for list filters. Otherwise they wrap. */
+  /** For list filters: one line on a phone, scrolled to the selected chip. Otherwise they wrap. */
   isScrollable?: boolean;
-  /** Makes the chips share the full width, as a segmented switch. */
-  isStretched?: boolean;
 }
 
 /** A single choice among a few options. */
@@ -24,41 +26,44 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
-  isStretched,
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollerRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByValue[String(value)] ?? 0;
+  useEffect(() => {
+    scrollerRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+  }, [selectedOffset]);
+
+  function storeOffset(option: Option<Value>, offset: number): void {
+    setOffsetsByValue((offsets) => ({ ...offsets, [String(option.value)]: offset }));
+  }
+
   const chips = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.row, !isScrollable && styles.wrapped]}
-    >
+    <Row role="radiogroup" aria-label={label} style={styles.shrinkable}>
       {options.map((option) => (
-        <Chip
+        <View
           key={String(option.value)}
-          role="radio"
-          isStretched={isStretched}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          style={styles.shrinkable}
+          onLayout={
+            isScrollable ? (event) => storeOffset(option, event.nativeEvent.layout.x) : undefined
+          }
+        >
+          <Chip
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
-    </View>
+    </Row>
   );
   if (!isScrollable) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-    >
+    <ChipScroller ref={scrollerRef} isEdgeToEdge>
       {chips}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
-  wrapped: { flexWrap: "wrap" },
-  scroll: { flexGrow: 0, flexShrink: 0 },
-});
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

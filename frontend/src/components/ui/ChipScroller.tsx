@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -9,14 +9,16 @@ interface ChipScrollerProps {
   children: ReactNode;
   /** Extends over the screen's side padding, where a cut-off chip shows that the line scrolls. */
   isEdgeToEdge?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 /** One scrolling line of chips on a phone. They wrap on a desktop, where a mouse cannot swipe. */
-export function ChipScroller({ children, isEdgeToEdge }: ChipScrollerProps): ReactNode {
+export function ChipScroller({ children, isEdgeToEdge, ref }: ChipScrollerProps): ReactNode {
   if (useIsWideLayout()) return <Row>{children}</Row>;
   const inset = isEdgeToEdge ? SPACING.lg : 0;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

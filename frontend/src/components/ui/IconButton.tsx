@@ -37,6 +37,7 @@ export function IconButton({
       accessibilityLabel={label}
       onPress={() => onPress()}
       style={styles.button}
+      contentStyle={styles.content}
     />
   );
 }
@@ -48,4 +49,6 @@ const styles = StyleSheet.create({
     margin: 0,
     borderRadius: RADIUS.control,
   },
+  // Keeps the keyboard focus ring inside the clipped corners.
+  content: { borderRadius: RADIUS.control, outlineOffset: -2 },
 });

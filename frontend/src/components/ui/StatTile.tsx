@@ -29,11 +29,11 @@ export function StatTile({
 }: StatTileProps): ReactNode {
   const content = (
     <View style={styles.content}>
+      <AppText color="secondaryText">{label}</AppText>
       <View style={styles.figure}>
         <IconTile icon={icon} tone={tone} size={32} />
         <AppText variant="headlineSmall">{value}</AppText>
       </View>
-      <AppText color="secondaryText">{label}</AppText>
     </View>
   );
   return (
@@ -56,6 +56,7 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  content: { gap: SPACING.sm, padding: SPACING.md },
+  // The label precedes the figure in reading order, as in the accessible name.
+  content: { flexDirection: "column-reverse", gap: SPACING.sm, padding: SPACING.md },
   figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
 });

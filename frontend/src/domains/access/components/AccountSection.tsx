@@ -5,6 +5,7 @@ import { DeleteAccountButton } from "./DeleteAccountButton";
 import { ConfirmButton } from "../../../components/feedback/ConfirmButton";
 import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
+import { Columns } from "../../../components/layout/Columns";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -37,7 +38,7 @@ export function AccountSection(): ReactNode {
     <Section title={t("access.profile.account")}>
       {invitationCount > 0 && <Notice message={t("access.invitation.otherCompany")} />}
       <ErrorNotice error={passwordReset.error} />
-      <ButtonRow>
+      <Columns>
         <Button
           variant="secondary"
           icon="lock-reset"
@@ -46,7 +47,7 @@ export function AccountSection(): ReactNode {
           onPress={passwordReset.run}
         />
         <SignOutButton />
-      </ButtonRow>
+      </Columns>
       <ButtonRow>
         {canCloseCompany && (
           <ConfirmButton

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Section } from "../../../components/layout/Section";
 import { StandaloneScreen } from "../../../components/layout/StandaloneScreen";
 import { Button } from "../../../components/ui/Button";
-import { ChipGroup } from "../../../components/ui/ChipGroup";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { CodeSignInForm } from "../components/CodeSignInForm";
 import { PasswordResetForm } from "../components/PasswordResetForm";
 import { PasswordSignInForm } from "../components/PasswordSignInForm";
@@ -44,8 +44,7 @@ export function SignInScreen(): ReactNode {
       ) : (
         <>
           <Section>
-            <ChipGroup<Mode>
-              isStretched
+            <SegmentedControl<Mode>
               label={t("access.signIn.method")}
               options={[
                 { value: "password", label: t("access.password") },

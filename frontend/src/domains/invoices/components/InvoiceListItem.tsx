@@ -1,5 +1,4 @@
 import { type Invoice } from "@bielora/core/invoices/invoice";
-import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,24 +21,31 @@ export function InvoiceListItem({ invoice, variant = "card" }: InvoiceListItemPr
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const isDense = useIsWideLayout() && variant === "card";
-  const buyerName = variant === "card" && (invoice.buyer?.name ?? t("invoices.walkIn"));
-  const badges = <InvoiceBadges invoice={invoice} />;
+  const buyerName = invoice.buyer?.name ?? t("invoices.walkIn");
+  const status = (
+    <Row>
+      <InvoiceBadges invoice={invoice} />
+      <AppText variant="bodySmall" color="hintText">
+        {formatDate(invoice.issueDate)}
+      </AppText>
+    </Row>
+  );
   return (
     <ListItem
       variant={variant}
       title={invoice.legalNumber || t(`invoices.kinds.${invoice.kind}`)}
-      description={compact([formatDate(invoice.issueDate), buyerName]).join(" · ")}
+      description={variant === "card" ? buyerName : undefined}
       trailing={
         <Row>
-          {isDense && badges}
+          {isDense && status}
           <AppText variant="titleSmall" style={isDense && styles.denseAmount}>
             {formatMoney(invoice.totalCents)}
           </AppText>
         </Row>
       }
-      onPress={() => router.push(`/invoices/${invoice.id}`)}
+      onPress={() => router.navigate(`/invoices/${invoice.id}`)}
     >
-      {!isDense && badges}
+      {!isDense && status}
     </ListItem>
   );
 }

@@ -24,10 +24,10 @@ export function OrderListItem({
 }: OrderListItemProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
-  const isWide = useIsWideLayout();
   const totals = previewTotals(order);
   const lineTitles = order.lines.map((line) => line.title).join(", ");
   const isCard = variant === "card";
+  const isDense = useIsWideLayout() && isCard;
   return (
     <ListItem
       variant={variant}
@@ -36,7 +36,7 @@ export function OrderListItem({
       trailing={
         <>
           {totals && <AppText variant="titleSmall">{formatMoney(totals.totalCents)}</AppText>}
-          {isWide && <OrderBadges order={order} />}
+          {isDense && <OrderBadges order={order} />}
         </>
       }
     >
@@ -48,7 +48,7 @@ export function OrderListItem({
       <AppText variant="bodySmall" color="hintText" numberOfLines={1}>
         {[formatDate(order.createdAt), channelName, getOrderReference(order)].join(" · ")}
       </AppText>
-      {!isWide && <OrderBadges order={order} />}
+      {!isDense && <OrderBadges order={order} />}
     </ListItem>
   );
 }

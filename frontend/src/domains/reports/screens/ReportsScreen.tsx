@@ -4,7 +4,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../../../components/layout/Screen";
-import { ChipGroup } from "../../../components/ui/ChipGroup";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { useToday } from "../../../hooks/useToday";
 import { OverdueInvoicesReport } from "../components/OverdueInvoicesReport";
 import { PeriodChips } from "../components/PeriodChips";
@@ -26,8 +26,7 @@ export function ReportsScreen(): ReactNode {
       title={t("common.navigation.reports")}
       isScrollable={report === "sales" || report === "stock"}
     >
-      <ChipGroup
-        isScrollable
+      <SegmentedControl
         label={t("common.navigation.reports")}
         options={REPORTS.map((value) => ({ value, label: t(`reports.tabs.${value}`) }))}
         value={report}

@@ -2,7 +2,7 @@ import { hasPermission } from "@bielora/core/access/permissions";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup } from "../../../components/ui/ChipGroup";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { useSession } from "../../../hooks/useSession";
 import { CountTask } from "../components/CountTask";
 import { OpenTask } from "../components/OpenTask";
@@ -29,8 +29,7 @@ export function ScanScreen(): ReactNode {
   return (
     <Task
       taskSwitch={
-        <ChipGroup
-          isScrollable
+        <SegmentedControl
           label={t("scanning.task")}
           options={options}
           value={taskName}

@@ -22,7 +22,6 @@ import { AppText } from "../../../components/ui/AppText";
 import { Chip } from "../../../components/ui/Chip";
 import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { SearchField } from "../../../components/ui/SearchField";
-import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useLanguage } from "../../../hooks/useLanguage";
 import { SPACING } from "../../../theme/tokens";
 
@@ -44,7 +43,6 @@ export function PartTypeChecklist({
 }: PartTypeChecklistProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isWide = useIsWideLayout();
   const [group, setGroup] = useState<PartGroup>("engine");
   const [searchText, setSearchText] = useState("");
   const query = compactText(searchText);
@@ -86,7 +84,7 @@ export function PartTypeChecklist({
         onChange={setSearchText}
       />
       <ChipGroup
-        isScrollable={!isWide}
+        isScrollable
         label={t("stock.dismantle.area")}
         options={PART_GROUPS.map((value) => ({ value, label: getPartGroupName(value, language) }))}
         value={group}

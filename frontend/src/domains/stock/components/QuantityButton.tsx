@@ -14,12 +14,12 @@ export const QUANTITY_BUTTON_WIDTH = 52;
 export function QuantityButton({ part, onPress }: { part: Part; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const colors = usePalette().tones.info;
+  const quantityText = t("stock.inStockCount", { quantity: part.quantity });
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={`${t("stock.adjust.title")}: ${part.title}`}
-      accessibilityHint={t("stock.inStockCount", { quantity: part.quantity })}
+      aria-label={`${t("stock.adjust.title")}: ${part.title}, ${quantityText}`}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors.fill }]}
     >

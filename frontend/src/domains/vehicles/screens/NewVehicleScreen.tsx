@@ -31,6 +31,10 @@ export function NewVehicleScreen(): ReactNode {
     vin: "",
     make: "",
     model: "",
+    // react-hook-form reports `isDirty` when a registered field has no key in the default values.
+    year: undefined,
+    massKg: undefined,
+    fuel: undefined,
     entryDate: useToday(),
   };
   const form = useVehicleForm(reopened?.input ?? { fields: emptyFields, photos: [] });

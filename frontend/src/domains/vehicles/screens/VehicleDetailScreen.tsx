@@ -41,7 +41,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   const actions: ScreenHeaderProps["actions"] = [
     {
-      icon: "qrcode",
+      icon: "printer-outline",
       label: t("vehicles.actions.printLabel"),
       onPress: () => setIsLabelDialogOpen(true),
     },
@@ -68,7 +68,6 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
       )}
       <Columns minColumnWidth={400}>
         <>
-          <VehicleSummarySection vehicle={vehicle} />
           {canTakePart(vehicle) && (
             <ListItem
               leading={<IconTile icon="format-list-checks" />}
@@ -77,6 +76,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
               onPress={() => router.navigate(`/stock/dismantle?vehicleId=${vehicle.id}`)}
             />
           )}
+          <VehicleSummarySection vehicle={vehicle} />
           {vehicle.hulk && <HulkSection hulk={vehicle.hulk} />}
           {isAwaitingDepollution(vehicle) ? (
             <DepollutionSection vehicle={vehicle} />

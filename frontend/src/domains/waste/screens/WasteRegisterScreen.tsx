@@ -7,7 +7,7 @@ import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Screen } from "../../../components/layout/Screen";
 import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
-import { ChipGroup } from "../../../components/ui/ChipGroup";
+import { SegmentedControl } from "../../../components/ui/SegmentedControl";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useRequest } from "../../../hooks/useRequest";
 import { callOperation } from "../../../services/callOperation";
@@ -41,8 +41,7 @@ export function WasteRegisterScreen(): ReactNode {
       }
     >
       {!isWide && (
-        <ChipGroup
-          isStretched
+        <SegmentedControl
           label={t("common.navigation.waste")}
           options={PANES.map((value) => ({ value, label: t(`waste.${value}.title`) }))}
           value={selectedPane}
