@@ -14,7 +14,7 @@ export interface StorePart extends ChannelPart {
 }
 
 /** An empty value does not filter. */
-export interface StoreFilters {
+interface StoreFilters {
   make?: string;
   model?: string;
   group?: string;

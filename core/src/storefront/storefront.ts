@@ -25,7 +25,7 @@ export const slugSchema = z
 export const LEGAL_TEXTS = ["legalNotice", "terms", "privacyPolicy"] as const;
 export type LegalText = (typeof LEGAL_TEXTS)[number];
 
-export const storefrontFieldsSchema = z.object({
+const storefrontFieldsSchema = z.object({
   slug: slugSchema,
   /** The id of the logo, if there is one. */
   photos: photoIdsSchema.max(1),

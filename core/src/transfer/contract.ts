@@ -4,6 +4,7 @@ import { EXPORT_ENTITIES, exportRangeSchema } from "./export/exportRequest";
 import { IMPORT_BATCH_SIZE, type ImportResult, importSettingsSchema } from "./import/importBatch";
 import { type ImportRow, ROW_SCHEMAS } from "./import/importRow";
 import type { Contract } from "../common/operation";
+import { createTextSchema } from "../common/validation";
 
 function createRowsSchema<Values>(
   valuesSchema: z.ZodType<Values, Values>,
@@ -17,10 +18,10 @@ const batchSchema = importSettingsSchema.extend({ fileKey: z.string().regex(/^[0
 
 /** The last document of a page: its id and, if the export has a date range, its date field. */
 const exportCursorSchema = z.object({
-  id: z.string().regex(/^(?!__|\.\.?$)[^/]{1,400}$/),
+  id: createTextSchema(400).regex(/^(?!__|\.\.?$)[^/]+$/),
   date: z
     .union([
-      z.string().max(10),
+      createTextSchema(10),
       z.tuple([z.int().min(0).max(1e11), z.int().min(0).max(999_999_999)]),
     ])
     .nullable(),

@@ -23,7 +23,12 @@ interface StoreRoute {
   handle(store: Store, request: Request): Promise<Page>;
 }
 
-const formBodySchema = z.record(z.string(), z.string().max(1000).catch("")).catch({});
+const formBodySchema = z
+  .record(
+    z.string(),
+    z.string().transform((text) => text.slice(0, 1000)),
+  )
+  .catch({});
 
 async function showHome(store: Store): Promise<Page> {
   return buildHomePage(store, await getStoreSearch(store));

@@ -13,7 +13,7 @@ import { groupBy, maxBy, range, sortBy } from "es-toolkit";
 import { type CompanyScope, getCollection } from "../../db/references";
 
 /** The store's searchable records, complete up to the `updatedAt` time `cursorMs`. */
-export interface SearchSnapshot {
+interface SearchSnapshot {
   cursorMs: number;
   parts: StorePart[];
   vehicles: [vehicleId: string, vehicle: PublicVehicle][];

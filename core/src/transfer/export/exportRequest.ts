@@ -39,7 +39,6 @@ export const exportRangeSchema = z.object({
   fromDate: rangeEndSchema,
   toDate: rangeEndSchema,
 });
-export type ExportRange = z.infer<typeof exportRangeSchema>;
 
 export const exportRequestSchema = exportRangeSchema
   .extend({

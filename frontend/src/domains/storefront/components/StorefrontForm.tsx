@@ -57,7 +57,7 @@ export function StorefrontForm({ settings, onSaved }: StorefrontFormProps): Reac
             <Button
               variant="secondary"
               label={t("company.details.title")}
-              onPress={() => router.push("/settings/company")}
+              onPress={() => router.navigate("/settings/company")}
             />
           }
         />

@@ -14,7 +14,7 @@ import type { ImportSource } from "./importSource";
 import { callOperation } from "../../../services/callOperation";
 import { readSnapshot, writeSnapshot } from "../../../services/storage/snapshotCache";
 
-export interface ImportJob {
+interface ImportJob {
   companyId: string;
   source: Pick<ImportSource, "entity" | "file" | "fileKey">;
   options: CheckOptions;
