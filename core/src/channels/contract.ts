@@ -11,7 +11,7 @@ import {
 import type { ChannelCategory } from "./connector";
 import { MAX_SETTING_LENGTH, type SettingOption } from "./provider";
 import type { Contract } from "../common/operation";
-import { documentIdSchema } from "../common/validation";
+import { createTextSchema, documentIdSchema } from "../common/validation";
 
 const access = "channels.manage";
 
@@ -66,7 +66,7 @@ export const channelsContract = {
   },
   completeAuthorization: {
     access,
-    input: z.object({ state: z.string().max(100), code: z.string().min(1).max(4000) }),
+    input: z.object({ state: createTextSchema(100), code: createTextSchema(4000).min(1) }),
     output: z.object({ connectionId: z.string() }),
   },
   loadConnectionOptions: {

@@ -73,6 +73,7 @@ export const stockQuerySchema = z
     cursor: z.string().max(1000).optional().describe("`nextCursor` of the previous page."),
     changedSince: z.iso
       .datetime({ offset: true })
+      .regex(/^[0-8]/, "Expected a year before 9000")
       .optional()
       .describe("Returns only the parts changed or removed since this time."),
     reference: createTextSchema(60)

@@ -7,6 +7,7 @@ import { ZodError } from "zod";
 import { API_ROUTES, type ApiRoute } from "./apiRoutes";
 import { buildOpenApiDocument } from "./openApiDocument";
 import { getRawBody } from "./rawBody";
+import { isContentionError } from "../../db/contention";
 import type { Dependencies, DependenciesProvider } from "../../dependencies";
 import { ApiError } from "../../domains/channels/api/apiError";
 import { authenticateApiKey } from "../../domains/channels/api/authenticateApiKey";
@@ -51,6 +52,9 @@ function toApiError(error: unknown): ApiError {
     return new ApiError(400, error.code, error.message, error.params.field?.toString());
   }
   if (error instanceof URIError) return new ApiError(400, "invalid-input", error.message, "path");
+  if (isContentionError(error)) {
+    return new ApiError(503, "server-busy", "The server is busy; the request is safe to repeat");
+  }
   logError("API request failed", error);
   return new ApiError(500, "unexpected", "Internal error; the request is safe to repeat");
 }

@@ -18,7 +18,7 @@ export function AddChannelButton({ kind }: { kind: Exclude<ChannelKind, "website
   async function createChannel(channelId: string, providerId: string): Promise<void> {
     await callOperation("channels", "createChannel", { channelId, providerId });
     setNewChannelId(null);
-    router.push(`/channels/${channelId}/connection`);
+    router.navigate(`/channels/${channelId}/connection`);
   }
 
   return (

@@ -13,7 +13,7 @@ export function AddWebsiteChannelButton(): ReactNode {
   const creation = useAsyncAction(async () => {
     const name = t("channels.kinds.website.name");
     await callOperation("channels", "createWebsiteChannel", { name });
-    router.push(`/channels/${WEBSITE_CHANNEL_ID}/settings`);
+    router.navigate(`/channels/${WEBSITE_CHANNEL_ID}/settings`);
   });
   return (
     <>

@@ -72,7 +72,7 @@ export function ChannelActivitySection({ channel }: { channel: Channel }): React
         job={job}
         variant="plain"
         title={job.title}
-        onPress={() => router.push(`/stock/${job.partId}`)}
+        onPress={() => router.navigate(`/stock/${job.partId}`)}
       />
     ));
   }

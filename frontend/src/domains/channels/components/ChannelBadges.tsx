@@ -2,6 +2,7 @@ import type { Channel } from "@bielora/core/channels/channel";
 import { isOnOffer } from "@bielora/core/channels/offer";
 import { getSyncJobId } from "@bielora/core/channels/syncJob";
 import { getAvailableQuantity, type Part } from "@bielora/core/stock/part";
+import { partition } from "es-toolkit";
 import { createContext, type ReactNode, useContext, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -28,17 +29,31 @@ export function ChannelBadgesProvider({ children }: { children: ReactNode }): Re
   return <BadgeContext value={value}>{children}</BadgeContext>;
 }
 
-/** One badge per marketplace or store that offers `part` or failed to sync it. Place it in a `Row`. */
+/** One badge for the channels that offer `part`, and one per failed sync. Place it in a `Row`. */
 export function ChannelBadges({ part }: { part: Part }): ReactNode {
   const { t } = useTranslation();
   const { country } = useSession().company;
   const { channels, failedJobIds } = useContext(BadgeContext);
-  return channels.map((channel) => {
-    if (failedJobIds.has(getSyncJobId(channel.id, part.id))) {
-      const label = t("channels.listings.failedBadge", { channel: channel.name });
-      return <Badge key={channel.id} tone="danger" icon="alert-circle-outline" label={label} />;
-    }
-    const isForSale = getAvailableQuantity(part) > 0 && isOnOffer(part, channel, country);
-    return isForSale && <Badge key={channel.id} tone="info" label={channel.name} />;
-  });
+  const [failedChannels, otherChannels] = partition(channels, (channel) =>
+    failedJobIds.has(getSyncJobId(channel.id, part.id)),
+  );
+  const [firstChannel, ...moreChannels] = otherChannels.filter(
+    (channel) => getAvailableQuantity(part) > 0 && isOnOffer(part, channel, country),
+  );
+  const countSuffix = moreChannels.length > 0 ? ` +${moreChannels.length}` : "";
+  return (
+    <>
+      {firstChannel && (
+        <Badge tone="info" icon="storefront-outline" label={firstChannel.name + countSuffix} />
+      )}
+      {failedChannels.map(({ id, name }) => (
+        <Badge
+          key={id}
+          tone="danger"
+          icon="alert-circle-outline"
+          label={t("channels.listings.failedBadge", { channel: name })}
+        />
+      ))}
+    </>
+  );
 }

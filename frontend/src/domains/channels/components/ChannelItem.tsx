@@ -30,7 +30,7 @@ export function ChannelItem({ channel }: { channel: Channel }): ReactNode {
         <IconTile icon={ICON_BY_KIND[channel.kind]} tone={channel.enabled ? "info" : "neutral"} />
       }
       trailing={<Chevron />}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     >
       <Row>
         <ChannelStatusBadge channel={channel} />

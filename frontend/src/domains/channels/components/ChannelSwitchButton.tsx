@@ -74,7 +74,7 @@ export function ChannelSwitchButton({ channel }: { channel: Channel }): ReactNod
     return (
       <Button
         label={t("channels.connection.connect")}
-        onPress={() => router.push(`/channels/${channel.id}/connection`)}
+        onPress={() => router.navigate(`/channels/${channel.id}/connection`)}
       />
     );
   }

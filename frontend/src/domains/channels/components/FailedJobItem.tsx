@@ -21,7 +21,7 @@ export function FailedJobItem({ job, channelName, variant }: FailedJobItemProps)
       variant={variant}
       title={job.title}
       description={`${channelName} · ${job.sku}`}
-      onPress={() => router.push(`/stock/${job.partId}`)}
+      onPress={() => router.navigate(`/stock/${job.partId}`)}
     />
   );
 }

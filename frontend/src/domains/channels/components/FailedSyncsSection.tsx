@@ -24,7 +24,7 @@ export function FailedSyncsSection(): ReactNode {
         <Button
           variant="text"
           label={t("channels.failed.showAll")}
-          onPress={() => router.push("/channels/failed")}
+          onPress={() => router.navigate("/channels/failed")}
         />
       }
     >

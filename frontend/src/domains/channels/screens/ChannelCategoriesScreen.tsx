@@ -30,6 +30,7 @@ import { useRequest } from "../../../hooks/useRequest";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { showToast } from "../../../store/toast";
+import { Chevron } from "../components/Chevron";
 import { useConnection } from "../hooks/useConnection";
 
 const formSchema = z.object({ categories: categoryMapSchema });
@@ -109,7 +110,9 @@ function CategoriesForm({ connection, providerCategories }: CategoriesFormProps)
           <ListItem
             title={row.name}
             description={categories[row.id]?.name ?? t("channels.categories.unset")}
-            trailing={categories[row.id] && <IconTile icon="check" tone="success" size={28} />}
+            trailing={
+              categories[row.id] ? <IconTile icon="check" tone="success" size={28} /> : <Chevron />
+            }
             onPress={() => setEditedRow(row)}
           />
         )}

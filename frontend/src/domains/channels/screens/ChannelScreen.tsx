@@ -47,7 +47,7 @@ function TermsSection({ channel }: { channel: Channel }): ReactNode {
     <Button
       variant="text"
       label={t("common.edit")}
-      onPress={() => router.push(`/channels/${channel.id}/settings`)}
+      onPress={() => router.navigate(`/channels/${channel.id}/settings`)}
     />
   );
   return (

@@ -58,7 +58,7 @@ function FailedSyncsNotice(): ReactNode {
       title={t("channels.failed.count", { count })}
       leading={<IconTile icon="sync-alert" tone="danger" />}
       trailing={<Chevron />}
-      onPress={() => router.push("/channels/failed")}
+      onPress={() => router.navigate("/channels/failed")}
     />
   );
 }

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { authorizeConnection } from "./authorizeConnection";
 
-jest.mock("expo-router", () => ({ router: { push: jest.fn() } }));
+jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("../../../services/callOperation", () => ({
   callOperation: async () => ({
@@ -24,18 +24,18 @@ test("iOS opens the return route with the redirect's query", async () => {
   jest.replaceProperty(Platform, "OS", "ios");
   openAuthSessionAsync.mockResolvedValue(REDIRECT);
   await authorizeConnection("channel");
-  expect(router.push).toHaveBeenCalledWith("/channels/authorize?state=s&code=v%5E1%23x");
+  expect(router.navigate).toHaveBeenCalledWith("/channels/authorize?state=s&code=v%5E1%23x");
 });
 
 test("Android leaves the redirect to the router's deep link handling", async () => {
   jest.replaceProperty(Platform, "OS", "android");
   openAuthSessionAsync.mockResolvedValue(REDIRECT);
   await authorizeConnection("channel");
-  expect(router.push).not.toHaveBeenCalled();
+  expect(router.navigate).not.toHaveBeenCalled();
 });
 
 test("closing the browser stays on the current screen", async () => {
   openAuthSessionAsync.mockResolvedValue({ type: "cancel" });
   await authorizeConnection("channel");
-  expect(router.push).not.toHaveBeenCalled();
+  expect(router.navigate).not.toHaveBeenCalled();
 });

@@ -13,6 +13,6 @@ export async function authorizeConnection(connectionId: string): Promise<void> {
   const result = await openAuthSessionAsync(authorizationUrl, returnUrl);
   // Android delivers the redirect as a deep link, which the router follows; iOS only returns it.
   if (result.type === "success" && Platform.OS === "ios") {
-    router.push(`/channels/authorize${new URL(result.url).search}`);
+    router.navigate(`/channels/authorize${new URL(result.url).search}`);
   }
 }
