@@ -2,7 +2,6 @@ import { type ColumnMap, listMissingFields } from "@bielora/core/transfer/import
 import { type FieldName, IMPORT_FIELDS } from "@bielora/core/transfer/import/importFields";
 import { getCellText } from "@bielora/core/transfer/import/table";
 import { chunk, compact, omitBy, uniq } from "es-toolkit";
-import { truncate } from "es-toolkit/compat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -23,6 +22,12 @@ import { type ImportSource, readImportSource } from "../services/importSource";
 
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_VALUE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 30;
+
+function formatSample(text: string): string {
+  const line = text.replace(/\s+/g, " ");
+  return line.length > MAX_SAMPLE_LENGTH ? `${line.slice(0, MAX_SAMPLE_LENGTH)}…` : line;
+}
 
 interface ColumnMapProps {
   source: ImportSource;
@@ -41,7 +46,7 @@ function ColumnSelect({
   const fields = IMPORT_FIELDS[source.entity];
   const texts = source.dataRows
     .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ cells }) => truncate(getCellText(cells[columnIndex]).replace(/\s+/g, " ")));
+    .map(({ cells }) => formatSample(getCellText(cells[columnIndex])));
 
   function assignField(name: FieldName | null): void {
     const otherColumns = omitBy(columnMap, (index) => index === columnIndex);
