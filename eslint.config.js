@@ -74,6 +74,21 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
     },
   },
+  {
+    files: ["{core,frontend}/**"],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it. Use sortBy from es-toolkit." },
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap pushes twice. Use router.navigate.",
+        },
+      ],
+    },
+  },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   allowWorkspaces(["core/**"], []),
   allowWorkspaces(["connectors/**", "backend/**", "frontend/**"], ["core"]),

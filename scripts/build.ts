@@ -11,6 +11,7 @@ import { PROJECT_ROOT } from "./paths";
 import { runMain } from "./runMain";
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "dist");
+const APP_ENTRY_SOURCE = "/frontend/index.tsx";
 
 async function buildBackend(): Promise<string[]> {
   const sources = await bundleFunctions(
@@ -42,7 +43,10 @@ async function buildApp(): Promise<string[]> {
     sources.push(...JSON.parse(await readFile(mapPath, "utf8")).sources);
     await rm(mapPath);
   }
-  if (sources.length === 0) throw new Error(`No source maps were found in ${exportDirectory}`);
+  // The check for development code relies on this form of path.
+  if (!sources.includes(APP_ENTRY_SOURCE)) {
+    throw new Error(`No source map in ${exportDirectory} lists ${APP_ENTRY_SOURCE}`);
+  }
   return sources;
 }
 

@@ -14,6 +14,8 @@ import type { ReactTestRendererJSON } from "react-test-renderer";
 
 import { SAMPLE_COMPANY, SAMPLE_ID, SAMPLE_MEMBER } from "./sampleRecords";
 
+// The library requires Intl polyfills on Hermes, so no screen may call it.
+jest.mock("@date-fns/tz", () => ({}));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -103,7 +103,7 @@ beforeEach(() => {
 
 test("40,000 parts on 6 MB of storage restart offline as a partial list with every edit", async () => {
   await downloadParts(40_000);
-  await screen.findByText("This device's storage is full", {}, WAIT_OPTIONS);
+  await screen.findByText("This device’s storage is full", {}, WAIT_OPTIONS);
   await decreaseQuantitiesOffline(["P0", "P20000", "P39999"]);
 
   const partCount = await restartOffline();

@@ -1,10 +1,11 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LargePhoto } from "./LargePhoto";
+import { AppModal } from "../../../components/feedback/AppModal";
 import { AppText } from "../../../components/ui/AppText";
 import { IconButton } from "../../../components/ui/IconButton";
 import { DARK_THEME } from "../../../theme/theme";
@@ -32,13 +33,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
     listRef.current?.scrollToIndex({ index: photoIndex, animated: false });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={t("photos.title")}
-      onRequestClose={onClose}
-    >
+    <AppModal aria-label={t("photos.title")} onRequestClose={onClose}>
       <ThemeProvider theme={DARK_THEME}>
         <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <View style={[styles.toolbar, styles.header]}>
@@ -91,7 +86,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
           </View>
         </View>
       </ThemeProvider>
-    </Modal>
+    </AppModal>
   );
 }
 
