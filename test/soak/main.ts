@@ -22,9 +22,6 @@ const BASE_TIMEOUT_MS = 600_000;
 const TIMEOUT_PER_OPERATION_MS = 600;
 const MAX_PRINTED_VIOLATION_COUNT = 10;
 
-/** The emulator starts one process for each concurrent invocation, by default up to 50. */
-const MAX_CONCURRENT_INVOCATIONS = 10;
-
 const optionsSchema = z.object({
   operations: z.coerce.number().int().min(1).default(5000),
   seed: z.coerce.number().int().default(1),
@@ -72,15 +69,14 @@ runMain(async () => {
   const options = parseCommandLine();
   // `startEmulators` stops the emulators on the `exit` event, which a signal alone does not emit.
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit(1));
-  process.env.FUNCTIONS_EMULATOR_PARALLEL = String(MAX_CONCURRENT_INVOCATIONS);
-  // A redelivered event runs its function in this process.
-  process.env.GCLOUD_PROJECT = PROJECT_ID;
   setLogLevel("silent");
   const emulators = await startEmulators({
     basePort: BASE_PORT,
     includeFunctions: true,
     functionsEntry: "test/soak/functions.ts",
   });
+  // A redelivered event runs its function in this process.
+  process.env.FIREBASE_CONFIG = JSON.stringify({ projectId: PROJECT_ID });
   console.log(`Seed ${options.seed}. Emulator log: ${emulators.logPath}`);
   const counters = new Counters();
   const timeoutMs = BASE_TIMEOUT_MS + options.operations * TIMEOUT_PER_OPERATION_MS;

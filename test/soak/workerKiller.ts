@@ -5,23 +5,21 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { deserialize } from "node:v8";
 
 import { createFunctions } from "@bielora/backend/api/createFunctions";
-import { retry } from "es-toolkit";
 import pWaitFor from "p-wait-for";
 import pidtree from "pidtree";
 
 import type { Counters } from "./counters";
-import type { Invocation } from "./functions";
+import { deliverWithRetries, type Invocation, REDELIVERY_DELAY_MS } from "./invocation";
 import { LOOPBACK_HOST } from "../../dev/endpoints";
 import { createTestDependencies } from "../support/backend";
 import { BASE_PORT } from "../support/stack";
 
-/** Eventarc's minimum backoff. */
-const REDELIVERY_DELAY_MS = 10_000;
 const IDLE_DURATION_MS = 5000;
 
-/** Kills function workers in the middle of an invocation. `./functions` reports each start here. */
+/** Kills function workers in the middle of an invocation. `./functions` reports them here. */
 export class WorkerKiller {
   private readonly killDelaysMsByFunctionName = new Map<string, number>();
+  private readonly cloudFunctions = createFunctions(createTestDependencies);
   private activeKillCount = 0;
   private lastInvocationMs = 0;
 
@@ -65,16 +63,15 @@ export class WorkerKiller {
   }
 
   private async killWorker(invocation: Invocation, delayMs: number): Promise<void> {
-    const { functionName, processId, retriedEvent } = invocation;
+    const { functionName, processId, retriedEvents } = invocation;
     await sleep(delayMs);
     process.kill(processId, "SIGKILL");
     this.counters.increment("killed workers", functionName);
-    if (!retriedEvent) return;
 
-    // The emulator ignores `retry: true`, so this process redelivers that one event.
     await sleep(REDELIVERY_DELAY_MS);
-    const cloudFunction = createFunctions(createTestDependencies)[functionName];
-    await retry(() => cloudFunction(retriedEvent), { delay: REDELIVERY_DELAY_MS, retries: 10 });
-    this.counters.increment("redelivered events", functionName);
+    for (const event of retriedEvents) {
+      await deliverWithRetries(this.cloudFunctions[functionName], event);
+      this.counters.increment("redelivered events", functionName);
+    }
   }
 }

@@ -10,8 +10,8 @@ import {
   limit,
   orderBy,
   query,
+  runTransaction,
   serverTimestamp,
-  setDoc,
   where,
 } from "firebase/firestore";
 
@@ -59,20 +59,24 @@ function acknowledgeInvoice(context: SoakContext, id: string, legalNumber: strin
   context.acknowledgements.push({ collection: INVOICES, id, fields: { legalNumber } });
 }
 
+/** Like the app, it saves in a transaction that is safe to repeat. */
+function saveDraftOrder(session: ClientSession, id: string, fields: OrderFields): Promise<void> {
+  const { companyId, userId: createdBy } = session.scope;
+  const identity = { id, companyId, createdBy, customerName: "", createdAt: serverTimestamp() };
+  const reference = doc(session.getCollection(ORDERS), id);
+  return runTransaction(session.firestore, async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (!snapshot.exists()) transaction.set(reference, buildDraftOrder(fields, identity));
+  });
+}
+
 export async function confirmOrder(context: SoakContext, random: Random): Promise<void> {
   const device = pickOnlineDevice(context, random);
-  const { call, scope, getCollection } = device.session;
   const id = randomUUID();
-  const draft = buildDraftOrder(buildOrderFields(device, random), {
-    id,
-    companyId: scope.companyId,
-    customerName: "",
-    createdBy: scope.userId,
-    createdAt: serverTimestamp(),
-  });
-  await setDoc(doc(getCollection(ORDERS), id), draft);
-  context.acknowledgements.push({ collection: ORDERS, id, fields: { lines: draft.lines } });
-  await call("orders", "confirmOrder", { orderId: id, version: draft.version });
+  const fields = buildOrderFields(device, random);
+  await context.network.sendWithRetries(() => saveDraftOrder(device.session, id, fields));
+  context.acknowledgements.push({ collection: ORDERS, id, fields });
+  await device.session.call("orders", "confirmOrder", { orderId: id, version: 1 });
   context.acknowledgements.push({ collection: ORDERS, id, nonNullField: "confirmedAt" });
 }
 
