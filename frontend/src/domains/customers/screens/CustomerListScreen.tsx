@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { NoMatchState } from "../../../components/feedback/NoMatchState";
 import { Screen } from "../../../components/layout/Screen";
+import { Button } from "../../../components/ui/Button";
 import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { RecordList } from "../../../components/ui/RecordList";
 import { SearchField } from "../../../components/ui/SearchField";
@@ -58,6 +59,13 @@ export function CustomerListScreen(): ReactNode {
               icon="account-box-outline"
               title={t("customers.empty.title")}
               description={t("customers.empty.description")}
+              action={
+                <Button
+                  icon="plus"
+                  label={t("customers.empty.action")}
+                  onPress={() => router.navigate("/customers/new")}
+                />
+              }
             />
           )
         }

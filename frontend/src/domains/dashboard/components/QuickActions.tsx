@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   action: { width: "33.33%", borderRadius: RADIUS.control },
   content: { alignItems: "center", gap: SPACING.sm, paddingVertical: SPACING.sm },
-  label: { textAlign: "center" },
+  label: { paddingHorizontal: SPACING.xs / 2, textAlign: "center" },
 });

@@ -102,6 +102,13 @@ export function OrderListScreen(): ReactNode {
               icon="clipboard-text-outline"
               title={t("orders.empty.title")}
               description={t("orders.empty.description")}
+              action={
+                <Button
+                  icon="plus"
+                  label={t("orders.empty.action")}
+                  onPress={() => router.navigate("/orders/new")}
+                />
+              }
             />
           )
         }

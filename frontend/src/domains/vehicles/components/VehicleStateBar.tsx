@@ -12,7 +12,6 @@ import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
-import { Row } from "../../../components/layout/Row";
 import { Section } from "../../../components/layout/Section";
 import { AppText } from "../../../components/ui/AppText";
 import { LegendDot, StackedBar } from "../../../components/ui/StackedBar";
@@ -46,22 +45,22 @@ function StateCounts({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
     <>
       {/* Closed vehicles have left the yard, and in time they would fill the whole bar. */}
       <StackedBar segments={segments.filter(({ key }) => key !== "closed")} />
-      <View style={styles.legend}>
+      <View>
         {segments.map(({ key, value, color }) => (
           <TouchableRipple
             key={key}
             borderless
             role="link"
-            aria-label={`${t(`vehicles.states.${key}`)}: ${value}`}
+            aria-label={`${t(`vehicles.states.${key}`)}: ${formatNumber(value)}`}
             onPress={() => router.navigate(`/vehicles?state=${key}`)}
             style={styles.item}
           >
             <>
-              <Row>
-                <LegendDot color={color} />
-                <AppText variant="titleMedium">{formatNumber(value)}</AppText>
-              </Row>
-              <AppText color="secondaryText">{t(`vehicles.states.${key}`)}</AppText>
+              <LegendDot color={color} />
+              <AppText color="secondaryText" style={styles.label}>
+                {t(`vehicles.states.${key}`)}
+              </AppText>
+              <AppText variant="titleSmall">{formatNumber(value)}</AppText>
             </>
           </TouchableRipple>
         ))}
@@ -82,9 +81,11 @@ export function VehicleStateBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  label: { flex: 1 },
   item: {
-    minWidth: 140,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.xs,
     borderRadius: RADIUS.control,
