@@ -25,8 +25,14 @@ const PART_TRIGGER_OPTIONS = {
   timeoutSeconds: JOB_LEASE_SECONDS,
 } as const;
 
-/** `code` is absent when the user denies access. */
-const callbackQuerySchema = z.object({ state: z.string().catch(""), code: z.string().catch("") });
+/** `code` is absent when the user denies access. The bounds keep the redirect header under 16 kB. */
+const callbackQuerySchema = z.object({
+  state: z.string().max(100).catch(""),
+  code: z
+    .string()
+    .regex(/^[ -~]{1,4000}$/)
+    .catch(""),
+});
 
 function toPart(snapshot: DocumentSnapshot | undefined): Part | undefined {
   const fields = snapshot?.data();
