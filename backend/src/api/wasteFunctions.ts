@@ -1,8 +1,8 @@
-import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
 import { onDocumentCreated } from "firebase-functions/firestore";
 
-import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
+import { createSystemContext } from "../auth/systemContext";
+import type { DependenciesProvider } from "../dependencies";
 import { processRegisterTask, sweepRegisterTasks } from "../domains/waste/registerTasks";
 
 export const WASTE_TASKS: ScheduledTask[] = [
@@ -16,10 +16,7 @@ export function createWasteFunctions(
     onRegisterTaskCreated: onDocumentCreated(
       "companies/{companyId}/registerTasks/{vehicleId}",
       ({ params: { companyId, vehicleId } }) =>
-        processRegisterTask(
-          { ...getDependencies(), companyId, actorId: SYSTEM_ACTOR_ID },
-          vehicleId,
-        ),
+        processRegisterTask(createSystemContext(getDependencies(), companyId), vehicleId),
     ),
   };
 }

@@ -1,4 +1,3 @@
-import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
 import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { REGISTER_TASKS, WASTE_REGISTER } from "@bielora/core/waste/register";
 import { planVehicleChanges, type VehicleHistory } from "@bielora/core/waste/vehicleMovements";
@@ -7,6 +6,7 @@ import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { readRecords, runRegisterTransaction } from "./registerTransaction";
 import type { CompanyContext } from "../../auth/context";
+import { createSystemContext } from "../../auth/systemContext";
 import { type CompanyScope, getCollection, readRequired } from "../../db/references";
 import type { Dependencies } from "../../dependencies";
 
@@ -74,7 +74,7 @@ export async function sweepRegisterTasks(dependencies: Dependencies): Promise<vo
     .get();
   const errors: unknown[] = [];
   for (const task of tasks.docs) {
-    const context = { ...dependencies, companyId: task.get("companyId"), actorId: SYSTEM_ACTOR_ID };
+    const context = createSystemContext(dependencies, task.get("companyId"));
     await processRegisterTask(context, task.id).catch((error) => errors.push(error));
   }
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} register tasks failed`);

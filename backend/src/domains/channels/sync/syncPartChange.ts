@@ -1,4 +1,3 @@
-import { CHANNELS, isSyncActive } from "@bielora/core/channels/channel";
 import { isOnOffer } from "@bielora/core/channels/offer";
 import { hasVisibleChange } from "@bielora/core/channels/publicPart";
 import { getSyncJobId, SYNC_JOBS, type SyncPriority } from "@bielora/core/channels/syncJob";
@@ -7,10 +6,11 @@ import { compact } from "es-toolkit";
 
 import { openChannelSession } from "./channelSession";
 import { getJobPriority, queueSyncJob, type SyncRequest } from "./queueSyncJob";
+import { readSyncTargets } from "./readSyncTargets";
 import { runChannelTask } from "./runChannelTask";
 import { sendSyncJob } from "./sendSyncJob";
 import type { CompanyContext } from "../../../auth/context";
-import { getCollection, getCompanyReference, readRequired } from "../../../db/references";
+import { getCollection } from "../../../db/references";
 
 /** A bulk write fires many triggers at once. Past this backlog they leave sending to the sweep. */
 const MAX_IMMEDIATE_JOB_COUNT = 20;
@@ -51,26 +51,16 @@ export async function syncPartChange(
   { before, after }: PartChange,
 ): Promise<void> {
   if (!hasVisibleChange(before, after)) return;
-  const connected = await getCollection(context, CHANNELS).where("isConnected", "==", true).get();
-  const activeChannels = connected.docs.map((snapshot) => snapshot.data()).filter(isSyncActive);
-  if (activeChannels.length === 0) return;
-  const { country, closedAt } = await readRequired(getCompanyReference(context));
-  if (closedAt) return;
-
   // During a backfill, a channel may still list parts that only its previous terms offered.
-  const channels = activeChannels.filter(
-    (channel) =>
+  const targets = (await readSyncTargets(context)).filter(
+    ({ channel, country }) =>
       channel.backfill !== null ||
       compact([before, after]).some((part) => isOnOffer(part, channel, country)),
   );
-  if (channels.length === 0) return;
+  if (targets.length === 0) return;
   const isSale = before && getAvailableQuantity(after) < getAvailableQuantity(before);
-  const requests = channels.map((channel): SyncRequest => ({
-    channel,
-    part: after,
-    country,
-    cause: isSale ? "sale" : "change",
-  }));
+  const cause = isSale ? "sale" : "change";
+  const requests = targets.map((target): SyncRequest => ({ ...target, part: after, cause }));
 
   const batch = context.firestore.batch();
   for (const request of requests) queueSyncJob(context, batch, request);
