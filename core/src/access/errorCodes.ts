@@ -17,5 +17,7 @@ export const ACCESS_ERROR_CODES = [
   "last-admin",
   "company-has-members",
   "company-has-channels",
+  "company-has-listings",
+  "company-has-unsent-invoices",
   "company-still-open",
 ] as const;

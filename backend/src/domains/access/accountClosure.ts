@@ -1,5 +1,4 @@
 import { isLastAdmin, type Member, MEMBERS } from "@bielora/core/access/member";
-import { CHANNELS } from "@bielora/core/channels/channel";
 import { DomainError } from "@bielora/core/common/errors";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -7,22 +6,31 @@ import { deleteUser, hasMailboxProof } from "./mailboxOwnership";
 import { getMembershipReference, readTeam, syncClaims, writeRemovedMember } from "./membership";
 import type { MemberContext, UserContext } from "../../auth/context";
 import { getCollection, getCompanyReference } from "../../db/references";
+import { assertChannelsIdle } from "../channels/assertChannelsIdle";
+import { CONNECTIONS } from "../channels/connection/connectionRecord";
+import { queryPendingRecords, writeCertificateRemoval } from "../invoices/verifactu/certificate";
 
 function hasSoleMember(team: Member[]): boolean {
   return team.filter((member) => member.status === "active").length === 1;
 }
 
-/** Marks the company closed and ends its sole membership. Its records, invoices included, stay. */
+/**
+ * Marks the company closed, ends its sole membership, and deletes its provider credentials and
+ * Verifactu key. Its records, invoices included, stay.
+ */
 export async function closeCompany(context: MemberContext): Promise<void> {
   const { firestore, auth, actorId } = context;
   await firestore.runTransaction(async (transaction) => {
     const team = await readTeam(context, transaction);
     if (!hasSoleMember(team)) throw new DomainError("company-has-members");
     // Listings would stay on sale at the providers, with nobody to receive their orders.
-    const enabledChannels = await transaction.get(
-      getCollection(context, CHANNELS).where("enabled", "==", true).limit(1),
-    );
-    if (!enabledChannels.empty) throw new DomainError("company-has-channels");
+    await assertChannelsIdle(context, transaction);
+    const pendingRecords = await transaction.get(queryPendingRecords(context).limit(1));
+    if (!pendingRecords.empty) throw new DomainError("company-has-unsent-invoices");
+    const connections = await transaction.get(getCollection(context, CONNECTIONS));
+
+    for (const connection of connections.docs) transaction.delete(connection.ref);
+    writeCertificateRemoval(context, transaction);
     for (const invitation of team.filter((member) => member.status === "invited")) {
       transaction.delete(getCollection(context, MEMBERS).doc(invitation.id));
     }

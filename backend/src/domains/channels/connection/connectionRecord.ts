@@ -19,7 +19,7 @@ export interface ConnectionRecord extends CompanyRecord {
   orderCursor: string | null;
 }
 
-const CONNECTIONS = defineCollection<ConnectionRecord>("connections");
+export const CONNECTIONS = defineCollection<ConnectionRecord>("connections");
 
 export function getConnectionReference(
   context: CompanyContext,

@@ -3,7 +3,7 @@ import { type CompanyRecord, defineCollection } from "@bielora/core/common/colle
 import { DomainError } from "@bielora/core/common/errors";
 import type { ClientCertificate, VerifactuService } from "@bielora/core/invoices/fiscalServices";
 import { type Invoice, INVOICES } from "@bielora/core/invoices/invoice";
-import type { DocumentReference, Query } from "firebase-admin/firestore";
+import type { DocumentReference, Query, Transaction } from "firebase-admin/firestore";
 
 import type { CompanyContext } from "../../../auth/context";
 import { decryptSecret, encryptSecret } from "../../../auth/crypto";
@@ -83,12 +83,16 @@ export async function saveCertificate(
   });
 }
 
+export function writeCertificateRemoval(scope: CompanyScope, transaction: Transaction): void {
+  transaction.delete(getSenderReference(scope));
+  writeSettings(scope, transaction, { certificate: null });
+}
+
 /** Refused while an invoice that is printed as VERI*FACTU has yet to be sent. */
 export function removeCertificate(context: CompanyContext): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
     const pendingRecords = await transaction.get(queryPendingRecords(context).limit(1));
     if (!pendingRecords.empty) throw new DomainError("certificate-in-use");
-    transaction.delete(getSenderReference(context));
-    writeSettings(context, transaction, { certificate: null });
+    writeCertificateRemoval(context, transaction);
   });
 }
