@@ -22,4 +22,9 @@ export const vehiclesContract = {
     input: certificateTargetSchema.extend({ fields: stateCertificateSchema }),
     output: stateCertificateSchema,
   },
+  eraseHolder: {
+    access: "vehicles.write",
+    input: z.object({ vehicleId: documentIdSchema }),
+    output: z.void(),
+  },
 } satisfies Contract;

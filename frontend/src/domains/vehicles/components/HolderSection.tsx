@@ -4,12 +4,15 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ConfirmButton } from "../../../components/feedback/ConfirmButton";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
+import { Row } from "../../../components/layout/Row";
 import { Section } from "../../../components/layout/Section";
 import { AppText } from "../../../components/ui/AppText";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { IconButton } from "../../../components/ui/IconButton";
 import { useLanguage } from "../../../hooks/useLanguage";
+import { callOperation } from "../../../services/callOperation";
 import { useCertificate } from "../hooks/useCertificate";
 import { useHolder } from "../hooks/useHolder";
 import { describeHolder } from "../services/describeVehicle";
@@ -17,6 +20,7 @@ import { describeHolder } from "../services/describeVehicle";
 export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const source = useHolder(vehicle.id);
   const certifiedHolder = useCertificate(vehicle).data?.certificate?.content?.holder;
 
   function renderHolder(holder: HolderFields | undefined): ReactNode {
@@ -39,9 +43,19 @@ export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
         )
       }
     >
-      <RemoteContent source={useHolder(vehicle.id)} skeletonRowCount={1}>
+      <RemoteContent source={source} skeletonRowCount={1}>
         {({ holder }) => renderHolder(holder ?? certifiedHolder)}
       </RemoteContent>
+      {source.data?.holder && (
+        <Row>
+          <ConfirmButton
+            label={t("vehicles.holder.erase")}
+            title={t("vehicles.holder.eraseTitle")}
+            message={t("vehicles.holder.eraseMessage")}
+            onConfirm={() => callOperation("vehicles", "eraseHolder", { vehicleId: vehicle.id })}
+          />
+        </Row>
+      )}
     </Section>
   );
 }
