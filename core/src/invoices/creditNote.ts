@@ -44,6 +44,13 @@ export function addCreditedQuantities(invoice: CreditableInvoice, quantities: nu
   return invoice.creditedQuantities.map((credited, index) => credited + (quantities[index] ?? 0));
 }
 
+/** True if crediting `quantities` leaves nothing of `invoice`. */
+export function isFullCredit(invoice: CreditableInvoice, quantities: number[]): boolean {
+  return getRemainingQuantities(invoice).every(
+    (remainingQuantity, index) => remainingQuantity === (quantities[index] ?? 0),
+  );
+}
+
 /** Returns the part of `group` that `quantities` of the invoice's lines stand for. */
 function computeGroupShare(
   invoice: InvoiceContent,

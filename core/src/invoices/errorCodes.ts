@@ -16,6 +16,8 @@ export const INVOICES_ERROR_CODES = [
   "invoice-accepted-with-errors",
   "credit-exceeds-invoice",
   "credit-lines-required",
+  "credit-note-pending",
+  "partial-credit-not-shipped",
   "restock-not-shipped",
   "due-date-in-past",
   "payment-date-in-future",

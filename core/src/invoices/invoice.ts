@@ -133,7 +133,10 @@ export type IssuedInvoice = NumberedInvoice & FiscalStatus;
 export interface Invoice extends CompanyRecord, IssuedInvoice {
   state: InvoiceState;
   creditOf: string | null;
-  /** Per line, the quantity that credit notes have taken back so far. */
+  /**
+   * Per line of the invoice, the quantity that its issued credit notes have taken back. A credit
+   * note stores its own share here.
+   */
   creditedQuantities: number[];
   /** Sum of the credit notes' totals, as a positive amount. */
   creditedCents: number;

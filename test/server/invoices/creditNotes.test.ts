@@ -77,6 +77,18 @@ test("parts that were never shipped cannot be restocked", async () => {
   );
 });
 
+test("one of two reserved units cannot be credited before shipping", async () => {
+  const { invoice } = await sellTwoInjectors("confirmed");
+  await expect(creditInvoice(yard, invoice, { quantities: [1] })).rejects.toThrow(
+    "partial-credit-not-shipped",
+  );
+});
+
+test("all reserved units can be credited before shipping", async () => {
+  const { invoice } = await sellTwoInjectors("confirmed");
+  expect((await creditInvoice(yard, invoice)).totalCents).toBe(-invoice.totalCents);
+});
+
 test("a credit note cannot be credited", async () => {
   const creditNote = await creditInvoice(yard, await issueNewInvoice(yard));
   await expect(creditInvoice(yard, creditNote, { quantities: [1] })).rejects.toThrow(

@@ -3,12 +3,15 @@ import { sweepExternalDocuments } from "@bielora/backend/domains/invoices/extern
 import { CHANNELS } from "@bielora/core/channels/channel";
 import { ProviderError } from "@bielora/core/channels/providerError";
 import { ORDERS } from "@bielora/core/orders/order";
-import { expect, test, vi } from "vitest";
+import { PARTS } from "@bielora/core/stock/part";
+import { describe, expect, test, vi } from "vitest";
 
 import {
   createFakeInvoicingConnector,
   getFakeDocumentReference,
 } from "../../../dev/fakes/invoicing";
+import { buildOrderLine } from "../../../dev/seed/records/orders";
+import { insertPart } from "../../../dev/seed/records/parts";
 import { createTestCompany } from "../../support/backend";
 import {
   connectInvoicingSoftware,
@@ -159,4 +162,60 @@ test("a credit note goes to its invoice's issuer after the channel is disabled",
       originalDocumentId: invoice.external.documentId,
     }),
   );
+});
+
+describe("a credit note that the provider has not issued", () => {
+  async function createDraftCreditNote({ shouldRestock = true } = {}) {
+    const yard = await createYard();
+    const part = await insertPart(yard, { quantity: 1 });
+    const invoice = await issueNewInvoice(yard, { lines: [buildOrderLine(part)] });
+    yard.connector.finalizeDocument.mockRejectedValueOnce(UNAVAILABLE);
+    const draft = await creditInvoice(yard, invoice, { shouldRestock });
+    const readSale = async () => ({
+      state: (await readInvoice(yard, invoice.id)).state,
+      quantity: (await readRequired(getCollection(yard, PARTS).doc(part.id))).quantity,
+    });
+    const callOnDraft = (operation) =>
+      yard.sales.call("invoices", operation, { invoiceId: draft.id });
+    const reissueOrder = () =>
+      yard.sales.call("invoices", "issueInvoice", { orderId: invoice.orderId });
+    return { yard, invoice, readSale, callOnDraft, reissueOrder };
+  }
+
+  test("changes neither the invoice nor the stock", async () => {
+    const { readSale } = await createDraftCreditNote();
+    expect(await readSale()).toEqual({ state: "issued", quantity: 0 });
+  });
+
+  test("does not let the order get a second invoice", async () => {
+    const { invoice, reissueOrder } = await createDraftCreditNote({ shouldRestock: false });
+    expect((await reissueOrder()).invoiceId).toBe(invoice.id);
+  });
+
+  test("blocks another credit note", async () => {
+    const { yard, invoice } = await createDraftCreditNote();
+    await expect(creditInvoice(yard, invoice)).rejects.toThrow("credit-note-pending");
+  });
+
+  test("credits and restocks once, however often it is retried", async () => {
+    const { readSale, callOnDraft } = await createDraftCreditNote();
+    await callOnDraft("retryInvoice");
+    await callOnDraft("retryInvoice");
+    expect(await readSale()).toEqual({ state: "credited", quantity: 1 });
+  });
+
+  test("can be discarded and replaced", async () => {
+    const { yard, invoice, callOnDraft } = await createDraftCreditNote();
+    await callOnDraft("discardInvoiceDraft");
+    expect(await creditInvoice(yard, invoice)).toMatchObject({
+      state: "issued",
+      totalCents: -invoice.totalCents,
+    });
+  });
+
+  test("leaves the order its invoice when it is discarded", async () => {
+    const { invoice, callOnDraft, reissueOrder } = await createDraftCreditNote();
+    await callOnDraft("discardInvoiceDraft");
+    expect((await reissueOrder()).invoiceId).toBe(invoice.id);
+  });
 });

@@ -187,6 +187,22 @@ describe("in one company", async () => {
     expect(await readInvoice(yard, invoiceId)).toMatchObject({ buyer: { name: customer.name } });
   });
 
+  test("a walk-in order cannot be invoiced to a deleted customer", async () => {
+    const { id: customerId } = await insertCustomer(yard, { status: "deleted" });
+    const { id: orderId } = await insertOrder(yard, { state: "shipped" });
+    await expect(
+      yard.sales.call("invoices", "issueInvoice", { orderId, customerId }),
+    ).rejects.toThrow("customer-deleted");
+  });
+
+  test("a deleted customer gets no new personal data", async () => {
+    const { id: customerId } = await insertCustomer(yard, { status: "deleted" });
+    const input = { customerId, details: { buyerAddress: NEW_ADDRESS } };
+    await expect(yard.sales.call("invoices", "saveRequiredDetails", input)).rejects.toThrow(
+      "customer-deleted",
+    );
+  });
+
   test("a due date before the issue date is refused", async () => {
     const order = await insertOrder(yard, { state: "shipped" });
     const input = { orderId: order.id, dueDate: "2027-03-14" };

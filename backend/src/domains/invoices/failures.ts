@@ -41,13 +41,13 @@ export async function dismissInvoiceFailure(
   await reference.update(stampChanges({ hasFailure: false }));
 }
 
-/** Frees the order of an invoice, once the outside software confirms that it has not issued it. */
+/** Deletes a draft that the outside software has not issued. Deleting an invoice frees its order. */
 export function discardInvoiceDraft(
   context: CompanyContext,
   { invoiceId }: InvoiceInput,
 ): Promise<void> {
   return runWithDocumentLock(context, invoiceId, async (invoice) => {
-    if (!isExternalInvoice(invoice) || invoice.state !== "draft" || invoice.kind !== "invoice") {
+    if (!isExternalInvoice(invoice) || invoice.state !== "draft") {
       throw new DomainError("invoice-already-issued");
     }
     const session = await openExternalSession(context, invoice);
@@ -55,13 +55,11 @@ export function discardInvoiceDraft(
     if (remote?.number) throw new DomainError("invoice-already-issued");
     if (remote)
       await session.connector.deleteDraft(session.connection, session.document, remote.documentId);
-    await context.firestore
-      .batch()
-      .delete(getInvoiceReference(context, invoiceId))
-      .update(
-        getCollection(context, ORDERS).doc(invoice.orderId),
-        stampChanges({ invoiceId: null }),
-      )
-      .commit();
+    const batch = context.firestore.batch().delete(getInvoiceReference(context, invoiceId));
+    if (invoice.kind === "invoice") {
+      const orderReference = getCollection(context, ORDERS).doc(invoice.orderId);
+      batch.update(orderReference, stampChanges({ invoiceId: null }));
+    }
+    await batch.commit();
   });
 }

@@ -7,8 +7,8 @@ import {
   buildInvoiceContent,
   type InvoiceRecords,
   type InvoiceTerms,
+  isInvoiceable,
 } from "@bielora/core/invoices/invoiceContent";
-import { isInvoiceable } from "@bielora/core/invoices/invoiceContent";
 import { findIssueError, type IssuerState } from "@bielora/core/invoices/issueDocument";
 import { getOrderPartIds, type Order, ORDERS } from "@bielora/core/orders/order";
 import type { Part } from "@bielora/core/stock/part";
@@ -46,6 +46,7 @@ export async function readInvoiceSource(
     readPartsById(context, transaction, getOrderPartIds(lines)),
     findExternalIssuer(context),
   ]);
+  if (customer?.status === "deleted") throw new DomainError("customer-deleted");
   return { ...issuerState, customer, parts, externalIssuer };
 }
 
@@ -64,6 +65,7 @@ export function writeInvoice(
   const invoice = writeDocument(context, transaction, {
     id: getCollection(context, INVOICES).doc().id,
     creditOf: null,
+    creditedQuantities: content.lines.map(() => 0),
     isRestocked: false,
     createdAt,
     content,

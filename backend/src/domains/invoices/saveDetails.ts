@@ -51,7 +51,8 @@ export async function saveRequiredDetails(
     if (detailNames.some(isBuyerDetail)) {
       if (!customerId) throw new DomainError("invoice-customer-required");
       const customerReference = getCollection(context, CUSTOMERS).doc(customerId);
-      const { version } = await readRequired(customerReference, transaction);
+      const { version, status } = await readRequired(customerReference, transaction);
+      if (status === "deleted") throw new DomainError("customer-deleted");
       const { buyerAddress: address, buyerTaxId: taxId, buyerEmail: email } = details;
       const changes = omitBy({ address, taxId, email, version: version + 1 }, isUndefined);
       transaction.update(customerReference, stampChanges(changes));

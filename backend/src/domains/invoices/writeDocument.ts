@@ -13,7 +13,12 @@ import { computeSha256, getChainsReference, getInvoiceReference, stampChanges } 
 import type { CompanyContext } from "../../auth/context";
 import { getCompanyReference } from "../../db/references";
 
-interface NewDocument extends Pick<Invoice, "id" | "creditOf" | "isRestocked" | "createdAt"> {
+type DocumentIdentity = Pick<
+  Invoice,
+  "id" | "creditOf" | "creditedQuantities" | "isRestocked" | "createdAt"
+>;
+
+interface NewDocument extends DocumentIdentity {
   content: InvoiceContent;
   /** Must have been read in the same transaction. */
   issuerState: IssuerState;
@@ -86,7 +91,6 @@ export function writeDocument(
     ...issued,
     ...identity,
     companyId: context.companyId,
-    creditedQuantities: content.lines.map(() => 0),
     creditedCents: 0,
     payment: content.isPrepaid ? { date: content.issueDate, method: content.paymentMethod } : null,
     failure: null,

@@ -1,5 +1,6 @@
 import { CHANNELS } from "@bielora/core/channels/channel";
 import { ProviderError } from "@bielora/core/channels/providerError";
+import { getStatusAfterError } from "@bielora/core/channels/syncJob";
 import { formatFixedPoint } from "@bielora/core/common/decimal";
 import { DomainError, type ErrorDetails, getErrorDetails } from "@bielora/core/common/errors";
 import { getDecimalSeparator } from "@bielora/core/common/formatters";
@@ -8,6 +9,7 @@ import type { ProviderDocument } from "@bielora/core/invoices/invoicingConnector
 import { listSearchTerms } from "@bielora/core/invoices/searchTerms";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
+import { error as logError } from "firebase-functions/logger";
 import pLimit from "p-limit";
 
 import {
@@ -24,9 +26,9 @@ import { createSystemContext } from "../../../auth/systemContext";
 import { runWithLock } from "../../../db/lock";
 import { getCollection, readRequired } from "../../../db/references";
 import type { Dependencies } from "../../../dependencies";
+import { applyCreditNote, readCreditedSale } from "../applyCreditNote";
 import { getInvoiceReference, stampChanges } from "../records";
 
-const RETRY_DELAYS_MINUTES = [1, 5, 30];
 /** An attempt that a crash interrupts is repeated after this time. */
 const ATTEMPT_TIMEOUT_MINUTES = 10;
 const PDF_POLL_MINUTES = 2;
@@ -76,6 +78,23 @@ function getIssuedChanges(invoice: ExternalInvoice, remote: ProviderDocument): o
   };
 }
 
+function saveIssuedDocument(
+  context: CompanyContext,
+  invoice: ExternalInvoice,
+  remote: ProviderDocument,
+): Promise<void> {
+  const reference = getInvoiceReference(context, invoice.id);
+  const changes = stampChanges(getIssuedChanges(invoice, remote));
+  return context.firestore.runTransaction(async (transaction) => {
+    const stored = await readRequired(reference, transaction);
+    if (stored.state === "draft" && stored.creditOf) {
+      const sale = await readCreditedSale(context, transaction, stored.creditOf);
+      applyCreditNote(context, transaction, sale, stored);
+    }
+    transaction.update(reference, changes);
+  });
+}
+
 function getNextPollTime(
   invoice: Invoice,
   remote: ProviderDocument,
@@ -95,7 +114,7 @@ async function runAttempt(context: CompanyContext, invoice: ExternalInvoice): Pr
     await channelReference.update({ lastError: getErrorDetails(error) });
     throw error;
   });
-  await reference.update(stampChanges(getIssuedChanges(invoice, remote)));
+  await saveIssuedDocument(context, invoice, remote);
   await channelReference.update({ lastError: null, lastSyncAt: context.getNow() });
   const pdf =
     (await readStoredPdf(context, invoice.id)) ??
@@ -106,28 +125,22 @@ async function runAttempt(context: CompanyContext, invoice: ExternalInvoice): Pr
   });
 }
 
-function getRetryTime(error: unknown, previousAttempts: number, now: Date): Date | null {
-  const delayMinutes = RETRY_DELAYS_MINUTES[previousAttempts];
-  if (delayMinutes === undefined) return null;
-  if (!(error instanceof DomainError)) return addMinutes(now, delayMinutes);
-  if (!(error instanceof ProviderError) || !error.isRetryable) return null;
-  return addMinutes(now, Math.max(delayMinutes, (error.retryAfterMs ?? 0) / 60_000));
-}
-
 async function recordFailure(
   context: CompanyContext,
   invoice: ExternalInvoice,
   error: unknown,
 ): Promise<void> {
-  if (!(error instanceof DomainError))
-    console.error(`Submitting invoice ${invoice.id} failed:`, error);
-  const { attempts } = invoice.external;
-  const nextAttemptAt = getRetryTime(error, attempts, context.getNow());
+  if (!(error instanceof DomainError)) logError(`Submitting invoice ${invoice.id} failed`, error);
+  const { attempts, nextAttemptAt } = getStatusAfterError(
+    invoice.external.attempts,
+    error,
+    context.getNow(),
+  );
   await getInvoiceReference(context, invoice.id).update(
     stampChanges({
       failure: getErrorDetails(error),
       hasFailure: nextAttemptAt === null,
-      "external.attempts": attempts + 1,
+      "external.attempts": attempts,
       "external.nextAttemptAt": nextAttemptAt,
     }),
   );
@@ -175,7 +188,7 @@ export async function sweepExternalDocuments(dependencies: Dependencies): Promis
   await pLimit(SWEEP_CONCURRENCY).map(dueDocuments.docs, (document) => {
     const context = createSystemContext(dependencies, document.get("companyId"));
     return submitExternalDocument(context, document.id).catch((error) =>
-      console.error(`Submitting invoice ${document.id} failed:`, error),
+      logError(`Submitting invoice ${document.id} failed`, error),
     );
   });
 }

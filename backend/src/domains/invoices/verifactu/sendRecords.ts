@@ -4,6 +4,7 @@ import { buildVerifactuXml } from "@bielora/core/invoices/formats/verifactu";
 import type { Invoice } from "@bielora/core/invoices/invoice";
 import { addSeconds } from "date-fns/addSeconds";
 import { takeWhile } from "es-toolkit";
+import { error as logError } from "firebase-functions/logger";
 import pLimit from "p-limit";
 
 import {
@@ -78,7 +79,7 @@ async function sendPendingRecords(context: CompanyContext): Promise<void> {
         batch.update(getInvoiceReference(context, id), stampChanges(getResultChanges(result)));
     }
   } catch (error) {
-    if (!(error instanceof DomainError)) console.error("Sending Verifactu records failed:", error);
+    if (!(error instanceof DomainError)) logError("Sending Verifactu records failed", error);
     // The records stay pending, since they must be resent until the agency has answered.
     const changes = stampChanges({ failure: getErrorDetails(error), hasFailure: true });
     for (const { id } of invoices) batch.update(getInvoiceReference(context, id), changes);
@@ -111,7 +112,7 @@ export async function sweepVerifactuRecords(dependencies: Dependencies): Promise
   await pLimit(SWEEP_CONCURRENCY).map(senders.docs, (sender) => {
     const companyId: string = sender.get("companyId");
     return sendCompanyRecords(createSystemContext(dependencies, companyId)).catch((error) =>
-      console.error(`Sending Verifactu records of company ${companyId} failed:`, error),
+      logError(`Sending Verifactu records of company ${companyId} failed`, error),
     );
   });
 }

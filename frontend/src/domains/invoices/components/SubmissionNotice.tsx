@@ -46,11 +46,15 @@ export function SubmissionNotice({ invoice }: { invoice: Invoice }): ReactNode {
           onPress={dismissal.run}
         />
       )}
-      {failure && isDraft && invoice.kind === "invoice" && (
+      {failure && isDraft && (
         <ConfirmButton
           label={t("invoices.failures.discard")}
           title={t("invoices.failures.discardTitle")}
-          message={t("invoices.failures.discardMessage")}
+          message={
+            invoice.kind === "invoice"
+              ? t("invoices.failures.discardMessage")
+              : t("invoices.failures.discardCreditNoteMessage")
+          }
           onConfirm={async () => {
             await callOperation("invoices", "discardInvoiceDraft", input);
             router.replace(`/orders/${invoice.orderId}`);
