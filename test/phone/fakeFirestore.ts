@@ -1,4 +1,4 @@
-import { compact, noop } from "es-toolkit";
+import { compact, isFunction, noop } from "es-toolkit";
 
 import { SAMPLE_ID, SAMPLE_RECORD_BY_COLLECTION } from "./sampleRecords";
 
@@ -33,7 +33,8 @@ export const fakeFirestore = {
   orderBy: noop,
   limit: noop,
   sum: noop,
-  onSnapshot(reference: Reference, _options: unknown, onNext: (snapshot: object) => void) {
+  onSnapshot(reference: Reference, ...optionsAndCallbacks: unknown[]) {
+    const onNext = optionsAndCallbacks.find(isFunction)!;
     const timeout = setTimeout(() => onNext(readSnapshot(reference)));
     return () => clearTimeout(timeout);
   },

@@ -2,6 +2,7 @@ import path from "node:path";
 
 import { registerServices } from "@bielora/frontend/src/services/services";
 import { type Session, setSession } from "@bielora/frontend/src/store/session";
+import { TZDate } from "@date-fns/tz";
 import {
   act,
   fireEvent,
@@ -14,8 +15,11 @@ import type { ReactTestRendererJSON } from "react-test-renderer";
 
 import { SAMPLE_COMPANY, SAMPLE_ID, SAMPLE_MEMBER } from "./sampleRecords";
 
-// The library requires Intl polyfills on Hermes, so no screen may call it.
-jest.mock("@date-fns/tz", () => ({}));
+// A spy: `TZDate` requires Intl polyfills on Hermes, so no screen may construct one.
+jest.mock("@date-fns/tz", () => {
+  const library = jest.requireActual("@date-fns/tz");
+  return { TZDate: jest.fn((...args) => new library.TZDate(...args)) };
+});
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -71,10 +75,12 @@ function expectRenderedRoute(pathname: string): void {
   expect(screen.getAllByRole("heading")).not.toHaveLength(0);
   expect([screen.toJSON()].flat().flatMap(findUnwrappedStrings)).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
+  expect(TZDate).not.toHaveBeenCalled();
 }
 
 beforeEach(() => {
   consoleError.mockClear();
+  jest.mocked(TZDate).mockClear();
   registerServices({ auth: {}, functionsUrl: "https://functions.example" });
 });
 
