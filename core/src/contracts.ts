@@ -7,8 +7,6 @@ import { customersContract } from "./customers/contract";
 import { invoicesContract } from "./invoices/contract";
 import { offlineContract } from "./offline/contract";
 import { ordersContract } from "./orders/contract";
-import { photosContract } from "./photos/contract";
-import { reportsContract } from "./reports/contract";
 import { stockContract } from "./stock/contract";
 import { storefrontContract } from "./storefront/contract";
 import { transferContract } from "./transfer/contract";
@@ -22,7 +20,6 @@ export const CONTRACTS = {
   vehicles: vehiclesContract,
   waste: wasteContract,
   stock: stockContract,
-  photos: photosContract,
   offline: offlineContract,
   catalogue: catalogueContract,
   customers: customersContract,
@@ -31,7 +28,6 @@ export const CONTRACTS = {
   channels: channelsContract,
   storefront: storefrontContract,
   transfer: transferContract,
-  reports: reportsContract,
 };
 
 export type Contracts = typeof CONTRACTS;

@@ -14,8 +14,6 @@ import { customersHandlers } from "../domains/customers/handlers";
 import { invoicesHandlers } from "../domains/invoices/handlers";
 import { offlineHandlers } from "../domains/offline/handlers";
 import { ordersHandlers } from "../domains/orders/handlers";
-import { photosHandlers } from "../domains/photos/handlers";
-import { reportsHandlers } from "../domains/reports/handlers";
 import { stockHandlers } from "../domains/stock/handlers";
 import { storefrontHandlers } from "../domains/storefront/handlers";
 import { transferHandlers } from "../domains/transfer/handlers";
@@ -28,7 +26,6 @@ const HANDLERS: { [Name in CallableName]: Handlers<Contracts[Name]> } = {
   vehicles: vehiclesHandlers,
   waste: wasteHandlers,
   stock: stockHandlers,
-  photos: photosHandlers,
   offline: offlineHandlers,
   catalogue: catalogueHandlers,
   customers: customersHandlers,
@@ -37,7 +34,6 @@ const HANDLERS: { [Name in CallableName]: Handlers<Contracts[Name]> } = {
   channels: channelsHandlers,
   storefront: storefrontHandlers,
   transfer: transferHandlers,
-  reports: reportsHandlers,
 };
 
 type Handler = (context: RequestContext, input: unknown) => Promise<unknown>;

@@ -5,14 +5,12 @@ import { CHANNEL_TASKS } from "./channelFunctions";
 import { INVOICE_TASKS } from "./invoiceFunctions";
 import { PHOTO_TASKS } from "./photoFunctions";
 import type { ScheduledTask } from "./scheduledTask";
-import { STOREFRONT_TASKS } from "./storefrontFunctions";
 import { WASTE_TASKS } from "./wasteFunctions";
 
 export const SCHEDULED_TASKS: ScheduledTask[] = [
   ...CHANNEL_TASKS,
   ...INVOICE_TASKS,
   ...PHOTO_TASKS,
-  ...STOREFRONT_TASKS,
   ...WASTE_TASKS,
 ];
 

@@ -1,10 +1,7 @@
 import { onRequest } from "firebase-functions/https";
 
 import type { DependenciesProvider } from "../dependencies";
-import type { ScheduledTask } from "./scheduledTask";
 import { createStoreApp } from "./storefront/storeApp";
-
-export const STOREFRONT_TASKS: ScheduledTask[] = [];
 
 export function createStorefrontFunctions(
   getDependencies: DependenciesProvider,

@@ -7,7 +7,6 @@ import { INVOICES_ERROR_CODES } from "../invoices/errorCodes";
 import { OFFLINE_ERROR_CODES } from "../offline/errorCodes";
 import { ORDERS_ERROR_CODES } from "../orders/errorCodes";
 import { PHOTOS_ERROR_CODES } from "../photos/errorCodes";
-import { REPORTS_ERROR_CODES } from "../reports/errorCodes";
 import { STOCK_ERROR_CODES } from "../stock/errorCodes";
 import { STOREFRONT_ERROR_CODES } from "../storefront/errorCodes";
 import { TRANSFER_ERROR_CODES } from "../transfer/errorCodes";
@@ -53,7 +52,6 @@ export const ERROR_CODES = [
   ...CHANNELS_ERROR_CODES,
   ...STOREFRONT_ERROR_CODES,
   ...TRANSFER_ERROR_CODES,
-  ...REPORTS_ERROR_CODES,
 ] as const;
 
 /** Each code has a translation under `errors` in its area's locale files. */

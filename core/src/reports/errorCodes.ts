@@ -1,1 +1,0 @@
-export const REPORTS_ERROR_CODES = [] as const;
