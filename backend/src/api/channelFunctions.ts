@@ -5,6 +5,7 @@ import { onRequest } from "firebase-functions/https";
 import { z } from "zod";
 
 import { createApiApp } from "./channels/apiApp";
+import { createDonorTrigger } from "./channels/donorTrigger";
 import { createWebhookApp } from "./channels/webhookApp";
 import type { ScheduledTask } from "./scheduledTask";
 import { createSystemContext } from "../auth/systemContext";
@@ -51,6 +52,7 @@ export function createChannelFunctions(
       const callback = callbackQuerySchema.parse(request.query);
       response.redirect(await getAuthorizationReturnUrl(getDependencies(), callback));
     }),
+    syncDonor: createDonorTrigger(getDependencies),
     syncPart: onDocumentWritten(PART_TRIGGER_OPTIONS, async ({ params, data }) => {
       // Removing a part writes a tombstone, so a deleted document has no listing to withdraw.
       const after = toPart(data?.after);
