@@ -1,4 +1,4 @@
-import { cloneDeepWith } from "es-toolkit";
+import { isPlainObject } from "es-toolkit";
 
 /** A document under `companies/{companyId}`. `id` is the document id and is not stored as a field. */
 export interface CompanyRecord {
@@ -34,6 +34,16 @@ function isTimestamp(value: unknown): value is { toDate(): Date } {
   return typeof (value as { toDate?: unknown } | null)?.toDate === "function";
 }
 
+/** Replaces each Timestamp in `container`, at any depth, with a Date. */
+function convertTimestamps(container: object): void {
+  const values = container as Record<string, unknown>;
+  for (const key of Object.keys(values)) {
+    const value = values[key];
+    if (isTimestamp(value)) values[key] = value.toDate();
+    else if (Array.isArray(value) || isPlainObject(value)) convertTimestamps(value);
+  }
+}
+
 /** Converter for the client and admin SDKs: maps the document id to `id` and Timestamps to Dates. */
 export function createRecordConverter<T extends { id: string }>(): RecordConverter<T> {
   return {
@@ -42,10 +52,10 @@ export function createRecordConverter<T extends { id: string }>(): RecordConvert
       return fields;
     },
     fromFirestore(snapshot) {
-      const fields = cloneDeepWith(snapshot.data(), (value) =>
-        isTimestamp(value) ? value.toDate() : undefined,
-      );
-      return { ...fields, id: snapshot.id } as T;
+      // Both SDKs decode a new object on each `data` call, so it is changed in place.
+      const fields = snapshot.data();
+      convertTimestamps(fields);
+      return Object.assign(fields, { id: snapshot.id }) as T;
     },
   };
 }

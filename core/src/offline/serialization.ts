@@ -34,10 +34,18 @@ export interface RecordTable {
 
 type Fields = Record<string, unknown>;
 
+function listFields(records: readonly object[]): string[] {
+  const fields = new Set<string>();
+  for (const record of records) {
+    for (const field in record) fields.add(field);
+  }
+  return [...fields];
+}
+
 /** A field that only some records have is null in the others. */
 export function encodeRecords(records: readonly object[]): RecordTable {
   const sources = records as readonly Fields[];
-  const fields = [...new Set(sources.flatMap((record) => Object.keys(record)))];
+  const fields = listFields(records);
   const isDateColumn = fields.map((field) => sources.some((record) => containsDate(record[field])));
   return {
     fields,

@@ -42,6 +42,6 @@ export function usePartSearch(query: string, filters: PartFilters = {}): PartSea
 
 /** The values to offer in the stock filters. A `make` limits the models to that make's. */
 export function usePartFacets(make?: string | null): PartFacets {
-  const partSearch = useOfflineStore((state) => state.partSearch);
-  return useMemo(() => partSearch.getFacets(make), [partSearch, make]);
+  // The facets keep their identity until they change, so other changes cause no render.
+  return useOfflineStore((state) => state.partSearch.getFacets(make));
 }

@@ -1,6 +1,5 @@
 import { UNPAID_INVOICES_QUERY } from "@bielora/core/invoices/invoice";
 import { getOrdersQuery } from "@bielora/core/orders/orderFilters";
-import { getAvailableQuantity, PARTS } from "@bielora/core/stock/part";
 import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -10,6 +9,7 @@ import { Columns } from "../../../components/layout/Columns";
 import type { IconName } from "../../../components/ui/icons";
 import { StatTile } from "../../../components/ui/StatTile";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { usePartSearch } from "../../../hooks/usePartSearch";
 import { useReplicaRecords } from "../../../hooks/useReplica";
 import { usePermission } from "../../../hooks/useSession";
 import type { RemoteData } from "../../../hooks/useSubscription";
@@ -50,17 +50,11 @@ function CountTile({ name, count, isComplete = true }: CountTileProps): ReactNod
   );
 }
 
+/** Counts in the search index, because this tab stays mounted and renders on every part change. */
 function PartsTile(): ReactNode {
-  const { data, error, isComplete } = useReplicaRecords(PARTS);
-  const availableParts = data?.filter(
-    (part) => part.status === "active" && getAvailableQuantity(part) > 0,
-  );
+  const { data, error, isComplete, totalCount } = usePartSearch("", { isAvailable: true });
   return (
-    <CountTile
-      name="parts"
-      count={{ data: availableParts?.length, error }}
-      isComplete={isComplete}
-    />
+    <CountTile name="parts" count={{ data: data && totalCount, error }} isComplete={isComplete} />
   );
 }
 
