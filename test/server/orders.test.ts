@@ -165,9 +165,10 @@ describe("cancel", () => {
   });
 
   test("is rejected until the order's invoice is credited in full", async () => {
-    const { order } = await insertWheelOrder({ state: "confirmed" });
+    const lines = [buildOrderLine(null, { qty: 2 })];
+    const order = await insertOrder(yard, { state: "confirmed", lines });
     const { invoiceId } = await yard.sales.call("invoices", "issueInvoice", { orderId: order.id });
-    const creditOneWheel = () =>
+    const creditOneUnit = () =>
       yard.sales.call("invoices", "issueCreditNote", {
         invoiceId,
         creditNoteId: randomUUID(),
@@ -176,9 +177,9 @@ describe("cancel", () => {
         shouldRestock: false,
       });
 
-    await creditOneWheel();
+    await creditOneUnit();
     await expect(cancelOrder(order)).rejects.toMatchObject({ code: "order-has-invoice" });
-    await creditOneWheel();
+    await creditOneUnit();
     await cancelOrder(order);
 
     expect(await readOrder(order)).toMatchObject({ state: "cancelled" });

@@ -17,7 +17,6 @@ async function writeCounterSale(
   { orderId, fields, paymentMethod }: CounterSale,
 ): Promise<Invoice> {
   const source = await readInvoiceSource(context, transaction, fields);
-  if (source.customer?.status === "deleted") throw new DomainError("customer-deleted");
   const draft = buildDraftOrder(fields, {
     id: orderId,
     companyId: context.companyId,
