@@ -4,10 +4,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { parseEnv } from "node:util";
 
+import { listSchedulerJobs } from "@bielora/backend/api/scheduledTask";
 import { SCHEDULED_TASKS } from "@bielora/backend/api/schedules";
 import { FUNCTIONS_REGION } from "@bielora/core/common/region";
 import { CONTRACTS } from "@bielora/core/contracts";
-import { pickBy } from "es-toolkit";
+import { pickBy, range } from "es-toolkit";
 import { execa } from "execa";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
@@ -155,9 +156,21 @@ describe("function discovery", () => {
     );
   });
 
-  test("finds one schedule per scheduled task", () => {
+  test("finds the jobs of every scheduled task", () => {
     expect(listFunctionNames((endpoint) => endpoint.scheduleTrigger)).toEqual(
-      SCHEDULED_TASKS.map(({ name }) => name).toSorted(),
+      SCHEDULED_TASKS.flatMap(listSchedulerJobs)
+        .map(({ name }) => name)
+        .toSorted(),
+    );
+  });
+
+  test("starts the channel sweep of each minute in the next of five jobs", () => {
+    const listJobsAt = (minute: number) =>
+      listFunctionNames(({ scheduleTrigger }) =>
+        scheduleTrigger?.schedule.split(" ")[0].split(",").includes(String(minute)),
+      );
+    expect(range(60).map(listJobsAt)).toEqual(
+      range(60).map((minute) => [`sweepChannels${minute % 5}`]),
     );
   });
 

@@ -16,7 +16,8 @@ import { sweepChannels } from "../domains/channels/sync/sweepChannels";
 import { syncPartChange } from "../domains/channels/sync/syncPartChange";
 
 export const CHANNEL_TASKS: ScheduledTask[] = [
-  { name: "sweepChannels", intervalMinutes: 1, run: sweepChannels },
+  // With one job, a slow provider would delay the next sweep of every channel.
+  { name: "sweepChannels", intervalMinutes: 1, jobCount: 5, run: sweepChannels },
 ];
 
 const PART_TRIGGER_OPTIONS = {

@@ -4,7 +4,7 @@ import type { DependenciesProvider } from "../dependencies";
 import { CHANNEL_TASKS } from "./channelFunctions";
 import { INVOICE_TASKS } from "./invoiceFunctions";
 import { PHOTO_TASKS } from "./photoFunctions";
-import type { ScheduledTask } from "./scheduledTask";
+import { listSchedulerJobs, type ScheduledTask } from "./scheduledTask";
 import { WASTE_TASKS } from "./wasteFunctions";
 
 export const SCHEDULED_TASKS: ScheduledTask[] = [
@@ -18,11 +18,11 @@ export function createSchedules(
   getDependencies: DependenciesProvider,
 ): Record<string, ScheduleFunction> {
   return Object.fromEntries(
-    SCHEDULED_TASKS.map((task) => [
-      task.name,
-      onSchedule({ schedule: `every ${task.intervalMinutes} minutes`, timeoutSeconds: 540 }, () =>
-        task.run(getDependencies()),
-      ),
-    ]),
+    SCHEDULED_TASKS.flatMap((task) =>
+      listSchedulerJobs(task).map(({ name, schedule }) => [
+        name,
+        onSchedule({ schedule, timeoutSeconds: 540 }, () => task.run(getDependencies())),
+      ]),
+    ),
   );
 }

@@ -12,10 +12,7 @@ import { createSystemContext } from "../../../auth/systemContext";
 import { getCompanyReference, readRequired } from "../../../db/references";
 import type { Dependencies } from "../../../dependencies";
 
-/**
- * No job or order page starts after this time. Scheduled runs do not overlap, so the rest of the
- * minute is left for a hanging provider request to time out.
- */
+/** No job or order page starts after this time, so a run normally ends before the next one starts. */
 const WORK_TIMEOUT_MS = 35_000;
 
 async function sweepChannel(dependencies: Dependencies, channel: Channel): Promise<void> {
