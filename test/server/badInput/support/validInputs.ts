@@ -66,6 +66,7 @@ function buildVehicleInputs(yard: SeededCompany) {
       authorityAddress: "1 Civic Square",
     }),
     recordStateCertificate: withNewVehicle({ number: "C-1", issueDate: date }),
+    eraseHolder: { vehicleId: randomUUID() },
     updateRegister: {},
     recordLoad: () => ({ loadId: randomUUID(), fields: { ...load, clearsBalance: true } }),
     correctEntry: { entryNumber: 2, fields: { ...load, reason: "Weighed again" } },
