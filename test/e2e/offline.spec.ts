@@ -38,7 +38,7 @@ async function dismantlePartWithPhoto(page: Page, title: string, drawing: string
   await getButton(page, "Dismantle part").click();
   await getField(page, "Title").fill(title);
   await chooseFromGallery(page, getSamplePhotoPath(drawing));
-  await expect(getButton(page, "Edit photo 1")).toBeVisible();
+  await expect(getButton(page, "Edit photo 1, Cover")).toBeVisible();
   await getButton(page, "Save").click();
   await expect(getText(page, title)).toBeVisible();
 }

@@ -45,7 +45,7 @@ test("a new photo is resized, stripped of EXIF data and served by URL", async ({
     await expect(getText(page, /could not be read as a photo/)).toBeVisible();
   });
   await chooseFromGallery(page, await createCameraPhoto(page));
-  await expect(getButton(page, "Edit photo 1")).toBeVisible();
+  await expect(getButton(page, "Edit photo 1, Cover")).toBeVisible();
   await getButton(page, "Save").click();
   await expect.poll(() => readParts(yard)).toHaveLength(1);
 
@@ -83,7 +83,7 @@ test("saved photos are removed, reordered, cropped and viewed large", async ({ p
   await signIn(page, yard.operator, `/stock/${part.id}`);
   await getButton(page, "Edit").click();
 
-  await getButton(page, "Edit photo 1").click();
+  await getButton(page, "Edit photo 1, Cover").click();
   await getButton(page, "Remove").click();
   await getButton(page, "Edit photo 2").click();
   await getButton(page, "Use as cover").click();

@@ -49,6 +49,12 @@ export function PhotosField<Values extends FieldValues>({
     trackFieldTask(control, photoList.addPhotos(await pickImages())),
   );
   const remainingCount = maxCount - photoIds.length;
+  const coverId = maxCount > 1 ? photoIds[0] : undefined;
+
+  function getTileLabel(photoId: string, index: number): string {
+    const action = t("photos.edit", { number: index + 1 });
+    return photoId === coverId ? `${action}, ${t("photos.cover")}` : action;
+  }
 
   return (
     <FieldFrame label={label ?? t("photos.title")} hint={hint} error={fieldState.error}>
@@ -59,8 +65,8 @@ export function PhotosField<Values extends FieldValues>({
               key={photoId}
               photoId={photoId}
               size={TILE_SIZE}
-              label={t("photos.edit", { number: index + 1 })}
-              badge={index === 0 && maxCount > 1 && <Badge tone="info" label={t("photos.cover")} />}
+              label={getTileLabel(photoId, index)}
+              badge={photoId === coverId && <Badge tone="info" label={t("photos.cover")} />}
               onPress={() => setEditedIndex(index)}
             />
           ))}
