@@ -1,6 +1,6 @@
 import { parseArgs } from "node:util";
 
-import { withTimeout } from "es-toolkit";
+import { timeout } from "es-toolkit";
 import { setLogLevel } from "firebase/firestore";
 import { z } from "zod";
 
@@ -65,10 +65,14 @@ function printAudit(violations: Violation[]): void {
   }
 }
 
+/** Lets Ctrl-C end the run like a failure, which shuts the emulators down. */
+async function rejectOnInterrupt(): Promise<never> {
+  await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  throw new Error("Interrupted");
+}
+
 runMain(async () => {
   const options = parseCommandLine();
-  // `startEmulators` stops the emulators on the `exit` event, which a signal alone does not emit.
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit(1));
   setLogLevel("silent");
   const emulators = await startEmulators({
     basePort: BASE_PORT,
@@ -81,7 +85,11 @@ runMain(async () => {
   const counters = new Counters();
   const timeoutMs = BASE_TIMEOUT_MS + options.operations * TIMEOUT_PER_OPERATION_MS;
   try {
-    const violations = await withTimeout(() => runSoak(options, counters), timeoutMs);
+    const violations = await Promise.race([
+      runSoak(options, counters),
+      timeout(timeoutMs),
+      rejectOnInterrupt(),
+    ]);
     console.log(`\n${counters.formatSummary()}\n`);
     printAudit(violations);
     process.exitCode = violations.length === 0 ? 0 : 1;

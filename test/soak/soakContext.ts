@@ -1,4 +1,5 @@
 import { hasPermission, type Permission, type Role } from "@bielora/core/access/permissions";
+import { DomainError } from "@bielora/core/common/errors";
 import { type Part, PARTS } from "@bielora/core/stock/part";
 import { range, sortBy } from "es-toolkit";
 
@@ -101,5 +102,7 @@ export function pickDevice(context: SoakContext, random: Random, permission: Per
 /** Picks a part as `device` shows it, which may be outdated. */
 export function pickPart(device: Device, random: Random): Part {
   const parts = sortBy(device.database.view.getRecords(PARTS), ["sku"]);
+  // The replica is empty for a moment after a restart.
+  if (parts.length === 0) throw new DomainError("not-found");
   return random.pickItem(random.nextInt(1, 3) === 1 ? parts.slice(0, CONTENDED_PART_COUNT) : parts);
 }

@@ -26,7 +26,7 @@ const connectionSchema = z.object({
 });
 
 const connectionValuesSchema = connectionSchema.extend({
-  values: z.record(z.string().max(100), z.string().max(MAX_SETTING_LENGTH)),
+  values: z.record(z.string().max(100), createTextSchema(MAX_SETTING_LENGTH)),
 });
 
 /** A channel id and a part id together can exceed the length that `documentIdSchema` allows. */

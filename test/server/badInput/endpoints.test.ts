@@ -2,14 +2,17 @@ import { API_ROUTES } from "@bielora/backend/api/channels/apiRoutes";
 import { STORE_ROUTES } from "@bielora/backend/api/storefront/storeRoutes";
 import { CONTRACTS } from "@bielora/core/contracts";
 import { uniq } from "es-toolkit";
+import pLimit from "p-limit";
 import { describe, expect, test } from "vitest";
 
 import { startFunctionsServer } from "./support/functionsServer";
 import {
   INVALID_VALUES,
+  listAcceptedMutations,
   listInvalidValues,
   listMutations,
   listUnusualValues,
+  sampleInvalidValue,
   UNUSUAL_TEXTS,
 } from "./support/mutations";
 import { spyOnWrites } from "./support/writeSpy";
@@ -104,26 +107,24 @@ async function sendRequest({ method, path, body, contentType = "application/json
   return { status: response.status, headers: response.headers, text: await response.text() };
 }
 
-/** Sends `requests`, and describes each one whose status is outside `minStatus` to 499. */
-async function findUnexpectedResponses(requests: TestRequest[], minStatus: number) {
-  const descriptions = [];
-  for (const request of requests) {
-    const { status } = await sendRequest(request);
-    if (status < minStatus || status >= 500) {
-      descriptions.push(`${status} ${request.description ?? request.path.slice(0, 120)}`);
-    }
-  }
-  return descriptions;
+function collectStatuses(requests: TestRequest[], concurrency: number) {
+  return pLimit(concurrency).map(requests, async (request) => ({
+    request: request.description ?? request.path.slice(0, 120),
+    status: (await sendRequest(request)).status,
+  }));
 }
 
 async function expectRefusals(requests: TestRequest[]): Promise<void> {
   const { getWriteCount } = spyOnWrites();
-  expect(await findUnexpectedResponses(requests, 400)).toEqual([]);
+  const results = await collectStatuses(requests, 10);
+  expect(results.filter(({ status }) => status < 400 || status >= 500)).toEqual([]);
   expect(getWriteCount()).toBe(0);
 }
 
+/** Sends one request at a time, because an accepted one may write. */
 async function expectNoServerError(requests: TestRequest[]): Promise<void> {
-  expect(await findUnexpectedResponses(requests, 200)).toEqual([]);
+  const results = await collectStatuses(requests, 1);
+  expect(results.filter(({ status }) => status >= 500)).toEqual([]);
 }
 
 function buildMalformedRequests(path: string, contentType?: string): TestRequest[] {
@@ -170,8 +171,12 @@ describe.each(API_ROUTES.filter((route) => route.inputSource === "body"))("POST 
     await expectRefusals(buildMalformedRequests(path, type));
   });
 
+  test("validates every field against every invalid value", () => {
+    expect(listAcceptedMutations(route.input, validBody, listInvalidValues)).toEqual([]);
+  });
+
   test("refuses an invalid value in any field", async () => {
-    await expectRefusals(buildMutatedRequests(path, validBody, listInvalidValues));
+    await expectRefusals(buildMutatedRequests(path, validBody, sampleInvalidValue));
   });
 
   test("handles an unusual value in any field", async () => {
@@ -196,6 +201,12 @@ test("the OAuth callback redirects bad parameters to the app, which reports the 
     const { headers } = await sendRequest(request);
     expect(headers.get("Location")?.split("?")[0]).toBe(`${yard.appUrl}/channels/authorize`);
   }
+});
+
+test("the OAuth callback drops a code that is too long for a response header", async () => {
+  const path = `/oauthCallback?state=a&code=${"!".repeat(12_000)}`;
+  const { headers } = await sendRequest({ method: "GET", path });
+  expect(headers.get("Location")).toBe(`${yard.appUrl}/channels/authorize?state=a&code=`);
 });
 
 test("a channel's webhook refuses a malformed body", async () => {

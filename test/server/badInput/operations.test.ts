@@ -1,7 +1,13 @@
 import { DomainError } from "@bielora/core/common/errors";
 import { describe, expect, test } from "vitest";
 
-import { listInvalidValues, listMutations, listUnusualValues } from "./support/mutations";
+import {
+  listAcceptedMutations,
+  listInvalidValues,
+  listMutations,
+  listUnusualValues,
+  sampleInvalidValue,
+} from "./support/mutations";
 import { createValidInputs } from "./support/validInputs";
 import { spyOnWrites } from "./support/writeSpy";
 import { createTestCompany } from "../../support/backend";
@@ -40,11 +46,15 @@ describe.each(CASES)("$callableName $operationName", (operation) => {
     expect(schema.safeParse(await createInput()).error).toBeUndefined();
   });
 
+  test("validates every field against every invalid value", async () => {
+    expect(listAcceptedMutations(schema, await createInput(), listInvalidValues)).toEqual([]);
+  });
+
   test("refuses an invalid value in any field without writing", async () => {
     const input = await createInput();
     const { getWriteCount } = spyOnWrites();
     const results = await Promise.all(
-      listMutations(input, listInvalidValues).map(async ({ description, applyTo }) => ({
+      listMutations(input, sampleInvalidValue).map(async ({ description, applyTo }) => ({
         description,
         outcome: await getOutcome(applyTo(input)),
       })),
@@ -55,9 +65,7 @@ describe.each(CASES)("$callableName $operationName", (operation) => {
 
   test("handles each unusual value that passes validation", async () => {
     const input = await createInput();
-    const mutations = listMutations(input, listUnusualValues).filter(
-      ({ applyTo }) => schema.safeParse(JSON.parse(applyTo(input))).success,
-    );
+    const mutations = listAcceptedMutations(schema, input, listUnusualValues);
     const results = [];
     for (const { description, applyTo } of mutations) {
       results.push({ description, outcome: await getOutcome(applyTo(await createInput())) });

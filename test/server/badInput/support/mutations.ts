@@ -1,5 +1,6 @@
 import { cloneDeep } from "es-toolkit";
 import { get, set } from "es-toolkit/compat";
+import type { z } from "zod";
 
 /** JSON texts by description, since `JSON.stringify` overflows the stack on the deepest ones. */
 type Replacements = Record<string, string>;
@@ -25,7 +26,7 @@ const VALUES_BY_TYPE: Replacements = {
 };
 
 /** Valid in a free-text field, and a hazard as a key, a path segment or printed text. */
-export const UNUSUAL_TEXTS = ["constructor", "__proto__", "../a/b", "\u202eİß\u0301\uffff🚗"];
+export const UNUSUAL_TEXTS = ["constructor", "__proto__", "../\u202eİß\u0301\uffff🚗"];
 
 const EXTREME_DATES = ["0000-01-01", "9999-12-31"];
 const EXTREME_NUMBERS = [0, -1, Number.MAX_SAFE_INTEGER];
@@ -33,6 +34,12 @@ const EXTREME_NUMBERS = [0, -1, Number.MAX_SAFE_INTEGER];
 export function listInvalidValues(validValue: unknown): Replacements {
   const wrongTypes = Object.entries(VALUES_BY_TYPE).filter(([type]) => type !== typeof validValue);
   return { ...INVALID_VALUES, ...Object.fromEntries(wrongTypes) };
+}
+
+/** Returns one of `listInvalidValues`, a different one for consecutive fields. */
+export function sampleInvalidValue(validValue: unknown, fieldIndex: number): Replacements {
+  const entries = Object.entries(listInvalidValues(validValue));
+  return Object.fromEntries([entries[fieldIndex % entries.length]]);
 }
 
 /** Returns values of the right type, which a field may accept or refuse. */
@@ -66,13 +73,24 @@ function replaceValue(input: unknown, path: string[], replacementJson: string): 
 /** Returns one mutation for each replacement of each value in `validInput`, and of the whole. */
 export function listMutations(
   validInput: unknown,
-  listReplacements: (validValue: unknown) => Replacements,
+  listReplacements: (validValue: unknown, fieldIndex: number) => Replacements,
 ): Mutation[] {
-  return listPaths(validInput).flatMap((path) => {
+  return listPaths(validInput).flatMap((path, fieldIndex) => {
     const validValue = path.length === 0 ? validInput : get(validInput, path);
-    return Object.entries(listReplacements(validValue)).map(([name, json]) => ({
+    return Object.entries(listReplacements(validValue, fieldIndex)).map(([name, json]) => ({
       description: `${path.join(".") || "input"} = ${name}`,
       applyTo: (input) => replaceValue(input, path, json),
     }));
   });
+}
+
+/** Returns those of `listMutations` that pass `schema`. */
+export function listAcceptedMutations(
+  schema: z.ZodType,
+  validInput: unknown,
+  listReplacements: (validValue: unknown) => Replacements,
+): Mutation[] {
+  return listMutations(validInput, listReplacements).filter(
+    ({ applyTo }) => schema.safeParse(JSON.parse(applyTo(validInput))).success,
+  );
 }
