@@ -8,7 +8,7 @@ import type { SyncServer } from "@bielora/core/offline/ports";
 import type { DeviceScope } from "@bielora/core/offline/queuedCommand";
 import { runCommandTransaction } from "@bielora/frontend/src/services/offline/commandTransaction";
 import { settleCommand } from "@bielora/frontend/src/services/offline/settleCommand";
-import { initializeApp } from "firebase/app";
+import { deleteApp, initializeApp } from "firebase/app";
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type User } from "firebase/auth";
 import {
   collection,
@@ -33,6 +33,7 @@ import { BASE_PORT, ENDPOINTS } from "../support/stack";
 
 /** A signed-in instance of the client SDK, which is subject to the security rules. */
 export interface ClientSession {
+  account: Account;
   scope: DeviceScope;
   user: User;
   firestore: Firestore;
@@ -61,6 +62,7 @@ export async function signIn(account: Account, network: LossyNetwork): Promise<C
   }
 
   return {
+    account,
     scope,
     user,
     firestore,
@@ -72,12 +74,27 @@ export async function signIn(account: Account, network: LossyNetwork): Promise<C
   };
 }
 
+/**
+ * Gives a listener its own Listen stream. On a busy stream with several targets, the emulator has
+ * sent an empty message, on which the client SDK fails an internal assertion.
+ */
+function connectListener({ token }: Account): Firestore {
+  const { userId, authTime, companyId, role } = token;
+  const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts(BASE_PORT).firestore, {
+    mockUserToken: { sub: userId, auth_time: authTime, companyId, role },
+  });
+  return firestore;
+}
+
 /** The app's `SyncServer` has one global session, so ten clients in one process need this one. */
 export function createSyncServer(session: ClientSession, network: LossyNetwork): SyncServer {
   return {
     watchChanges(listener) {
+      const firestore = connectListener(session.account);
+      const path = getCollectionPath(session.scope.companyId, { name: listener.collectionName });
       const changes = query(
-        session.getCollection({ name: listener.collectionName }),
+        collection(firestore, path).withConverter(createRecordConverter()),
         where("updatedAt", ">", new Date(listener.sinceMs)),
         orderBy("updatedAt", "desc"),
         limit(listener.limit),
@@ -89,7 +106,11 @@ export function createSyncServer(session: ClientSession, network: LossyNetwork):
         listener.onSnapshot({ changedRecords, size: snapshot.size, isCurrent });
       };
       const options = { includeMetadataChanges: true };
-      return onSnapshot(changes, options, forwardSnapshot, listener.onError);
+      const unsubscribe = onSnapshot(changes, options, forwardSnapshot, listener.onError);
+      return () => {
+        unsubscribe();
+        void deleteApp(firestore.app);
+      };
     },
     listChanges: (request) => session.call("offline", "listChanges", request),
     fetchRecord: async (name, id) =>

@@ -65,10 +65,13 @@ function printAudit(violations: Violation[]): void {
   }
 }
 
-/** Lets Ctrl-C end the run like a failure, which shuts the emulators down. */
-async function rejectOnInterrupt(): Promise<never> {
-  await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
-  throw new Error("Interrupted");
+/** Turns Ctrl-C or an uncaught error into a failed run, so that the emulators are shut down. */
+function rejectOnAbort(): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    for (const eventName of ["SIGINT", "SIGTERM", "uncaughtException"]) {
+      process.on(eventName, (cause) => reject(new Error(`Aborted by ${cause.stack ?? cause}`)));
+    }
+  });
 }
 
 runMain(async () => {
@@ -88,7 +91,7 @@ runMain(async () => {
     const violations = await Promise.race([
       runSoak(options, counters),
       timeout(timeoutMs),
-      rejectOnInterrupt(),
+      rejectOnAbort(),
     ]);
     console.log(`\n${counters.formatSummary()}\n`);
     printAudit(violations);

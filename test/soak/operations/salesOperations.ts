@@ -1,19 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { getCollection } from "@bielora/backend/db/references";
 import { DomainError } from "@bielora/core/common/errors";
 import { INVOICES } from "@bielora/core/invoices/invoice";
 import { buildDraftOrder, type OrderFields, ORDERS } from "@bielora/core/orders/order";
 import { range } from "es-toolkit";
-import {
-  doc,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  runTransaction,
-  serverTimestamp,
-  where,
-} from "firebase/firestore";
+import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 
 import { buildOrderLine } from "../../../dev/seed/records/orders";
 import type { Random } from "../../support/random";
@@ -29,20 +21,21 @@ function pickOnlineDevice(context: SoakContext, random: Random): Device {
   return pickDevice({ ...context, devices }, random, "orders.manage");
 }
 
-/** Picks one of the newest records in `state`. Throws `not-found` if there is none. */
+/**
+ * Picks one of the newest records in `state`, or throws `not-found`. It uses the Admin SDK, because
+ * a client query opens a Listen target; see `connectListener`.
+ */
 async function pickRecord(
-  session: ClientSession,
+  { yard }: SoakContext,
   random: Random,
   collection: { name: string },
   state: string,
 ) {
-  const candidates = query(
-    session.getCollection(collection),
-    where("state", "==", state),
-    orderBy("createdAt", "desc"),
-    limit(CANDIDATE_COUNT),
-  );
-  const { docs } = await getDocsFromServer(candidates);
+  const { docs } = await getCollection(yard, collection)
+    .where("state", "==", state)
+    .orderBy("createdAt", "desc")
+    .limit(CANDIDATE_COUNT)
+    .get();
   if (docs.length === 0) throw new DomainError("not-found");
   return random.pickItem(docs).data();
 }
@@ -82,28 +75,28 @@ export async function confirmOrder(context: SoakContext, random: Random): Promis
 
 export async function shipOrder(context: SoakContext, random: Random): Promise<void> {
   const { session } = pickOnlineDevice(context, random);
-  const { id } = await pickRecord(session, random, ORDERS, "confirmed");
+  const { id } = await pickRecord(context, random, ORDERS, "confirmed");
   await session.call("orders", "shipOrder", { orderId: id, carrier: "", trackingNumber: "" });
   context.acknowledgements.push({ collection: ORDERS, id, fields: { state: "shipped" } });
 }
 
 export async function cancelOrder(context: SoakContext, random: Random): Promise<void> {
   const { session } = pickOnlineDevice(context, random);
-  const { id } = await pickRecord(session, random, ORDERS, "confirmed");
+  const { id } = await pickRecord(context, random, ORDERS, "confirmed");
   await session.call("orders", "cancelOrder", { orderId: id });
   context.acknowledgements.push({ collection: ORDERS, id, fields: { state: "cancelled" } });
 }
 
 export async function issueInvoice(context: SoakContext, random: Random): Promise<void> {
   const { session } = pickOnlineDevice(context, random);
-  const { id: orderId } = await pickRecord(session, random, ORDERS, "shipped");
+  const { id: orderId } = await pickRecord(context, random, ORDERS, "shipped");
   const { invoiceId, number } = await session.call("invoices", "issueInvoice", { orderId });
   acknowledgeInvoice(context, invoiceId, number);
 }
 
 export async function issueCreditNote(context: SoakContext, random: Random): Promise<void> {
   const { session } = pickOnlineDevice(context, random);
-  const invoice = await pickRecord(session, random, INVOICES, "paid");
+  const invoice = await pickRecord(context, random, INVOICES, "paid");
   const { invoiceId, number } = await session.call("invoices", "issueCreditNote", {
     invoiceId: invoice.id,
     creditNoteId: randomUUID(),
