@@ -8,7 +8,7 @@ import type { SyncServer } from "@bielora/core/offline/ports";
 import type { DeviceScope } from "@bielora/core/offline/queuedCommand";
 import { runCommandTransaction } from "@bielora/frontend/src/services/offline/commandTransaction";
 import { settleCommand } from "@bielora/frontend/src/services/offline/settleCommand";
-import { deleteApp, initializeApp } from "firebase/app";
+import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type User } from "firebase/auth";
 import {
   collection,
@@ -18,14 +18,10 @@ import {
   type Firestore,
   getDocFromServer,
   getFirestore,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-  where,
 } from "firebase/firestore";
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
 
+import { watchChanges } from "./listener";
 import type { LossyNetwork } from "./lossyNetwork";
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from "../../dev/endpoints";
 import type { Account } from "../../dev/seed/accounts";
@@ -74,44 +70,10 @@ export async function signIn(account: Account, network: LossyNetwork): Promise<C
   };
 }
 
-/**
- * Gives a listener its own Listen stream. On a busy stream with several targets, the emulator has
- * sent an empty message, on which the client SDK fails an internal assertion.
- */
-function connectListener({ token }: Account): Firestore {
-  const { userId, authTime, companyId, role } = token;
-  const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts(BASE_PORT).firestore, {
-    mockUserToken: { sub: userId, auth_time: authTime, companyId, role },
-  });
-  return firestore;
-}
-
 /** The app's `SyncServer` has one global session, so ten clients in one process need this one. */
 export function createSyncServer(session: ClientSession, network: LossyNetwork): SyncServer {
   return {
-    watchChanges(listener) {
-      const firestore = connectListener(session.account);
-      const path = getCollectionPath(session.scope.companyId, { name: listener.collectionName });
-      const changes = query(
-        collection(firestore, path).withConverter(createRecordConverter()),
-        where("updatedAt", ">", new Date(listener.sinceMs)),
-        orderBy("updatedAt", "desc"),
-        limit(listener.limit),
-      );
-      const forwardSnapshot = (snapshot) => {
-        const documentChanges = snapshot.docChanges().filter(({ type }) => type !== "removed");
-        const changedRecords = documentChanges.map((change) => change.doc.data());
-        const isCurrent = !snapshot.metadata.fromCache;
-        listener.onSnapshot({ changedRecords, size: snapshot.size, isCurrent });
-      };
-      const options = { includeMetadataChanges: true };
-      const unsubscribe = onSnapshot(changes, options, forwardSnapshot, listener.onError);
-      return () => {
-        unsubscribe();
-        void deleteApp(firestore.app);
-      };
-    },
+    watchChanges: (listener) => watchChanges(session.account, listener),
     listChanges: (request) => session.call("offline", "listChanges", request),
     fetchRecord: async (name, id) =>
       (await getDocFromServer(doc(session.getCollection({ name }), id))).data() ?? null,

@@ -7,6 +7,7 @@ import { z } from "zod";
 import { auditYard, INVARIANTS, type Violation } from "./audit/auditYard";
 import { plantFault } from "./audit/plantFault";
 import { Counters } from "./counters";
+import { isEmptyMessageError, restartListeners } from "./listener";
 import { getClientState, waitForRecovery } from "./recovery";
 import { runOperations } from "./runOperations";
 import { createSoakContext } from "./soakContext";
@@ -68,9 +69,13 @@ function printAudit(violations: Violation[]): void {
 /** Turns Ctrl-C or an uncaught error into a failed run, so that the emulators are shut down. */
 function rejectOnAbort(): Promise<never> {
   return new Promise((_resolve, reject) => {
-    for (const eventName of ["SIGINT", "SIGTERM", "uncaughtException"]) {
-      process.on(eventName, (cause) => reject(new Error(`Aborted by ${cause.stack ?? cause}`)));
+    for (const signal of ["SIGINT", "SIGTERM"]) {
+      process.on(signal, () => reject(new Error(`Aborted by ${signal}`)));
     }
+    process.on("uncaughtException", (error) => {
+      if (isEmptyMessageError(error)) restartListeners(error);
+      else reject(new Error(`Uncaught ${error.stack}`));
+    });
   });
 }
 
