@@ -2,14 +2,21 @@ import { randomUUID } from "node:crypto";
 
 import type { Dependencies } from "@bielora/backend/dependencies";
 import type { CompanySettings, CompanySetup } from "@bielora/core/company/company";
+import { once } from "es-toolkit";
+import { initializeApp } from "firebase-admin/app";
+import { getFirestore } from "firebase-admin/firestore";
 
-import { BASE_PORT } from "./stack";
+import { BASE_PORT, FIRESTORE_PROJECT_ID } from "./stack";
 import { createLocalDependencies } from "../../dev/dependencies";
 import { seedCompany, type SeededCompany } from "../../dev/seed/accounts";
 import { SAMPLE_COMPANIES } from "../../dev/seed/sampleCompanies";
 
+const getTestFirestore = once(() =>
+  getFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, "test")),
+);
+
 export function createTestDependencies(overrides: Partial<Dependencies> = {}): Dependencies {
-  return { ...createLocalDependencies(BASE_PORT), ...overrides };
+  return { ...createLocalDependencies(BASE_PORT), firestore: getTestFirestore(), ...overrides };
 }
 
 export function createUniqueEmail(): string {

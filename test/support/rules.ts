@@ -12,15 +12,15 @@ import {
 import { expect, onTestFinished } from "vitest";
 
 import { createTestCompany } from "./backend";
-import { BASE_PORT } from "./stack";
-import { getPorts, LOOPBACK_HOST, PROJECT_ID } from "../../dev/endpoints";
+import { BASE_PORT, FIRESTORE_PROJECT_ID } from "./stack";
+import { getPorts, LOOPBACK_HOST } from "../../dev/endpoints";
 import type { SeededCompany } from "../../dev/seed/accounts";
 
 setLogLevel("silent");
 
 /** Returns a client SDK instance that is subject to the rules. Call it inside a test. */
 export function connectAs(account: { token: TokenClaims } | null): Firestore {
-  const app = initializeApp({ projectId: PROJECT_ID }, randomUUID());
+  const app = initializeApp({ projectId: FIRESTORE_PROJECT_ID }, randomUUID());
   const firestore = getFirestore(app);
   const token = account?.token;
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts(BASE_PORT).firestore, {

@@ -9,9 +9,9 @@ import { FieldValue, type Query } from "firebase-admin/firestore";
 import type { InvariantName } from "./auditYard";
 import { getSellerAccountId } from "../../../dev/fakes/channels";
 import { DEMO_MARKET } from "../../../dev/fakes/marketplace/descriptors";
-import { createMarketplaceStore } from "../../../dev/fakes/marketplace/store";
 import type { SeededCompany } from "../../../dev/seed/accounts";
 import { buildOrder, buildOrderLine } from "../../../dev/seed/records/orders";
+import { openMarketplaceStore } from "../../support/marketplace";
 
 async function readFirstDocument(query: Query) {
   const [document] = (await query.limit(1).get()).docs;
@@ -44,9 +44,9 @@ async function changeInvoiceTotal(yard: SeededCompany): Promise<void> {
   await invoice.ref.update({ totalCents: FieldValue.increment(1) });
 }
 
-async function changeListedQuantity({ firestore, companyId }: SeededCompany): Promise<void> {
+async function changeListedQuantity({ companyId }: SeededCompany): Promise<void> {
   const accountId = getSellerAccountId(DEMO_MARKET.id, companyId);
-  const listing = await readFirstDocument(createMarketplaceStore(firestore).getListings(accountId));
+  const listing = await readFirstDocument(openMarketplaceStore().getListings(accountId));
   await listing.ref.update({ availableQuantity: FieldValue.increment(1) });
 }
 

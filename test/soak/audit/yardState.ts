@@ -8,8 +8,8 @@ import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { REGISTER_TOTALS, WASTE_REGISTER } from "@bielora/core/waste/register";
 
 import { getSellerAccountId } from "../../../dev/fakes/channels";
-import { createMarketplaceStore } from "../../../dev/fakes/marketplace/store";
 import type { SeededCompany } from "../../../dev/seed/accounts";
+import { openMarketplaceStore } from "../../support/marketplace";
 import { listRecords } from "../../support/transfer";
 
 /** What a success reply promised about one record, whatever operations follow. */
@@ -28,7 +28,7 @@ export interface ClientState {
 }
 
 async function readChannels(yard: SeededCompany) {
-  const store = createMarketplaceStore(yard.firestore);
+  const store = openMarketplaceStore();
   const readAll = async (collection) => (await collection.get()).docs.map((row) => row.data());
   const channels = await listRecords(yard, CHANNELS);
   return Promise.all(
