@@ -40,6 +40,7 @@ async function dismantlePartWithPhoto(page: Page, title: string, drawing: string
   await chooseFromGallery(page, getSamplePhotoPath(drawing));
   await expect(getButton(page, "Edit photo 1, Cover")).toBeVisible();
   await getButton(page, "Save").click();
+  await expect(page).toHaveURL(/\/vehicles\//);
   await expect(getText(page, title)).toBeVisible();
 }
 
