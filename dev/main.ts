@@ -102,7 +102,7 @@ runMain(async () => {
     dataDirectory,
   });
 
-  async function serve(): Promise<unknown> {
+  async function serveDemo(): Promise<unknown> {
     await startFakesServer(basePort, (message) =>
       console.log(`\n[${message.transport} to ${message.to}] ${message.subject}\n${message.text}`),
     );
@@ -126,7 +126,7 @@ runMain(async () => {
   }
 
   try {
-    await Promise.race([serve(), interrupted, emulators.exited]);
+    await Promise.race([serveDemo(), interrupted, emulators.exited]);
   } finally {
     console.log("Stopping…");
     await emulators.stop();

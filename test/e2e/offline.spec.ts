@@ -174,6 +174,18 @@ test("Confirm says that it needs a connection", async ({ page }) => {
   await expect(getText(page, /needs a connection/)).toBeVisible();
 });
 
+test("Issue says that it needs a connection", async ({ page }) => {
+  const yard = await createTestCompany();
+  const order = await insertOrder(yard, { state: "shipped" });
+  await signIn(page, yard.sales, `/orders/${order.id}`);
+  await getButton(page, "Create invoice").click();
+  await expect(getButton(page, "Issue")).toBeVisible();
+
+  await goOffline(page);
+
+  await expect(getText(page, /needs a connection/)).toBeVisible();
+});
+
 test("sign-out warns of unsent work, and the next person sees nothing of that company", async ({
   page,
 }) => {

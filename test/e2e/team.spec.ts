@@ -1,8 +1,12 @@
+import { getCollection } from "@bielora/backend/db/references";
+import { VEHICLES } from "@bielora/core/vehicles/vehicle";
+
 import { createTestCompany, createUniqueEmail } from "../support/backend";
 import { readLatestCode, readLatestMessage } from "../support/inbox";
 import { expect, test } from "./support/fixtures";
 import { signUp } from "./support/onboarding";
 import { getButton, getDialog, getField, getText, signIn } from "./support/ui";
+import { fillVehicleForm } from "./support/vehicles";
 
 async function enterMailedCode(page, email: string) {
   await getButton(page, "Send code by e-mail").click();
@@ -34,6 +38,13 @@ test("an invitee joins, works as an operator, moves to sales and is removed", as
     await enterMailedCode(staffPage, email);
     await expect(staffPage.getByRole("tab", { name: "Vehicles" })).toBeVisible();
     await expect(ordersTab).toBeHidden();
+  });
+
+  await test.step("the operator registers a vehicle", async () => {
+    await staffPage.goto("/vehicles/new");
+    await fillVehicleForm(staffPage);
+    await getButton(staffPage, "Save").click();
+    await expect.poll(async () => (await getCollection(yard, VEHICLES).get()).size).toBe(1);
   });
 
   await test.step("an operator's deep link to orders is blocked", async () => {
