@@ -1,4 +1,4 @@
-import { chunk, range, uniq } from "es-toolkit";
+import { chunk, noop, range, uniq } from "es-toolkit";
 
 import type { KeyValueStorage } from "./ports";
 import type { DeviceScope } from "./queuedCommand";
@@ -59,8 +59,14 @@ export class ReplicaStorage {
     try {
       this.storedManifest = await this.readManifest();
       let isContiguous = true;
-      for (const chunkIndexes of chunk(await this.listChunkIndexes(), CHUNKS_PER_BATCH)) {
-        const values = await this.storage.getValues(this.getChunkKeys(chunkIndexes));
+      const batches = chunk(await this.listChunkIndexes(), CHUNKS_PER_BATCH);
+      let nextRead = this.readChunks(batches[0]);
+      for (const [batchIndex, chunkIndexes] of batches.entries()) {
+        const currentRead = nextRead;
+        // Storage reads the next batch while this one is indexed. An early exit never awaits it.
+        nextRead = this.readChunks(batches[batchIndex + 1]);
+        nextRead.catch(noop);
+        const values = await currentRead;
         if (signal.aborted) return;
         values.forEach((value, position) => {
           isContiguous &&=
@@ -131,6 +137,10 @@ export class ReplicaStorage {
       .filter((key) => key.startsWith(this.keyPrefix) && key !== this.manifestKey)
       .map((key) => Number(key.slice(this.keyPrefix.length)))
       .sort((first, second) => first - second);
+  }
+
+  private async readChunks(chunkIndexes: number[] | undefined): Promise<(string | null)[]> {
+    return chunkIndexes ? this.storage.getValues(this.getChunkKeys(chunkIndexes)) : [];
   }
 
   private async readManifest(): Promise<string | null> {

@@ -121,11 +121,15 @@ export class SearchIndex<T> {
     const otherRows = matches.rows.getDifference(exactReferenceRows);
     let exactWordRows = otherRows;
     for (const { token } of terms) {
-      const referenceRows = matches.referenceRows.getIntersection(exactWordRows);
-      exactWordRows = this.uniteRows([
+      const tokenMatches = [
         this.filterByLists(exactWordRows, this.vocabulary.findExactMatches(token)),
-        this.references.findExactMatches(token, referenceRows),
-      ]);
+      ];
+      // The rows with a reference equal to `compactQuery` are already in `exactReferenceRows`.
+      if (token !== compactQuery) {
+        const referenceRows = matches.referenceRows.getIntersection(exactWordRows);
+        tokenMatches.push(this.references.findExactMatches(token, referenceRows));
+      }
+      exactWordRows = this.uniteRows(tokenMatches);
     }
     return [exactReferenceRows, exactWordRows, otherRows.getDifference(exactWordRows)];
   }
