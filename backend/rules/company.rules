@@ -5,15 +5,12 @@ match /companies/{companyId} {
       && isRequiredText(company.wasteLicence, 60)
       && isAddress(company.address)
       && isText(company.email, 254)
-      && isText(company.phone, 30)
-      && isIntInRange(company.defaultVatRateBps, 0, 9999)
-      && company.pricesIncludeVat is bool;
+      && isText(company.phone, 30);
   }
 
   allow get: if isMember(companyId);
   allow update: if hasRole(companyId, ['admin'])
-    && changesOnly(['name', 'taxId', 'wasteLicence', 'address', 'email', 'phone',
-      'defaultVatRateBps', 'pricesIncludeVat', 'updatedAt'])
+    && changesOnly(['name', 'taxId', 'wasteLicence', 'address', 'email', 'phone', 'updatedAt'])
     && hasValidSettings(request.resource.data)
     && hasServerUpdatedAt();
 }

@@ -35,7 +35,7 @@ test("no client lists companies", () =>
 test("only an admin updates the settings", () =>
   expectPermission(yard, "company.manage", (firestore) =>
     updateDoc(doc(firestore, companyPath), {
-      defaultVatRateBps: 1350,
+      phone: "+353209123456",
       updatedAt: serverTimestamp(),
     }),
   ));
@@ -49,7 +49,8 @@ test.each([
   { companyId: "other" },
   { closedAt: new Date() },
   { name: "" },
-  { defaultVatRateBps: -1 },
+  { defaultVatRateBps: 1350 },
+  { pricesIncludeVat: true },
   { "address.unknownField": "x" },
   { updatedAt: new Date(0) },
 ])("an admin cannot write %o", async (fields) => {

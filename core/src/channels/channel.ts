@@ -13,9 +13,13 @@ export const STORE_CHANNEL_ID = "store";
 /** Fixed id of the channel whose terms the HTTPS API applies. It has no provider. */
 export const WEBSITE_CHANNEL_ID = "website";
 
+/** A negative markup removes the VAT from VAT-inclusive stock prices, for a shop that adds it. */
+export const MIN_MARKUP_BPS = -5000;
+export const MAX_MARKUP_BPS = 50_000;
+
 export const channelSettingsSchema = z.object({
   name: createTextSchema(40).min(1),
-  markupBps: z.int().min(0).max(50_000),
+  markupBps: z.int().min(MIN_MARKUP_BPS).max(MAX_MARKUP_BPS),
   conditions: z
     .array(z.enum(PART_CONDITIONS))
     .min(1, withErrorCode("channel-conditions-required"))
@@ -95,7 +99,7 @@ export function isSyncActive(channel: Channel): boolean {
   );
 }
 
-/** True if buyers pay exactly the listed price. Built-in channels follow the company's setting. */
+/** True if buyers pay exactly the listed price. The website channel follows the company's setting. */
 export function hasGrossPrices(channel: Channel, company: { pricesIncludeVat: boolean }): boolean {
-  return channel.providerId === null ? company.pricesIncludeVat : channel.pricesIncludeVat;
+  return channel.kind === "website" ? company.pricesIncludeVat : channel.pricesIncludeVat;
 }

@@ -11,7 +11,14 @@ import {
   withErrorCode,
 } from "../common/validation";
 
-/** The Company fields that an admin writes directly. */
+/** Only the server writes these, because channel markups must change in the same transaction. */
+export const vatSettingsSchema = z.object({
+  defaultVatRateBps: vatRateBpsSchema,
+  pricesIncludeVat: z.boolean(),
+});
+export type VatSettings = z.infer<typeof vatSettingsSchema>;
+
+/** The Company fields that an admin edits. */
 export const companySettingsSchema = z.object({
   name: createTextSchema(120).min(1),
   taxId: createTextSchema(30).min(1),
@@ -19,8 +26,7 @@ export const companySettingsSchema = z.object({
   address: addressSchema,
   email: optionalEmailSchema,
   phone: createTextSchema(30),
-  defaultVatRateBps: vatRateBpsSchema,
-  pricesIncludeVat: z.boolean(),
+  ...vatSettingsSchema.shape,
 });
 export type CompanySettings = z.infer<typeof companySettingsSchema>;
 
@@ -55,6 +61,8 @@ export interface Company extends CompanyRecord, CompanySettings, InvoiceSeries {
   invoiceYear: number | null;
   nextCreditNoteNo: number;
   creditNoteYear: number | null;
+  /** Time of the last change of `pricesIncludeVat`. Absent if it has never changed. */
+  vatBasisChangedAt?: Date;
   /** Set when the sole member closes the company. Its API keys, channels and store stop working. */
   closedAt: Date | null;
   createdAt: Date;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { companySetupSchema, invoiceSeriesSchema } from "./company";
+import { companySetupSchema, invoiceSeriesSchema, vatSettingsSchema } from "./company";
 import type { Contract } from "../common/operation";
 
 export const companyContract = {
@@ -10,4 +10,9 @@ export const companyContract = {
     output: z.object({ companyId: z.string() }),
   },
   updateInvoiceSeries: { access: "company.manage", input: invoiceSeriesSchema, output: z.void() },
+  updateVatSettings: {
+    access: "company.manage",
+    input: vatSettingsSchema.partial(),
+    output: z.void(),
+  },
 } satisfies Contract;

@@ -2,6 +2,7 @@ import { deburr, kebabCase } from "es-toolkit";
 import { z } from "zod";
 
 import { channelSettingsSchema } from "../channels/channel";
+import { getVatMarkupBps } from "../channels/vatMarkup";
 import { type CompanyRecord, defineCollection } from "../common/collection";
 import {
   amountCentsSchema,
@@ -74,7 +75,7 @@ export function buildDefaultSettings(company: Company): StorefrontSettings {
     slug,
     photos: [],
     conditions: [...PART_CONDITIONS],
-    markupBps: company.pricesIncludeVat ? 0 : company.defaultVatRateBps,
+    markupBps: getVatMarkupBps(company, true),
     email: company.email,
     phone: company.phone,
     openingHours: "",

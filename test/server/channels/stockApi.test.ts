@@ -118,14 +118,29 @@ describe("reading", () => {
     ]);
   });
 
-  test("changedSince returns every part after the markup has changed", async () => {
+  /** Inserts a part, and returns a `changedSince` query that its own write does not match. */
+  async function insertSyncedPart(): Promise<string> {
     const { sku } = await insertPart(yard, { priceCents: 1000 });
-    const changedSince = new Date((await readPart(sku)).updatedAt.getTime() + 1).toISOString();
-    expect(await listAllItems(reader, `changedSince=${changedSince}`)).toEqual([]);
-    await saveWebsiteTerms(yard, { markupBps: 1000 });
-    expect(await listAllItems(reader, `changedSince=${changedSince}`)).toMatchObject([
-      { price: "11.00" },
-    ]);
+    const changedSince = new Date((await readPart(sku)).updatedAt.getTime() + 1);
+    return `changedSince=${changedSince.toISOString()}`;
+  }
+
+  test.each([
+    [{ markupBps: 1000 }, { price: "11.00" }],
+    [{ conditions: ["new"] }, { removed: true }],
+  ])("changedSince returns every part after the terms change to %o", async (terms, expected) => {
+    await saveWebsiteTerms(yard, {});
+    const query = await insertSyncedPart();
+    expect(await listAllItems(reader, query)).toEqual([]);
+    await saveWebsiteTerms(yard, terms);
+    expect(await listAllItems(reader, query)).toMatchObject([expected]);
+  });
+
+  test("changedSince returns every part to every key after the VAT basis changes", async () => {
+    const query = await insertSyncedPart();
+    await yard.admin.call("company", "updateVatSettings", { pricesIncludeVat: true });
+    expect(await listAllItems(reader, query)).toMatchObject([{ priceIncludesVat: true }]);
+    expect(await listAllItems(writer, query)).toMatchObject([{ priceIncludesVat: true }]);
   });
 });
 

@@ -6,6 +6,7 @@ import {
 } from "@bielora/core/channels/channel";
 import { DomainError } from "@bielora/core/common/errors";
 import { xor } from "es-toolkit";
+import type { Transaction } from "firebase-admin/firestore";
 
 import { getConnectionReference } from "./connection/connectionRecord";
 import { findChannelConnector } from "./connection/providers";
@@ -24,6 +25,23 @@ interface ChannelUpdate {
   resend: "none" | "changed" | "all";
 }
 
+/** `storedChannel` must have been read in `transaction`. */
+export async function writeChannelUpdate(
+  context: CompanyContext,
+  transaction: Transaction,
+  storedChannel: Channel,
+  { changes, resend }: ChannelUpdate,
+): Promise<void> {
+  const channel = { ...storedChannel, ...changes, updatedAt: context.getNow() };
+  if (!isSyncActive(channel)) {
+    channel.backfill = null;
+  } else if (resend !== "none") {
+    const isForced = resend === "all" || storedChannel.backfill?.isForced === true;
+    channel.backfill = await createBackfill(context, { isForced });
+  }
+  transaction.set(getCollection(context, CHANNELS).doc(channel.id), channel);
+}
+
 /** Applies the result of `getUpdate` to the stored channel in a transaction. */
 export function updateChannel(
   context: CompanyContext,
@@ -34,15 +52,7 @@ export function updateChannel(
   return context.firestore.runTransaction(async (transaction) => {
     const storedChannel = await readRequired(reference, transaction);
     if (storedChannel.removedAt) throw new DomainError("not-found");
-    const { changes, resend } = getUpdate(storedChannel);
-    const channel = { ...storedChannel, ...changes, updatedAt: context.getNow() };
-    if (!isSyncActive(channel)) {
-      channel.backfill = null;
-    } else if (resend !== "none") {
-      const isForced = resend === "all" || storedChannel.backfill?.isForced === true;
-      channel.backfill = await createBackfill(context, { isForced });
-    }
-    transaction.set(reference, channel);
+    await writeChannelUpdate(context, transaction, storedChannel, getUpdate(storedChannel));
   });
 }
 

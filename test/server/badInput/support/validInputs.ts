@@ -40,6 +40,7 @@ function buildAccountInputs({ company, sales }: SeededCompany) {
     closeCompany: {},
     createCompany: pick(company, ["name", "taxId", "wasteLicence", "country", "invoicePrefix"]),
     updateInvoiceSeries: { invoicePrefix: "INV", nextInvoiceNo: 10 },
+    updateVatSettings: pick(company, ["defaultVatRateBps", "pricesIncludeVat"]),
   };
 }
 

@@ -3,6 +3,7 @@ import { CHANNELS, WEBSITE_CHANNEL_ID } from "@bielora/core/channels/channel";
 import { type OfferTerms, UNRESTRICTED_TERMS } from "@bielora/core/channels/offer";
 import type { Company } from "@bielora/core/company/company";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { compact, maxBy } from "es-toolkit";
 
 import { ApiError } from "./apiError";
 import type { CompanyContext } from "../../../auth/context";
@@ -14,7 +15,7 @@ import { getKeyHashReference } from "../apiKeys";
 export interface ApiContext extends CompanyContext {
   apiKey: ApiKey;
   company: Company;
-  /** `updatedAt` is the time at which the terms last changed. */
+  /** `updatedAt` is the time at which the terms or the company's VAT basis last changed. */
   terms: OfferTerms & { updatedAt?: Date };
 }
 
@@ -44,6 +45,8 @@ export async function authenticateApiKey(
     await keyReference.update({ lastUsedAt: now });
   }
   // A two-way sync reads prices without markup; writing them back would otherwise compound it.
-  const terms = apiKey.allowsChanges ? undefined : websiteChannel.data();
-  return { ...context, apiKey, company, terms: terms ?? UNRESTRICTED_TERMS };
+  const channel = apiKey.allowsChanges ? undefined : websiteChannel.data();
+  const changeTimes = compact([channel?.updatedAt, company.vatBasisChangedAt]);
+  const updatedAt = maxBy(changeTimes, (time) => time.getTime());
+  return { ...context, apiKey, company, terms: { ...(channel ?? UNRESTRICTED_TERMS), updatedAt } };
 }

@@ -1,4 +1,4 @@
-import { CHANNELS } from "@bielora/core/channels/channel";
+import { type Channel, CHANNELS } from "@bielora/core/channels/channel";
 import {
   CATALOGUE_CONNECTION_ID,
   type ConnectionValues,
@@ -6,7 +6,9 @@ import {
   fillConnectionValues,
   hasRemoteOptions,
 } from "@bielora/core/channels/connectionForm";
+import type { ChannelPricing } from "@bielora/core/channels/connector";
 import type { SettingField, SettingOption, Provider } from "@bielora/core/channels/provider";
+import { getVatMarkupBps, rebaseMarkupBps } from "@bielora/core/channels/vatMarkup";
 import { DomainError } from "@bielora/core/common/errors";
 import { parseInput } from "@bielora/core/common/validation";
 import type { Company } from "@bielora/core/company/company";
@@ -81,23 +83,18 @@ export async function loadConnectionOptions(
   return (await provider.loadOptions?.(connection)) ?? {};
 }
 
-function markChannelConnected(
-  context: CompanyContext,
-  channelId: string,
+/** Gives a new connection its VAT markup, and rebases the markup if the provider's basis changed. */
+function getPricingChanges(
+  channel: Channel,
   company: Company,
-  pricesIncludeVat: boolean,
-): Promise<void> {
-  const initialMarkupBps =
-    pricesIncludeVat && !company.pricesIncludeVat ? company.defaultVatRateBps : 0;
-  return updateChannel(context, channelId, (channel) => ({
-    changes: {
-      isConnected: true,
-      pricesIncludeVat,
-      markupBps: channel.isConnected ? channel.markupBps : initialMarkupBps,
-      lastError: null,
-    },
-    resend: "changed",
-  }));
+  { pricesIncludeVat }: ChannelPricing,
+): Partial<Channel> {
+  const markupBps = rebaseMarkupBps(
+    channel.markupBps,
+    channel.isConnected ? getVatMarkupBps(company, channel.pricesIncludeVat) : 0,
+    getVatMarkupBps(company, pricesIncludeVat),
+  );
+  return { pricesIncludeVat, markupBps };
 }
 
 /** A failure only sets the channel's `lastError`, because polling delivers the orders too. */
@@ -139,6 +136,13 @@ export async function saveConnection(
     connectedAt,
   });
   if (record.id === CATALOGUE_CONNECTION_ID) return;
-  await markChannelConnected(context, record.id, company, pricing?.pricesIncludeVat ?? false);
+  await updateChannel(context, record.id, (channel) => ({
+    changes: {
+      ...(pricing && getPricingChanges(channel, company, pricing)),
+      isConnected: true,
+      lastError: null,
+    },
+    resend: "changed",
+  }));
   await registerWebhook(context, record.id, record.providerId);
 }

@@ -18,7 +18,9 @@ import { useConditionsText } from "../hooks/useConditionsText";
 export function ChannelItem({ channel }: { channel: Channel }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatPercent } = useFormatters();
-  const markupText = channel.markupBps > 0 ? ` · +${formatPercent(channel.markupBps)}` : "";
+  const markupSign = channel.markupBps > 0 ? "+" : "";
+  const markupText =
+    channel.markupBps === 0 ? "" : ` · ${markupSign}${formatPercent(channel.markupBps)}`;
   const terms = useConditionsText(channel.conditions) + markupText;
   const href = channel.id === STORE_CHANNEL_ID ? "/channels/storefront" : `/channels/${channel.id}`;
   return (

@@ -1,4 +1,5 @@
 import type { ChannelSettings } from "@bielora/core/channels/channel";
+import { getVatMarkupBps } from "@bielora/core/channels/vatMarkup";
 import { PART_CONDITIONS, type PartCondition } from "@bielora/core/stock/part";
 import { getConditionName } from "@bielora/core/stock/partNames";
 import { xor } from "es-toolkit";
@@ -12,6 +13,7 @@ import { PercentField } from "../../../components/forms/NumberField";
 import { Row } from "../../../components/layout/Row";
 import { Chip } from "../../../components/ui/Chip";
 import { useLanguage } from "../../../hooks/useLanguage";
+import { useSession } from "../../../hooks/useSession";
 
 type TermsValues = Pick<ChannelSettings, "conditions" | "markupBps">;
 
@@ -27,6 +29,9 @@ export function OfferTermsFields<Values extends TermsValues>({
 }: OfferTermsFieldsProps<Values>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { company } = useSession();
+  // The decimal keypad of iOS has no minus key.
+  const inputMode = getVatMarkupBps(company, channelPricesIncludeVat) < 0 ? "text" : "decimal";
   const markupName = "markupBps" as FieldPath<Values>;
   const markupBps = useWatch({ control, name: markupName }) as number;
   const { field, fieldState } = useController({ control, name: "conditions" as FieldPath<Values> });
@@ -50,6 +55,7 @@ export function OfferTermsFields<Values extends TermsValues>({
         control={control}
         name={markupName}
         emptyValue={0}
+        inputMode={inputMode}
         label={t("channels.fields.markup")}
       />
       {Number.isInteger(markupBps) && (

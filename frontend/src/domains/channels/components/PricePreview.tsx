@@ -1,5 +1,6 @@
 import { getChannelPriceCents } from "@bielora/core/channels/offer";
 import { convertPriceCents } from "@bielora/core/channels/vatBasis";
+import { getVatMarkupBps } from "@bielora/core/channels/vatMarkup";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -32,7 +33,7 @@ export function PricePreview({ markupBps, channelPricesIncludeVat }: PricePrevie
       <DetailRow label={t("channels.preview.stockPrice")} value={formatMoney(SAMPLE_PRICE_CENTS)} />
       <DetailRow label={t("channels.preview.buyerPays")} value={formatMoney(grossCents)} />
       <DetailRow label={t("channels.preview.youKeep")} value={formatMoney(netCents)} />
-      {!company.pricesIncludeVat && netCents < SAMPLE_PRICE_CENTS && (
+      {markupBps < getVatMarkupBps(company, channelPricesIncludeVat) && (
         <Notice tone="warning" message={t("channels.preview.belowNetPrice")} />
       )}
     </>

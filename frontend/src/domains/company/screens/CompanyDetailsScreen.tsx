@@ -16,6 +16,7 @@ import { useLanguage } from "../../../hooks/useLanguage";
 import { useSession } from "../../../hooks/useSession";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { showToast } from "../../../store/toast";
+import { MarkupChangePreview } from "../../channels/components/MarkupChangePreview";
 import { saveCompanySettings } from "../services/saveCompanySettings";
 
 export function CompanyDetailsScreen(): ReactNode {
@@ -53,6 +54,11 @@ export function CompanyDetailsScreen(): ReactNode {
         </Columns>
       </Section>
       <Section title={t("company.details.tax")}>
+        <DetailRow
+          label={t("common.fields.country")}
+          value={getCountryName(company.country, language)}
+        />
+        <DetailRow label={t("company.fields.currency")} value={company.currency} />
         <PercentField
           control={control}
           name="defaultVatRateBps"
@@ -64,11 +70,7 @@ export function CompanyDetailsScreen(): ReactNode {
           label={t("company.fields.pricesIncludeVat")}
           hint={t("company.fields.pricesIncludeVatHint")}
         />
-        <DetailRow
-          label={t("common.fields.country")}
-          value={getCountryName(company.country, language)}
-        />
-        <DetailRow label={t("company.fields.currency")} value={company.currency} />
+        <MarkupChangePreview control={control} />
       </Section>
     </FormScreen>
   );
