@@ -74,9 +74,12 @@ function createFakeConnector(fakesUrl: string, descriptor: ProviderDescriptor): 
       );
       return {
         orders: orders.filter(({ state }) => state !== "cancelled").map(({ details }) => details),
-        cancelledExternalIds: orders
+        cancellations: orders
           .filter(({ state }) => state === "cancelled")
-          .map(({ id }) => id),
+          .map(({ id, details }) => ({
+            externalId: id,
+            skus: details.lines.map(({ sku }) => sku),
+          })),
         cursor: String(orders.at(-1)?.updatedAtMs ?? since),
         hasMore: false,
       };

@@ -109,6 +109,36 @@ describe("eBay", () => {
     });
   });
 
+  test("moves a listing when the connection's site changes", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeEbay());
+    connection.settings.marketplaceId = "EBAY_DE";
+    await connector.publishListing(connection, LISTING);
+    expect(fake.offers).toMatchObject([
+      { marketplaceId: "EBAY_IE", status: "UNPUBLISHED" },
+      { marketplaceId: "EBAY_DE", status: "PUBLISHED" },
+    ]);
+  });
+
+  test("does not withdraw another channel's listing on another site", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeEbay());
+    fake.offers.push({ ...fake.offers[0], offerId: "1", marketplaceId: "EBAY_FR" });
+    await connector.withdrawListing(connection, LISTING.sku);
+    expect(fake.offers.map(({ status }) => status)).toEqual(["UNPUBLISHED", "PUBLISHED"]);
+  });
+
+  test("withdraws a listing whose state was stored by release 1.0", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeEbay());
+    await connection.setRemoteState(`listing:${LISTING.sku}`, { quantity: "1" });
+    await connector.withdrawListing(connection, LISTING.sku);
+    expect(fake.getActiveListings()).toEqual([]);
+  });
+
+  test("resumes from a cursor that was stored by release 1.0", async () => {
+    const { server, connector, connection } = await connectProvider(createFakeEbay());
+    await connector.pullOrders(connection, '{"modifiedSinceMs":0,"pageIndex":0}');
+    expect(server.requests.at(-1).url.searchParams.get("filter")).toContain("1970-01-01");
+  });
+
   test("imports amounts that add up to what the buyer paid", async () => {
     const { fake, connector, connection } = await connectAndPublish(createFakeEbay());
     fake.orders[fake.sellUnit()].pricingSummary = {

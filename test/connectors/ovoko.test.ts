@@ -68,6 +68,30 @@ describe("Ovoko", () => {
     });
   });
 
+  test("lists a vehicle under the model that its alias names", async () => {
+    const { fake, connector, connection } = await connectProvider(createFakeOvoko());
+    connection.settings.modelAliases =
+      "Dacia Logan 2014; Dacia; Logan II\nrenault lutecia 2014; Renault; Clio IV";
+    const vehicle = { ...LISTING.vehicle, model: "Lutecia" };
+    await connector.publishListing(connection, { ...LISTING, vehicle });
+    expect(fake.cars).toMatchObject([{ car_model: "31" }]);
+  });
+
+  test("removes a form-encoded password from an error", async () => {
+    const { server, connector, connection } = await connectProvider(createFakeOvoko());
+    const body = { status_code: "R400", msg: "Invalid: password=ovoko+password%261" };
+    server.interceptOnce("POST /v2/get/parts", respondWith(200, body));
+    await expect(connector.testConnection(connection)).rejects.toMatchObject({
+      params: { reason: "Invalid: password=***" },
+    });
+  });
+
+  test("fails on an unreadable order date instead of skipping the order", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeOvoko());
+    fake.orders[fake.sellUnit()].order_date += " EET";
+    await expect(connector.pullOrders(connection, null)).rejects.toThrow("invalid-response");
+  });
+
   test("maps the sale of a second unit to the same SKU", async () => {
     const { fake, connector, connection } = await connectAndPublish(createFakeOvoko(), 2);
     fake.sellUnit();

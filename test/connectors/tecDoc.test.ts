@@ -50,6 +50,36 @@ describe("TecDoc", () => {
     expect(await connector.lookup(connection, query)).toEqual([]);
   });
 
+  test("sends no request for a vehicle without a VIN", async () => {
+    const { server, connector, connection } = await connectProvider(createFakeTecDoc());
+    await connector.lookup(connection, {
+      ...VEHICLE_QUERY,
+      vehicle: { ...KNOWN_VEHICLE, vin: "" },
+    });
+    expect(server.requests).toEqual([]);
+  });
+
+  test("counts an article that fits several engine variants once", async () => {
+    const { fake, server, connector, connection } = await connectProvider(createFakeTecDoc());
+    const matchingVehicles = { array: [{ carId: 1 }, { carId: 2 }] };
+    const [cheap, expensive] = [1000, 3000].map((priceCents) => ({
+      mfrName: "MAKER",
+      articleNumber: String(priceCents),
+      oemNumbers: [{ articleNumber: KNOWN_REFERENCE }],
+      prices: [{ priceCents, currencyCode: "EUR", priceUnitKey: 1 }],
+    }));
+    for (const body of [
+      { data: { matchingVehicles } },
+      { articles: [cheap, expensive] },
+      { articles: [expensive] },
+    ]) {
+      server.interceptOnce(fake.route, respondWith(200, { status: 200, ...body }));
+    }
+    expect(await connector.lookup(connection, VEHICLE_QUERY)).toMatchObject([
+      { suggestedPriceCents: 2000 },
+    ]);
+  });
+
   test("reports an expired licence key that arrives inside a 200 response", async () => {
     const { connector, connection } = await connectProvider(createFakeTecDoc());
     connection.credentials.apiKey = "expired-key";

@@ -84,7 +84,7 @@ describe("Wallapop", () => {
     fake.acceptRequest(requestId);
     expect(await connector.pullOrders(connection, cursor)).toMatchObject({
       orders: [],
-      cancelledExternalIds: [],
+      cancellations: [],
     });
   });
 
@@ -100,7 +100,7 @@ describe("Wallapop", () => {
       const transaction = fake.acceptRequest(fake.sellUnit());
       const { cursor } = await connector.pullOrders(connection, null);
       transaction.delivery_status = deliveryStatus;
-      expect((await connector.pullOrders(connection, cursor)).cancelledExternalIds).toHaveLength(
+      expect((await connector.pullOrders(connection, cursor)).cancellations).toHaveLength(
         expectedCount,
       );
     },

@@ -10,7 +10,7 @@ import {
   describeQuantityScenarios,
 } from "./support/channelScenarios";
 import { connectProvider } from "./support/connectProvider";
-import { respondWith } from "./support/fakeServer";
+import { dropResponse, respondWith } from "./support/fakeServer";
 import { buildInboundRequest, LISTING, WEBHOOK_URL } from "./support/samples";
 
 describe("WooCommerce", () => {
@@ -98,6 +98,33 @@ describe("WooCommerce", () => {
     expect(orders).toMatchObject([
       { lines: [{ qty: 3, unitPriceCents: 3334 }], shippingCents: 615, discountCents: 2 },
     ]);
+  });
+
+  test("takes a credit that exceeds the lines off the shipping", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeWooCommerce());
+    fake.sellUnit();
+    Object.assign(fake.orders[0], { total: "4.00", shipping_total: "10.00" });
+    const { orders } = await connector.pullOrders(connection, null);
+    expect(orders).toMatchObject([{ discountCents: 8950, shippingCents: 400 }]);
+  });
+
+  test("imports the shipping address as the recipient", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeWooCommerce());
+    fake.sellUnit();
+    fake.orders[0].shipping = { company: "Depot Nord", address_1: "Kai 3", city: "Hamburg" };
+    const [order] = (await connector.pullOrders(connection, null)).orders;
+    expect(order.recipient).toMatchObject({ name: "Depot Nord", address: { city: "Hamburg" } });
+  });
+
+  test("restores a quantity after a decrease whose response was lost", async () => {
+    const { fake, server, connector, connection } = await connectAndPublish(
+      createFakeWooCommerce(),
+      2,
+    );
+    server.interceptOnce("PUT /wp-json/wc/v3/products/1", dropResponse);
+    await expect(connector.publishListing(connection, LISTING)).rejects.toThrow("unavailable");
+    await connector.publishListing(connection, { ...LISTING, availableQuantity: 2 });
+    expect(fake.getActiveListings()).toMatchObject([{ quantity: 2 }]);
   });
 
   test("skips an order that is awaiting payment", async () => {

@@ -47,6 +47,13 @@ test("an incoming order is confirmed and totals what the buyer paid", async () =
   expect(computeTotals(order).totalCents).toBe(5490);
 });
 
+test("an order is delivered to its recipient instead of the buyer's address", async () => {
+  const address = { street: "Kai 3", postcode: "20457", city: "Hamburg" };
+  const recipient = { name: "Depot Nord", email: "", country: "DE", address };
+  const order = await sendOrder({ recipient });
+  expect(order.recipient).toEqual({ name: "Depot Nord", phone: "", country: "DE", address });
+});
+
 test("an external id identifies one order per channel", async () => {
   const part = await insertPart(yard, { quantity: 5 });
   const incoming = { externalId: "1001", lines: [buildLine(part.sku)] };

@@ -1,6 +1,8 @@
 import type { ChannelConnection, OrderPage } from "@bielora/core/channels/connector";
+import { startOfHour } from "date-fns/startOfHour";
 import { z } from "zod";
 
+import { listEventKeys, omitReportedEvents } from "./orderEvents";
 import { parseJson } from "./schemas";
 
 /** Each scan overlaps the previous one, to allow for clock skew and late indexing at the provider. */
@@ -9,8 +11,11 @@ const SCAN_OVERLAP_MS = 15 * 60 * 1000;
 const cursorSchema = z.object({
   modifiedSinceMs: z.number(),
   pageIndex: z.int(),
-  /** Set while a scan spans several pages. */
+  /** The event keys of the previous scan. */
+  reportedKeys: z.array(z.string()).optional(),
+  /** This and `scannedKeys` are set while a scan spans several pages. */
   scanStartedAtMs: z.number().optional(),
+  scannedKeys: z.array(z.string()).optional(),
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
@@ -27,12 +32,17 @@ export async function pullModifiedOrders(
   const {
     modifiedSinceMs,
     pageIndex,
+    reportedKeys = [],
     scanStartedAtMs = Date.now(),
+    scannedKeys: previousPageKeys = [],
   } = cursorSchema.catch(initialCursor).parse(parseJson(cursor ?? ""));
 
   const page = await fetchPage(new Date(modifiedSinceMs), pageIndex);
+  const scannedKeys = [...previousPageKeys, ...listEventKeys(page)];
+  // Rounded, so that the cursor of an idle channel changes only once an hour.
+  const nextModifiedSinceMs = startOfHour(scanStartedAtMs - SCAN_OVERLAP_MS).getTime();
   const nextCursor: Cursor = page.hasMore
-    ? { modifiedSinceMs, pageIndex: pageIndex + 1, scanStartedAtMs }
-    : { modifiedSinceMs: scanStartedAtMs - SCAN_OVERLAP_MS, pageIndex: 0 };
-  return { ...page, cursor: JSON.stringify(nextCursor) };
+    ? { modifiedSinceMs, pageIndex: pageIndex + 1, reportedKeys, scanStartedAtMs, scannedKeys }
+    : { modifiedSinceMs: nextModifiedSinceMs, pageIndex: 0, reportedKeys: scannedKeys };
+  return { ...page, ...omitReportedEvents(page, reportedKeys), cursor: JSON.stringify(nextCursor) };
 }

@@ -1,5 +1,5 @@
 import type { IncomingOrder } from "@bielora/core/orders/incomingOrder";
-import { sumBy } from "es-toolkit";
+import { clamp, sumBy } from "es-toolkit";
 
 type OrderAmounts = Pick<
   IncomingOrder,
@@ -13,19 +13,19 @@ export function getUnitPriceCents(lineTotalCents: number, quantity: number): num
 
 /**
  * Returns VAT-inclusive amounts that add up to exactly `paidCents`. Coupons and rounding become the
- * discount, and surcharges are added to shipping.
+ * discount, up to the sum of the lines. Shipping takes the remaining difference.
  */
 export function reconcileAmounts(
   lines: IncomingOrder["lines"],
   shippingCents: number,
   paidCents: number,
 ): OrderAmounts {
-  const surchargeCents =
-    paidCents - shippingCents - sumBy(lines, (line) => line.qty * line.unitPriceCents);
+  const linesCents = sumBy(lines, (line) => line.qty * line.unitPriceCents);
+  const discountCents = clamp(linesCents + shippingCents - paidCents, 0, linesCents);
   return {
     lines,
     pricesIncludeVat: true,
-    shippingCents: shippingCents + Math.max(surchargeCents, 0),
-    discountCents: Math.max(-surchargeCents, 0),
+    shippingCents: paidCents - linesCents + discountCents,
+    discountCents,
   };
 }

@@ -11,11 +11,12 @@ import {
 } from "./api";
 import { fetchCategories } from "./categories";
 import { EBAY_DESCRIPTOR } from "./descriptor";
-import { publishListing, withdrawListing } from "./listings";
+import { EBAY_LISTING_API } from "./listings";
 import { pullOrders, sendShipment } from "./orders";
 import { fetchPolicyOptions } from "./policies";
 import { getSite } from "./sites";
 import { createCache } from "../common/cache";
+import { createListingMethods } from "../common/listingMethods";
 import { parseManufacturers } from "../common/productSafety";
 import type { ApiClient } from "../http/client";
 import type { HttpTransport } from "../http/transport";
@@ -48,10 +49,7 @@ export function createEbayConnector(
       const site = getSite(connection);
       return categoryCache(site.id, () => fetchCategories(applicationClient, site));
     },
-    publishListing: async (connection, listing) =>
-      publishListing(getClient(connection), connection, listing),
-    withdrawListing: async (connection, sku) =>
-      withdrawListing(getClient(connection), connection, sku),
+    ...createListingMethods(getClient, EBAY_LISTING_API),
     pullOrders: async (connection, cursor) => pullOrders(getClient(connection), connection, cursor),
     sendShipment: async (connection, shipment) => sendShipment(getClient(connection), shipment),
     handleProviderRequest: createAccountDeletionHandler(

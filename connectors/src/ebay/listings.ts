@@ -6,7 +6,7 @@ import { z } from "zod";
 import { buildInventoryItem, buildOffer } from "./listingPayloads";
 import { getSite } from "./sites";
 import { computeFingerprint } from "../common/digests";
-import { ListingState } from "../common/listingState";
+import type { ListingApi, ListingContext } from "../common/listingMethods";
 import { textSchema } from "../common/schemas";
 import type { ApiClient } from "../http/client";
 
@@ -27,14 +27,23 @@ function isLive({ status, listing }: Offer): boolean {
   return status === "PUBLISHED" && !["ENDED", "EBAY_ENDED"].includes(listing.listingStatus);
 }
 
-function getUnsoldQuantity({ listing, availableQuantity }: Offer): number | undefined {
-  const isSoldOut = listing.soldQuantity > 0 && listing.listingStatus !== "ACTIVE";
-  return isSoldOut ? 0 : availableQuantity;
+function findSiteOffer(connection: ChannelConnection, offers: Offer[]): Offer | undefined {
+  return offers.find(({ marketplaceId }) => marketplaceId === getSite(connection).id);
 }
 
-async function fetchOffers(client: ApiClient, sku: string): Promise<Offer[]> {
+function getUnsoldQuantity(
+  { connection }: ListingContext<ApiClient>,
+  offers: Offer[],
+): number | undefined {
+  const offer = findSiteOffer(connection, offers);
+  if (!offer) return undefined;
+  const { soldQuantity, listingStatus } = offer.listing;
+  return soldQuantity > 0 && listingStatus !== "ACTIVE" ? 0 : offer.availableQuantity;
+}
+
+async function fetchOffers({ client, state }: ListingContext<ApiClient>): Promise<Offer[]> {
   const body = await client.findJson(
-    { path: OFFERS_PATH, query: { sku, format: "FIXED_PRICE" } },
+    { path: OFFERS_PATH, query: { sku: state.sku, format: "FIXED_PRICE" } },
     z.object({ offers: z.array(offerSchema).default([]) }),
   );
   return body?.offers ?? [];
@@ -80,58 +89,52 @@ async function runOfferAction(
   await client.fetchJson({ method: "POST", path }, z.object({ listingId: z.string() }));
 }
 
-export async function publishListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  listing: Listing,
+/**
+ * Withdraws on the site where this connection published, since another channel may use the same
+ * account on another site. A state from release 1.0 has no `siteId`, and so covers every site.
+ */
+async function withdrawOffers(
+  { client, state }: ListingContext<ApiClient>,
+  offers: Offer[],
 ): Promise<void> {
-  const { sku } = listing;
-  const site = getSite(connection);
-  const state = await ListingState.load(connection, sku);
-  const offer = (await fetchOffers(client, sku)).find(
-    ({ marketplaceId }) => marketplaceId === site.id,
-  );
-  const availableQuantity = state.getQuantityToPublish(listing, offer && getUnsoldQuantity(offer));
-  if (availableQuantity === 0) return;
-
-  const offeredListing = { ...listing, availableQuantity };
-  const offerFields = buildOffer(
-    connection,
-    offeredListing,
-    await ensureLocation(client, connection),
-  );
-  await state.markMayExist();
-  await client.send({
-    method: "PUT",
-    path: `/inventory/v1/inventory_item/${encodeURIComponent(sku)}`,
-    json: buildInventoryItem(offeredListing, site),
-  });
-  if (offer) {
-    await client.send({
-      method: "PUT",
-      path: `${OFFERS_PATH}/${offer.offerId}`,
-      json: offerFields,
-    });
-  }
-  if (!offer || !isLive(offer)) {
-    const offerId =
-      offer?.offerId ??
-      (await createOffer(client, { ...offerFields, sku, marketplaceId: site.id }));
-    await runOfferAction(client, offerId, "publish");
-  }
-  await state.saveQuantity(listing.availableQuantity);
-}
-
-/** Withdraws on every site, since the connection's site may have changed after publishing. */
-export async function withdrawListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  sku: string,
-): Promise<void> {
-  const state = await ListingState.load(connection, sku);
-  if (!state.mayExist) return;
-  await state.saveQuantity(0);
-  for (const { offerId } of (await fetchOffers(client, sku)).filter(isLive)) {
+  const { siteId } = state.values;
+  const ownOffers = siteId ? offers.filter((offer) => offer.marketplaceId === siteId) : offers;
+  for (const { offerId } of ownOffers.filter(isLive)) {
     await runOfferAction(client, offerId, "withdraw");
   }
 }
+
+async function publishOffer(
+  context: ListingContext<ApiClient>,
+  offers: Offer[],
+  listing: Listing,
+): Promise<void> {
+  const { client, connection, state } = context;
+  const { sku } = listing;
+  const site = getSite(connection);
+  const offerFields = buildOffer(connection, listing, await ensureLocation(client, connection));
+  if (state.values.siteId && state.values.siteId !== site.id) await withdrawOffers(context, offers);
+  await state.save({ siteId: site.id });
+
+  await client.send({
+    method: "PUT",
+    path: `/inventory/v1/inventory_item/${encodeURIComponent(sku)}`,
+    json: buildInventoryItem(listing, site),
+  });
+  const offer = findSiteOffer(connection, offers);
+  if (offer) {
+    const path = `${OFFERS_PATH}/${offer.offerId}`;
+    await client.send({ method: "PUT", path, json: offerFields });
+    if (isLive(offer)) return;
+  }
+  const offerId =
+    offer?.offerId ?? (await createOffer(client, { ...offerFields, sku, marketplaceId: site.id }));
+  await runOfferAction(client, offerId, "publish");
+}
+
+export const EBAY_LISTING_API: ListingApi<ApiClient, Offer[]> = {
+  fetchRemote: fetchOffers,
+  getUnsoldQuantity,
+  publishRemote: publishOffer,
+  withdrawRemote: withdrawOffers,
+};

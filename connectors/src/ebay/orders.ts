@@ -139,7 +139,10 @@ export function pullOrders(
     const [cancelledOrders, openOrders] = partition(relevantOrders, isCancelled);
     return {
       orders: openOrders.map(convertOrder),
-      cancelledExternalIds: cancelledOrders.map((order) => order.orderId),
+      cancellations: cancelledOrders.map(({ orderId, lineItems }) => ({
+        externalId: orderId,
+        skus: lineItems.map(({ sku }) => sku),
+      })),
       hasMore: next !== "",
     };
   });

@@ -15,10 +15,16 @@ export function getRetryAfterMs(response: Pick<HttpResponse, "headers">): number
   return Number.isNaN(delayMs) ? null : clamp(delayMs, 0, MAX_RETRY_AFTER_MS);
 }
 
-/** Providers can echo a request in an error text, so secrets are removed plain and URL-encoded. */
+/** Returns `secret` as it appears in plain text, a URL, a form body and a JSON string. */
+function listEncodings(secret: string): string[] {
+  const formValue = new URLSearchParams({ "": secret }).toString().slice("=".length);
+  return [secret, encodeURIComponent(secret), formValue, JSON.stringify(secret).slice(1, -1)];
+}
+
+/** Providers can echo a request in an error text. */
 export function redactSecrets(text: string, secrets: string[]): string {
   return compact(secrets)
-    .flatMap((secret) => [secret, encodeURIComponent(secret)])
+    .flatMap(listEncodings)
     .sort((left, right) => right.length - left.length)
     .reduce((result, secret) => result.replaceAll(secret, "***"), text);
 }

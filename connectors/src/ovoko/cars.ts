@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import type { OvokoClient } from "./api";
 import { OVOKO_DESCRIPTOR } from "./descriptor";
-import { findModel } from "./modelMatching";
+import { findModel, findModelAlias } from "./modelMatching";
 import { getRequiredValue, idSchema, textSchema } from "../common/schemas";
 import { isSameBrand } from "../common/text";
 
@@ -14,7 +14,13 @@ type DonorVehicle = NonNullable<Listing["vehicle"]>;
 const brandSchema = z.object({ id: idSchema, name: textSchema });
 const modelSchema = brandSchema.extend({ year_start: textSchema, year_end: textSchema });
 
-async function fetchModelId(client: OvokoClient, vehicle: DonorVehicle): Promise<string> {
+async function fetchModelId(
+  client: OvokoClient,
+  { settings }: ChannelConnection,
+  donor: DonorVehicle,
+): Promise<string> {
+  const vehicleName = `${donor.make} ${donor.model} ${donor.year}`;
+  const vehicle = { ...donor, ...findModelAlias(settings.modelAliases ?? "", vehicleName) };
   const brands = await client.fetchRows({ path: "/get/car_brands" }, brandSchema);
   const brand = brands.find(({ name }) => isSameBrand(name, vehicle.make));
   const models = brand
@@ -24,7 +30,7 @@ async function fetchModelId(client: OvokoClient, vehicle: DonorVehicle): Promise
   if (model) return model.id;
   throw new ProviderError("listing-model-unknown", {
     provider: OVOKO_DESCRIPTOR.name,
-    vehicle: `${vehicle.make} ${vehicle.model} ${vehicle.year}`,
+    vehicle: vehicleName,
   });
 }
 
@@ -42,7 +48,7 @@ async function findOrImportCar(
 
   const form = {
     external_id: vehicle.id,
-    car_model: await fetchModelId(client, vehicle),
+    car_model: await fetchModelId(client, connection, vehicle),
     car_years: vehicle.year,
     status: getRequiredValue(connection.settings, "carStatusId"),
   };

@@ -131,6 +131,27 @@ export const OVOKO_DESCRIPTOR: ProviderDescriptor = {
         it: "Password del webhook",
       },
     },
+    {
+      key: "modelAliases",
+      type: "multiline",
+      isRequired: false,
+      label: {
+        en: "Model names",
+        pt: "Nomes de modelos",
+        es: "Nombres de modelos",
+        fr: "Noms des modèles",
+        de: "Modellnamen",
+        it: "Nomi dei modelli",
+      },
+      hint: {
+        en: "For vehicles that Ovoko does not recognise. One per line, followed by Ovoko’s make and model: VW Golf 2009; Volkswagen; Golf VI",
+        pt: "Para veículos que o Ovoko não reconhece. Um por linha, seguido da marca e do modelo no Ovoko: VW Golf 2009; Volkswagen; Golf VI",
+        es: "Para vehículos que Ovoko no reconoce. Uno por línea, seguido de la marca y el modelo en Ovoko: VW Golf 2009; Volkswagen; Golf VI",
+        fr: "Pour les véhicules qu’Ovoko ne reconnaît pas. Un par ligne, suivi de la marque et du modèle chez Ovoko : VW Golf 2009 ; Volkswagen ; Golf VI",
+        de: "Für Fahrzeuge, die Ovoko nicht erkennt. Eines pro Zeile, danach Marke und Modell wie bei Ovoko: VW Golf 2009; Volkswagen; Golf VI",
+        it: "Per i veicoli che Ovoko non riconosce. Uno per riga, seguito da marca e modello su Ovoko: VW Golf 2009; Volkswagen; Golf VI",
+      },
+    },
     ...PRODUCT_SAFETY_FIELDS,
   ],
 };

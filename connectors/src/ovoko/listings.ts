@@ -10,7 +10,8 @@ import { getCurrency, type OvokoClient } from "./api";
 import { ensureCar } from "./cars";
 import { allocateExternalId, fetchUnits, type Unit, UNIT_STATUS } from "./units";
 import { buildTextDescription } from "../common/listingDescription";
-import { ListingState } from "../common/listingState";
+import type { ListingApi, ListingContext } from "../common/listingMethods";
+import type { ListingState } from "../common/listingState";
 import { getRequiredValue, idSchema } from "../common/schemas";
 import type { UrlParameters } from "../http/client";
 
@@ -53,8 +54,7 @@ async function setUnitStatus(client: OvokoClient, unit: Unit, status: string): P
 }
 
 async function withdrawUnits(
-  client: OvokoClient,
-  state: ListingState,
+  { client, state }: ListingContext<OvokoClient>,
   units: Unit[],
 ): Promise<void> {
   for (const unit of units) {
@@ -64,21 +64,16 @@ async function withdrawUnits(
 }
 
 /** Offers one unit at a time: once its sale has been imported, the next one is created. */
-export async function publishListing(
-  client: OvokoClient,
-  connection: ChannelConnection,
+async function publishUnit(
+  context: ListingContext<OvokoClient>,
+  units: Unit[],
   listing: Listing,
 ): Promise<void> {
-  const { sku, vehicle, availableQuantity } = listing;
+  const { client, connection, state } = context;
+  const { vehicle } = listing;
   if (!vehicle) throw new ProviderError("listing-needs-vehicle");
-  const state = await ListingState.load(connection, sku);
-  const units = await fetchUnits(client, state, sku);
-  const isSoldOut = units.length > 0 && !units.some(isOnSale);
-  if (isSoldOut && state.hasSameQuantity(listing)) return;
-
-  await state.markMayExist();
   // Ovoko puts the unit of a cancelled order back on sale, beside its successor.
-  await withdrawUnits(client, state, units.filter(isOnSale).slice(1));
+  await withdrawUnits(context, units.filter(isOnSale).slice(1));
   const form = buildPartForm(connection, listing, await ensureCar(client, connection, vehicle));
   const unit = units.find(isOnSale) ?? units.find((candidate) => canRelist(candidate, state));
   if (unit) {
@@ -87,7 +82,7 @@ export async function publishListing(
     await state.save({ withdrawnIds: without(getWithdrawnIds(state), unit.id).join(",") });
   } else {
     const identity = {
-      external_id: await allocateExternalId(state, sku, units),
+      external_id: await allocateExternalId(state, units),
       status: UNIT_STATUS.inStock,
     };
     await client.fetchJson(
@@ -95,17 +90,12 @@ export async function publishListing(
       z.object({ part_id: idSchema }),
     );
   }
-  await state.saveQuantity(availableQuantity);
 }
 
-export async function withdrawListing(
-  client: OvokoClient,
-  connection: ChannelConnection,
-  sku: string,
-): Promise<void> {
-  const state = await ListingState.load(connection, sku);
-  if (!state.mayExist) return;
-  await state.saveQuantity(0);
-  const units = await fetchUnits(client, state, sku);
-  await withdrawUnits(client, state, units.filter(isOnSale));
-}
+export const OVOKO_LISTING_API: ListingApi<OvokoClient, Unit[]> = {
+  fetchRemote: ({ client, state }) => fetchUnits(client, state),
+  getUnsoldQuantity: (_context, units) =>
+    units.length > 0 && !units.some(isOnSale) ? 0 : undefined,
+  publishRemote: publishUnit,
+  withdrawRemote: (context, units) => withdrawUnits(context, units.filter(isOnSale)),
+};

@@ -1,4 +1,4 @@
-import { difference, intersection } from "es-toolkit";
+import { difference, intersection, isEqual } from "es-toolkit";
 
 import { splitWords } from "../common/text";
 
@@ -51,4 +51,16 @@ export function findModel(
   const highestCount = Math.max(1, ...candidates.map(({ matchCount }) => matchCount));
   const bestCandidates = candidates.filter(({ matchCount }) => matchCount === highestCount);
   return bestCandidates.length === 1 ? bestCandidates[0]?.model : undefined;
+}
+
+/** Looks up `vehicleName` in `aliases`, whose lines read "vehicle name; make; model". */
+export function findModelAlias(
+  aliases: string,
+  vehicleName: string,
+): { make: string; model: string } | undefined {
+  for (const line of aliases.split("\n")) {
+    const [name = "", make = "", model = ""] = line.split(";");
+    if (isEqual(splitWords(name), splitWords(vehicleName))) return { make, model };
+  }
+  return undefined;
 }

@@ -6,11 +6,13 @@ import { addDays } from "date-fns/addDays";
 import { max } from "date-fns/max";
 import { min } from "date-fns/min";
 import { parseISO } from "date-fns/parseISO";
+import { startOfHour } from "date-fns/startOfHour";
 import { partition } from "es-toolkit";
 import { z } from "zod";
 
 import { getCurrency, type OvokoClient } from "./api";
 import { getUnitSku } from "./units";
+import { listEventKeys, omitReportedEvents } from "../common/orderEvents";
 import { centsSchema, idSchema, parseJson, textSchema } from "../common/schemas";
 
 /** The API does not state its time zone; this is the one of Ovoko's head office. */
@@ -23,7 +25,10 @@ const priceSchema = z.object({ seller: z.object({ amount: centsSchema, currency:
 
 const orderSchema = z.object({
   order_id: idSchema,
-  order_date: z.string().transform((text) => parseISO(text, { in: tz(TIME_ZONE) })),
+  order_date: z
+    .string()
+    .transform((text): Date => parseISO(text, { in: tz(TIME_ZONE) }))
+    .pipe(z.date()),
   order_status: textSchema,
   client_name: textSchema,
   client_email: textSchema,
@@ -43,17 +48,13 @@ type OvokoOrder = z.infer<typeof orderSchema>;
 
 const cursorSchema = z.object({
   readUntilMs: z.number(),
-  /** The `getEventKey` of each order in the previous window. */
+  /** The event keys of the previous window. */
   reportedKeys: z.array(z.string()),
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
 function isCancelled(order: OvokoOrder): boolean {
   return /cancel/i.test(order.order_status);
-}
-
-function getEventKey(order: OvokoOrder): string {
-  return isCancelled(order) ? `${order.order_id}:cancelled` : order.order_id;
 }
 
 function convertOrder(order: OvokoOrder, defaultCurrency: string): IncomingOrder {
@@ -103,16 +104,21 @@ export async function pullOrders(
   const orders = (await client.fetchRows({ path }, orderSchema)).filter(
     (order) => order.order_date >= connectedAt && order.item_list.some((item) => item.external_id),
   );
-  const reportedKeySet = new Set(reportedKeys);
-  const unreportedOrders = orders.filter((order) => !reportedKeySet.has(getEventKey(order)));
-  const [cancelledOrders, openOrders] = partition(unreportedOrders, isCancelled);
+  const [cancelledOrders, openOrders] = partition(orders, isCancelled);
+  const events = {
+    orders: openOrders.map((order) => convertOrder(order, getCurrency(connection))),
+    cancellations: cancelledOrders.map((order) => ({
+      externalId: order.order_id,
+      skus: order.item_list.map((item) => getUnitSku(item.external_id)),
+    })),
+  };
   const nextCursor: Cursor = {
-    readUntilMs: windowEnd.getTime(),
-    reportedKeys: orders.map(getEventKey),
+    // Rounded, so that the cursor of an idle channel changes only once an hour.
+    readUntilMs: startOfHour(windowEnd).getTime(),
+    reportedKeys: listEventKeys(events),
   };
   return {
-    orders: openOrders.map((order) => convertOrder(order, getCurrency(connection))),
-    cancelledExternalIds: cancelledOrders.map((order) => order.order_id),
+    ...omitReportedEvents(events, reportedKeys),
     cursor: JSON.stringify(nextCursor),
     hasMore: windowEnd < now,
   };

@@ -5,9 +5,10 @@ import { getCompanyLanguage } from "@bielora/core/company/company";
 import { getCurrency, OvokoClient } from "./api";
 import { OVOKO_DESCRIPTOR, WEBHOOK_HEADER, WEBHOOK_INSTRUCTIONS } from "./descriptor";
 import { fetchCategories, fetchSettingOptions } from "./dictionaries";
-import { publishListing, withdrawListing } from "./listings";
+import { OVOKO_LISTING_API } from "./listings";
 import { pullOrders } from "./orders";
 import { isSameSecret } from "../common/digests";
+import { createListingMethods } from "../common/listingMethods";
 import { parseManufacturers } from "../common/productSafety";
 import type { HttpTransport } from "../http/transport";
 
@@ -30,10 +31,7 @@ export function createOvokoConnector(transport: HttpTransport): ChannelConnector
     }),
     listCategories: async (connection) =>
       fetchCategories(getClient(connection), getCompanyLanguage(connection.company)),
-    publishListing: async (connection, listing) =>
-      publishListing(getClient(connection), connection, listing),
-    withdrawListing: async (connection, sku) =>
-      withdrawListing(getClient(connection), connection, sku),
+    ...createListingMethods(getClient, OVOKO_LISTING_API),
     pullOrders: async (connection, cursor) => pullOrders(getClient(connection), connection, cursor),
     webhook: {
       instructions: WEBHOOK_INSTRUCTIONS,

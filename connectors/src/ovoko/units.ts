@@ -31,13 +31,11 @@ function getUnitCount(state: ListingState): number {
   return Number(state.values.unitCount ?? 1);
 }
 
-/** Fetches every unit ever created for `sku`, including one whose import response was lost. */
-export async function fetchUnits(
-  client: OvokoClient,
-  state: ListingState,
-  sku: string,
-): Promise<Unit[]> {
-  const externalIds = range(getUnitCount(state)).map((index) => getExternalId(sku, index + 1));
+/** Fetches every unit ever created for the listing, including one whose import response was lost. */
+export async function fetchUnits(client: OvokoClient, state: ListingState): Promise<Unit[]> {
+  const externalIds = range(getUnitCount(state)).map((index) =>
+    getExternalId(state.sku, index + 1),
+  );
   const units: Unit[] = [];
   for (const batch of chunk(externalIds, IDS_PER_REQUEST)) {
     const query = { external_ids: batch.join(","), page: 1, limit: 100 };
@@ -47,16 +45,12 @@ export async function fetchUnits(
 }
 
 /** Returns an external id that none of `units` has, and records it so that `fetchUnits` finds it. */
-export async function allocateExternalId(
-  state: ListingState,
-  sku: string,
-  units: Unit[],
-): Promise<string> {
+export async function allocateExternalId(state: ListingState, units: Unit[]): Promise<string> {
   const previousCount = getUnitCount(state);
   const isLastIdTaken = units.some(
-    (unit) => unit.external_id === getExternalId(sku, previousCount),
+    (unit) => unit.external_id === getExternalId(state.sku, previousCount),
   );
   const unitCount = isLastIdTaken ? previousCount + 1 : previousCount;
   await state.save({ unitCount: String(unitCount) });
-  return getExternalId(sku, unitCount);
+  return getExternalId(state.sku, unitCount);
 }

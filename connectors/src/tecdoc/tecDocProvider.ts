@@ -1,6 +1,6 @@
 import type { CatalogueProvider, CatalogueQuery } from "@bielora/core/catalogue/provider";
 import type { ProviderConnection } from "@bielora/core/channels/provider";
-import { difference } from "es-toolkit";
+import { difference, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import { type Article, articleSchema, buildMatches } from "./articles";
@@ -15,6 +15,7 @@ const SEARCH_TYPE = { anyNumber: 10, freeText: 99 };
 const ARTICLES_PER_SEARCH = 100;
 /** A VIN can decode to several engine variants, and each costs one search. */
 const MAX_VEHICLE_VARIANTS = 3;
+const VIN_LENGTH = 17;
 
 const envelopeSchema = z.looseObject({ status: z.int(), statusText: textSchema });
 
@@ -103,6 +104,8 @@ async function searchArticles(client: TecDocClient, query: CatalogueQuery): Prom
       searchType: SEARCH_TYPE.anyNumber,
     });
   }
+  // An imported donor vehicle may have no VIN to decode.
+  if (query.vehicle.vin.length !== VIN_LENGTH) return [];
   const searchQuery = removeVehicleWords(query);
   const textSearch = searchQuery ? { searchQuery, searchType: SEARCH_TYPE.freeText } : {};
   const vehicleIds = await client.fetchVehicleIds(query.vehicle.vin, lang);
@@ -111,7 +114,8 @@ async function searchArticles(client: TecDocClient, query: CatalogueQuery): Prom
       client.fetchArticles({ lang, linkageTargetId, linkageTargetType: "P", ...textSearch }),
     ),
   );
-  return results.flat();
+  // An article that fits several variants must count once in the median price.
+  return uniqBy(results.flat(), ({ mfrName, articleNumber }) => `${mfrName} ${articleNumber}`);
 }
 
 export function createTecDocProvider(transport: HttpTransport): CatalogueProvider {

@@ -1,9 +1,8 @@
-import type { ChannelConnection } from "@bielora/core/channels/connector";
 import type { Listing } from "@bielora/core/channels/connectorListing";
 import { ProviderError } from "@bielora/core/channels/providerError";
 import { z } from "zod";
 
-import type { CategoryAttribute } from "./categories";
+import { type CategoryAttribute, fetchAttributes } from "./categories";
 import { WALLAPOP_DESCRIPTOR } from "./descriptor";
 import { buildItemFields } from "./itemPayload";
 import {
@@ -14,26 +13,21 @@ import {
   replaceImages,
   searchItem,
 } from "./items";
+import { createCache } from "../common/cache";
 import { computeFingerprint } from "../common/digests";
-import { ListingState } from "../common/listingState";
+import type { ListingApi, ListingContext } from "../common/listingMethods";
 import type { ApiClient } from "../http/client";
 
-interface Publication {
-  client: ApiClient;
-  state: ListingState;
+interface Publication extends ListingContext<ApiClient> {
   listing: Listing;
   fields: ReturnType<typeof buildItemFields>;
 }
 
 /** `pendingTitle` is set while the outcome of a create request is unknown. */
-async function findOwnItem(
-  client: ApiClient,
-  state: ListingState,
-  sku: string,
-): Promise<Item | null> {
+async function findOwnItem({ client, state }: ListingContext<ApiClient>): Promise<Item | null> {
   const { itemId, pendingTitle } = state.values;
   if (!pendingTitle) return itemId ? findItem(client, itemId) : null;
-  const item = await searchItem(client, sku, pendingTitle);
+  const item = await searchItem(client, state.sku, pendingTitle);
   if (item) await state.save({ itemId: item.id, pendingTitle: "" });
   return item;
 }
@@ -48,13 +42,13 @@ async function createItem({ client, state, listing, fields }: Publication): Prom
   const { availableQuantity, photoUrls } = listing;
   const stock = availableQuantity > 1 ? { units: availableQuantity } : undefined;
   const json = { item: fields, main_image: { url: photoUrls[0] }, stock };
-  await state.saveQuantity(0, { itemId: "", pendingTitle: fields.title, photoFingerprint: "" });
+  await state.save({ itemId: "", pendingTitle: fields.title, photoFingerprint: "" });
   try {
     const { id } = await client.fetchJson(
       { method: "POST", path: "/items", json },
       z.object({ id: z.string() }),
     );
-    await state.saveQuantity(availableQuantity, { itemId: id, pendingTitle: "" });
+    await state.save({ itemId: id, pendingTitle: "" });
     return id;
   } catch (error) {
     // The next attempt can then skip the search, which reads all of the seller's items.
@@ -85,13 +79,11 @@ async function updateItem(
 ): Promise<void> {
   const { availableQuantity, photoUrls } = listing;
   const usesStock = Boolean(item.stock) || availableQuantity > 1;
-  const units = state.getQuantityToPublish(listing, item.stock?.units);
   await client.send({
     method: "PUT",
     path: getItemPath(item.id),
-    json: { item: fields, stock: usesStock ? { units } : undefined },
+    json: { item: fields, stock: usesStock ? { units: availableQuantity } : undefined },
   });
-  await state.saveQuantity(availableQuantity);
 
   const photoFingerprint = computeFingerprint(photoUrls);
   if (state.values.photoFingerprint !== photoFingerprint) {
@@ -104,34 +96,24 @@ async function updateItem(
   }
 }
 
-export async function publishListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  listing: Listing,
-  attributes: CategoryAttribute[],
-): Promise<void> {
-  const state = await ListingState.load(connection, listing.sku);
-  const publication = {
-    client,
-    state,
-    listing,
-    fields: buildItemFields(connection, listing, attributes),
+export function createWallapopListingApi(): ListingApi<ApiClient, Item | null> {
+  const attributeCache = createCache<CategoryAttribute[]>();
+  return {
+    fetchRemote: findOwnItem,
+    getUnsoldQuantity: (_context, item) => (item?.sold ? 0 : item?.stock?.units),
+    async publishRemote(context, item, listing) {
+      const categoryId = listing.categoryId ?? "";
+      const attributes = await attributeCache(categoryId, () =>
+        fetchAttributes(context.client, categoryId),
+      );
+      const fields = buildItemFields(context.connection, listing, attributes);
+      const publication = { ...context, listing, fields };
+      // The API cannot put a sold item back on sale.
+      await (item && !item.sold ? updateItem(publication, item) : publishNewItem(publication));
+    },
+    async withdrawRemote({ client }, item) {
+      if (!item || item.sold || item.inactive) return;
+      await client.send({ method: "PUT", path: `${getItemPath(item.id)}/inactivate` });
+    },
   };
-  const item = await findOwnItem(client, state, listing.sku);
-  if (item?.sold && state.hasSameQuantity(listing)) return;
-  // The API cannot put a sold item back on sale.
-  await (item && !item.sold ? updateItem(publication, item) : publishNewItem(publication));
-}
-
-export async function withdrawListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  sku: string,
-): Promise<void> {
-  const state = await ListingState.load(connection, sku);
-  if (!state.mayExist) return;
-  await state.saveQuantity(0);
-  const item = await findOwnItem(client, state, sku);
-  if (!item || item.sold || item.inactive) return;
-  await client.send({ method: "PUT", path: `${getItemPath(item.id)}/inactivate` });
 }

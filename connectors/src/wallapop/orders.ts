@@ -1,4 +1,4 @@
-import type { OrderPage, Shipment } from "@bielora/core/channels/connector";
+import type { OrderCancellation, OrderPage, Shipment } from "@bielora/core/channels/connector";
 import type { IncomingOrder } from "@bielora/core/orders/incomingOrder";
 import { differenceBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
@@ -142,13 +142,13 @@ export async function pullOrders(client: ApiClient, cursor: string | null): Prom
     requestId,
     transactionId,
   }));
-  const cancelledExternalIds: string[] = [];
+  const cancellations: OrderCancellation[] = [];
   for (const sale of differenceBy(previousSales, openSales, getRequestId)) {
     const outcome = await fetchOutcome(client, sale);
-    if (outcome === "cancelled") cancelledExternalIds.push(sale.requestId);
+    if (outcome === "cancelled") cancellations.push({ externalId: sale.requestId, skus: [] });
     if (outcome === "open") nextCursor.push(sale);
   }
-  return { orders, cancelledExternalIds, cursor: JSON.stringify(nextCursor), hasMore: false };
+  return { orders, cancellations, cursor: JSON.stringify(nextCursor), hasMore: false };
 }
 
 /** Applies only to sellers who use their own carrier; Wallapop tracks its own labels. */

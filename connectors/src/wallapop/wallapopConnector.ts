@@ -2,12 +2,12 @@ import type { ChannelConnector } from "@bielora/core/channels/connector";
 import type { ProviderConnection } from "@bielora/core/channels/provider";
 
 import { createOAuthFlow, createSellerClient, createTokenEndpoint } from "./api";
-import { type CategoryAttribute, fetchAttributes, fetchCategories } from "./categories";
+import { fetchCategories } from "./categories";
 import { WALLAPOP_DESCRIPTOR } from "./descriptor";
-import { publishListing, withdrawListing } from "./listings";
+import { createWallapopListingApi } from "./listings";
 import { pullOrders, sendShipment } from "./orders";
 import { registerWebhook, verifyWebhook } from "./webhook";
-import { createCache } from "../common/cache";
+import { createListingMethods } from "../common/listingMethods";
 import { parseManufacturers } from "../common/productSafety";
 import type { ApiClient } from "../http/client";
 import type { OAuthApplication } from "../http/oauth";
@@ -18,7 +18,6 @@ export function createWallapopConnector(
   application: OAuthApplication,
 ): ChannelConnector {
   const tokenEndpoint = createTokenEndpoint(transport, application);
-  const attributeCache = createCache<CategoryAttribute[]>();
   const getClient = (connection: ProviderConnection): ApiClient =>
     createSellerClient(tokenEndpoint, connection);
 
@@ -32,15 +31,7 @@ export function createWallapopConnector(
     },
     getPricing: async () => ({ currency: "EUR", pricesIncludeVat: true }),
     listCategories: (connection) => fetchCategories(getClient(connection)),
-    async publishListing(connection, listing) {
-      const client = getClient(connection);
-      const categoryId = listing.categoryId ?? "";
-      const attributes = await attributeCache(categoryId, () =>
-        fetchAttributes(client, categoryId),
-      );
-      await publishListing(client, connection, listing, attributes);
-    },
-    withdrawListing: (connection, sku) => withdrawListing(getClient(connection), connection, sku),
+    ...createListingMethods(getClient, createWallapopListingApi()),
     pullOrders: (connection, cursor) => pullOrders(getClient(connection), cursor),
     sendShipment: (connection, shipment) => sendShipment(getClient(connection), shipment),
     webhook: {

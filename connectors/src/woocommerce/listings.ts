@@ -5,9 +5,12 @@ import { getCompanyLanguage } from "@bielora/core/company/company";
 import { escape, round, unescape } from "es-toolkit";
 import { z } from "zod";
 
+import { getApiUrl } from "./api";
+import { fetchShopSetting } from "./shop";
+import { createCache } from "../common/cache";
 import { computeFingerprint } from "../common/digests";
 import { buildHtmlDescription } from "../common/listingDescription";
-import { ListingState } from "../common/listingState";
+import type { ListingApi } from "../common/listingMethods";
 import type { ApiClient } from "../http/client";
 
 const GRAMS_PER_UNIT: Record<string, number> = { g: 1, kg: 1000, oz: 28.3495, lbs: 453.592 };
@@ -62,43 +65,34 @@ function buildProductFields(
     description: escapeShortcodes(buildHtmlDescription(listing, connection.settings, language)),
     regular_price: formatFixedPoint(listing.priceCents, 2),
     manage_stock: true,
+    stock_quantity: listing.availableQuantity,
     backorders: "no",
     ...(categoryId && { categories: [{ id: Number(categoryId) }] }),
     ...(weightGrams && gramsPerUnit && { weight: String(round(weightGrams / gramsPerUnit, 3)) }),
   };
 }
 
-export async function publishListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  listing: Listing,
-  weightUnit: string,
-): Promise<void> {
-  const { availableQuantity, photoUrls } = listing;
-  const state = await ListingState.load(connection, listing.sku);
-  const product = await findProduct(client, listing.sku);
-  // Each `src` is downloaded into the media library again, so unchanged photos are not resent.
-  const photoFingerprint = computeFingerprint(photoUrls);
-  const hasCurrentPhotos =
-    product && (state.values.photoFingerprint ?? computeFingerprint([])) === photoFingerprint;
-
-  await state.markMayExist();
-  await saveProduct(client, product, {
-    ...buildProductFields(connection, listing, weightUnit),
-    stock_quantity: state.getQuantityToPublish(listing, product?.stock_quantity),
-    images: hasCurrentPhotos ? undefined : photoUrls.map((src) => ({ src })),
-  });
-  await state.saveQuantity(availableQuantity, { photoFingerprint });
-}
-
-export async function withdrawListing(
-  client: ApiClient,
-  connection: ChannelConnection,
-  sku: string,
-): Promise<void> {
-  const state = await ListingState.load(connection, sku);
-  if (!state.mayExist) return;
-  await state.saveQuantity(0);
-  const product = await findProduct(client, sku);
-  if (product) await saveProduct(client, product, { status: "draft", stock_quantity: 0 });
+export function createShopListingApi(): ListingApi<ApiClient, Product | undefined> {
+  const weightUnitCache = createCache<string>();
+  return {
+    fetchRemote: ({ client, state }) => findProduct(client, state.sku),
+    getUnsoldQuantity: (_context, product) => product?.stock_quantity ?? undefined,
+    async publishRemote({ client, connection, state }, product, listing) {
+      const weightUnit = await weightUnitCache(getApiUrl(connection), () =>
+        fetchShopSetting(client, "products", "weight_unit"),
+      );
+      // Each `src` is downloaded into the media library again, so unchanged photos are not resent.
+      const photoFingerprint = computeFingerprint(listing.photoUrls);
+      const hasCurrentPhotos =
+        product && (state.values.photoFingerprint ?? computeFingerprint([])) === photoFingerprint;
+      await saveProduct(client, product, {
+        ...buildProductFields(connection, listing, weightUnit),
+        images: hasCurrentPhotos ? undefined : listing.photoUrls.map((src) => ({ src })),
+      });
+      await state.save({ photoFingerprint });
+    },
+    async withdrawRemote({ client }, product) {
+      if (product) await saveProduct(client, product, { status: "draft", stock_quantity: 0 });
+    },
+  };
 }

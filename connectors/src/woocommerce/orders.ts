@@ -31,6 +31,19 @@ const TRACKING_LABEL: LocalizedText = {
   it: "Numero di tracciamento",
 };
 
+const contactSchema = z.object({
+  first_name: textSchema,
+  last_name: textSchema,
+  company: textSchema,
+  address_1: textSchema,
+  address_2: textSchema,
+  postcode: textSchema,
+  city: textSchema,
+  country: textSchema,
+  email: textSchema,
+  phone: textSchema,
+});
+
 const orderSchema = z.object({
   id: idSchema,
   status: z.string(),
@@ -41,18 +54,8 @@ const orderSchema = z.object({
   total: centsSchema,
   shipping_total: centsSchema,
   shipping_tax: centsSchema,
-  billing: z.object({
-    first_name: textSchema,
-    last_name: textSchema,
-    company: textSchema,
-    address_1: textSchema,
-    address_2: textSchema,
-    postcode: textSchema,
-    city: textSchema,
-    country: textSchema,
-    email: textSchema,
-    phone: textSchema,
-  }),
+  billing: contactSchema,
+  shipping: contactSchema.prefault({}),
   line_items: z.array(
     z.object({
       sku: textSchema,
@@ -65,7 +68,22 @@ const orderSchema = z.object({
 });
 type ShopOrder = z.infer<typeof orderSchema>;
 
-function convertOrder({ billing, ...order }: ShopOrder): IncomingOrder {
+function convertContact(contact: z.infer<typeof contactSchema>): IncomingOrder["customer"] {
+  return {
+    name: contact.company || joinNonEmpty([contact.first_name, contact.last_name], " "),
+    isBusiness: contact.company !== "",
+    email: contact.email,
+    phone: contact.phone,
+    country: contact.country,
+    address: {
+      street: joinNonEmpty([contact.address_1, contact.address_2], ", "),
+      postcode: contact.postcode,
+      city: contact.city,
+    },
+  };
+}
+
+function convertOrder({ billing, shipping, ...order }: ShopOrder): IncomingOrder {
   const lines = order.line_items
     .filter((item) => item.quantity > 0)
     .map((item) => ({
@@ -78,18 +96,10 @@ function convertOrder({ billing, ...order }: ShopOrder): IncomingOrder {
     externalId: order.id,
     externalBuyerId: order.customer_id === 0 ? null : String(order.customer_id),
     currency: order.currency,
-    customer: {
-      name: billing.company || joinNonEmpty([billing.first_name, billing.last_name], " "),
-      isBusiness: billing.company !== "",
-      email: billing.email,
-      phone: billing.phone,
-      country: billing.country,
-      address: {
-        street: joinNonEmpty([billing.address_1, billing.address_2], ", "),
-        postcode: billing.postcode,
-        city: billing.city,
-      },
-    },
+    customer: convertContact(billing),
+    ...(shipping.address_1 && {
+      recipient: convertContact({ ...shipping, phone: shipping.phone || billing.phone }),
+    }),
     ...reconcileAmounts(lines, order.shipping_total + order.shipping_tax, order.total),
   };
 }
@@ -124,9 +134,12 @@ export function pullOrders(
       order.line_items.some(({ sku }) => sku);
     return {
       orders: orders.filter(isNewSale).map(convertOrder),
-      cancelledExternalIds: orders
+      cancellations: orders
         .filter(({ status }) => CANCELLED_STATUSES.includes(status))
-        .map(({ id }) => id),
+        .map(({ id, line_items }) => ({
+          externalId: id,
+          skus: line_items.map(({ sku }) => unescape(sku)),
+        })),
       hasMore: orders.length === PAGE_SIZE,
     };
   });

@@ -3,17 +3,16 @@ import type { ProviderConnection } from "@bielora/core/channels/provider";
 
 import { createShopClient, getApiUrl } from "./api";
 import { WOOCOMMERCE_DESCRIPTOR } from "./descriptor";
-import { publishListing, withdrawListing } from "./listings";
+import { createShopListingApi } from "./listings";
 import { pullOrders, sendShipment } from "./orders";
-import { fetchCategories, fetchPricing, fetchShopSetting } from "./shop";
+import { fetchCategories, fetchPricing } from "./shop";
 import { registerWebhooks, verifyWebhook } from "./webhook";
-import { createCache } from "../common/cache";
+import { createListingMethods } from "../common/listingMethods";
 import { parseManufacturers } from "../common/productSafety";
 import type { ApiClient } from "../http/client";
 import type { HttpTransport } from "../http/transport";
 
 export function createWooCommerceConnector(transport: HttpTransport): ChannelConnector {
-  const weightUnitCache = createCache<string>();
   const getClient = (connection: ProviderConnection): ApiClient =>
     createShopClient(transport, connection);
 
@@ -26,15 +25,7 @@ export function createWooCommerceConnector(transport: HttpTransport): ChannelCon
     },
     getPricing: async (connection) => fetchPricing(getClient(connection)),
     listCategories: async (connection) => fetchCategories(getClient(connection)),
-    async publishListing(connection, listing) {
-      const client = getClient(connection);
-      const weightUnit = await weightUnitCache(getApiUrl(connection), () =>
-        fetchShopSetting(client, "products", "weight_unit"),
-      );
-      await publishListing(client, connection, listing, weightUnit);
-    },
-    withdrawListing: async (connection, sku) =>
-      withdrawListing(getClient(connection), connection, sku),
+    ...createListingMethods(getClient, createShopListingApi()),
     pullOrders: async (connection, cursor) => pullOrders(getClient(connection), connection, cursor),
     sendShipment: async (connection, shipment) =>
       sendShipment(getClient(connection), connection, shipment),

@@ -28,14 +28,25 @@ export interface ChannelCategory {
   name: string;
 }
 
+export interface OrderCancellation {
+  externalId: string;
+  /** The stock numbers of its lines. May be empty if an earlier page reported the order. */
+  skus: string[];
+}
+
 export interface OrderPage {
   /** May repeat orders of earlier pages. */
   orders: IncomingOrder[];
   /** May repeat, and may name orders that were never imported. */
-  cancelledExternalIds: string[];
-  /** To be saved after the page has been processed. */
+  cancellations: OrderCancellation[];
+  /** Saved after the page is processed. An empty page with an unchanged cursor costs no write. */
   cursor: string;
   hasMore: boolean;
+}
+
+export interface PublishOptions {
+  /** True after a cancellation: units that the provider counts as sold go back on sale. */
+  restoresSoldUnits?: boolean;
 }
 
 export interface Shipment {
@@ -85,8 +96,12 @@ export interface ChannelConnector extends Provider {
   getPricing(connection: ProviderConnection): Promise<ChannelPricing>;
   /** Returns every category that accepts listings; there can be a few thousand. */
   listCategories(connection: ProviderConnection): Promise<ChannelCategory[]>;
-  /** Creates, updates or relists, so that the provider shows exactly `listing`. */
-  publishListing(connection: ChannelConnection, listing: Listing): Promise<void>;
+  /** Creates, updates or relists, so that the provider shows `listing`. */
+  publishListing(
+    connection: ChannelConnection,
+    listing: Listing,
+    options?: PublishOptions,
+  ): Promise<void>;
   /** Takes the listing off sale reversibly. Does nothing if `sku` was never published. */
   withdrawListing(connection: ChannelConnection, sku: string): Promise<void>;
   /** Returns orders and cancellations after `cursor`, which is null on the first call. */

@@ -7,6 +7,7 @@ export const CHANNELS_ERROR_CODES = [
   "channel-not-connected",
   "channel-categories-required",
   "channel-still-enabled",
+  "channel-still-withdrawing",
   "channel-limit-reached",
   "channel-invoicing-exists",
   "connection-provider-missing",

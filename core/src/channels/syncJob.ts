@@ -38,6 +38,8 @@ export interface SyncJob extends CompanyRecord, JobStatus {
   contentHash?: string | null;
   /** True if the last accepted request published the listing. */
   isListed?: boolean;
+  /** True from the cancellation of one of the channel's orders until the job is sent. */
+  restoresSoldUnits?: boolean;
 }
 
 export const SYNC_JOBS = defineCollection<SyncJob>("syncJobs");

@@ -1,8 +1,9 @@
 import { pick, uniq } from "es-toolkit";
 
-import { buildDraftOrder, type Order, orderFieldsSchema } from "./order";
+import { API_CHANNEL, buildDraftOrder, type Order, orderFieldsSchema } from "./order";
 import { buildLine, type LineSeller } from "./orderLines";
 import { getQuantitiesByPartId } from "./orderState";
+import { STORE_CHANNEL_ID } from "../channels/channel";
 import { EMPTY_ADDRESS, optionalEmailSchema, parseInput } from "../common/validation";
 import type { Company } from "../company/company";
 import {
@@ -20,6 +21,8 @@ export interface IncomingOrder {
   currency: string;
   pricesIncludeVat: boolean;
   customer: Pick<CustomerFields, "name" | "email"> & Partial<CustomerFields>;
+  /** Who receives the goods, if that is not `customer`. */
+  recipient?: IncomingOrder["customer"];
   /** The buyer's id at the provider, where it has one. */
   externalBuyerId: string | null;
   lines: { sku: string; title: string; qty: number; unitPriceCents: number }[];
@@ -32,6 +35,11 @@ export interface OrderSource {
   channel: string;
   /** With `API_CHANNEL`: each key has its own namespace of external ids. */
   apiKeyId?: string;
+}
+
+/** True if a `ChannelConnector` imported `order`. */
+export function isProviderOrder(order: Order): order is Order & { externalId: string } {
+  return order.externalId !== null && ![API_CHANNEL, STORE_CHANNEL_ID].includes(order.channel);
 }
 
 /** Fits a provider's text to a field, so that an overlong or malformed value cannot lose a sale. */
@@ -64,6 +72,12 @@ export function getBuyerFields(order: IncomingOrder, defaultCountry: string): Cu
     },
     eInvoiceAddress: sanitizeText(customer.eInvoiceAddress, 254),
   };
+}
+
+function getRecipient(order: IncomingOrder, defaultCountry: string): Order["recipient"] {
+  const customer = order.recipient ?? order.customer;
+  const fields = getBuyerFields({ ...order, customer }, defaultCountry);
+  return fields.address.street ? pick(fields, ["name", "phone", "country", "address"]) : null;
 }
 
 /** Returns the flag that keeps `lines` from being reserved, or null if all of them can be. */
@@ -102,10 +116,7 @@ export function buildIncomingDraft(
   incoming: IncomingOrder,
   { orderId, source, company, customer, partsById, now }: IncomingDraftSources,
 ): Order {
-  const buyer = getBuyerFields(incoming, company.country);
-  const recipient = buyer.address.street
-    ? pick(buyer, ["name", "phone", "country", "address"])
-    : null;
+  const recipient = getRecipient(incoming, company.country);
   // A VAT exemption requires that the goods are delivered to the customer's country.
   const taxCustomer = recipient?.country === customer.country ? customer : null;
 

@@ -52,7 +52,7 @@ function createInventoryRouter({ locations, items, offers }) {
       if (
         !items.has(body.sku) ||
         !locations.has(body.merchantLocationKey) ||
-        offers.some(({ sku }) => sku === body.sku)
+        offers.some((offer) => offer.sku === body.sku && offer.marketplaceId === body.marketplaceId)
       ) {
         return response
           .status(400)

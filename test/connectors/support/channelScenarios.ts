@@ -1,6 +1,6 @@
 import type { ChannelConnection, ChannelConnector } from "@bielora/core/channels/connector";
 import { range } from "es-toolkit";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { connectProvider, type FakeProvider } from "./connectProvider";
 import { dropResponse, respondWith } from "./fakeServer";
@@ -110,7 +110,7 @@ function describeOrders(createFake: () => FakeChannel) {
     const { connector, connection } = await connectProvider(createFake());
     expect(await connector.pullOrders(connection, null)).toMatchObject({
       orders: [],
-      cancelledExternalIds: [],
+      cancellations: [],
       hasMore: false,
     });
   });
@@ -132,6 +132,16 @@ function describeOrders(createFake: () => FakeChannel) {
     ]);
   });
 
+  test("repeats no order and keeps its cursor while nothing happens", async () => {
+    vi.useFakeTimers({ toFake: ["Date"], now: new Date().setMinutes(20) });
+    onTestFinished(() => void vi.useRealTimers());
+    const { fake, connector, connection } = await connectAndPublish(createFake());
+    fake.sellUnit();
+    const { cursor } = await connector.pullOrders(connection, null);
+    vi.advanceTimersByTime(60_000);
+    expect(await connector.pullOrders(connection, cursor)).toMatchObject({ orders: [], cursor });
+  });
+
   test("reports a cancellation after the saved cursor", async () => {
     const { fake, connector, connection } = await connectAndPublish(createFake());
     const externalId = fake.sellUnit();
@@ -139,7 +149,7 @@ function describeOrders(createFake: () => FakeChannel) {
     fake.cancelOrder(externalId);
     expect(await connector.pullOrders(connection, cursor)).toMatchObject({
       orders: [],
-      cancelledExternalIds: [externalId],
+      cancellations: [{ externalId }],
     });
   });
 
@@ -154,6 +164,13 @@ function describeOrders(createFake: () => FakeChannel) {
     const { fake, connector, connection } = await connectAndPublish(createFake(), 2);
     fake.sellUnit();
     await connector.publishListing(connection, { ...LISTING, availableQuantity: 1 });
+    expect(fake.getActiveListings()).toMatchObject([{ quantity: 1 }]);
+  });
+
+  test("relists the unit of a cancelled order that reserved no stock", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFake());
+    fake.cancelOrder(fake.sellUnit());
+    await connector.publishListing(connection, LISTING, { restoresSoldUnits: true });
     expect(fake.getActiveListings()).toMatchObject([{ quantity: 1 }]);
   });
 

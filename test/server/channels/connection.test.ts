@@ -186,6 +186,36 @@ describe("channels", () => {
     });
   });
 
+  async function startWithdrawal() {
+    const channel = await fixture.addChannel();
+    await fixture.addPart();
+    await callChannels("disableChannel", { channelId: channel.id, withdrawsListings: true });
+    return channel;
+  }
+
+  test("a channel can be removed only after its listings are withdrawn", async () => {
+    const { id: channelId } = await startWithdrawal();
+    await expect(callChannels("removeChannel", { channelId })).rejects.toThrow("still-withdrawing");
+    await fixture.runSweep();
+    await expect(callChannels("removeChannel", { channelId })).resolves.toBeUndefined();
+  });
+
+  test("a channel cannot be removed while a withdrawal waits for a retry", async () => {
+    const { id: channelId, connector } = await startWithdrawal();
+    connector.withdrawListing.mockRejectedValue(new ProviderError("provider-unavailable"));
+    await fixture.runSweep();
+    await expect(callChannels("removeChannel", { channelId })).rejects.toThrow("still-withdrawing");
+  });
+
+  test("a channel whose access is revoked can be removed during its withdrawal", async () => {
+    const { id: channelId, connector } = await fixture.addChannel();
+    await callChannels("disableChannel", { channelId, withdrawsListings: true });
+    connector.pullOrders.mockRejectedValue(new ProviderError("provider-unauthorized"));
+    await fixture.runSweep();
+    await callChannels("resendStock", { channelId });
+    await expect(callChannels("removeChannel", { channelId })).resolves.toBeUndefined();
+  });
+
   test("removing a channel deletes its connection and jobs", async () => {
     const channel = await fixture.addChannel();
     const part = await fixture.addPart();

@@ -5,11 +5,13 @@ import { getCollection } from "@bielora/backend/db/references";
 import { ProviderError } from "@bielora/core/channels/providerError";
 import { ORDER_SYNC_JOBS } from "@bielora/core/channels/syncJob";
 import { ORDERS } from "@bielora/core/orders/order";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 
 import { startHttpFunction } from "./support/httpServer";
 import { createMemoryConnector } from "./support/memoryConnector";
 import { createSyncFixture } from "./support/syncFixture";
+
+const CANCELLATION = { externalId: "1001", skus: [] };
 
 let fixture, channel, part;
 const webhookUrl = await startHttpFunction(createWebhookApp(() => fixture.yard));
@@ -36,7 +38,7 @@ function buildOrder(externalId: string, overrides = {}) {
 }
 
 function queuePage(page, { connector } = channel) {
-  const emptyPage = { orders: [], cancelledExternalIds: [], cursor: "next", hasMore: false };
+  const emptyPage = { orders: [], cancellations: [], cursor: "next", hasMore: false };
   connector.pullOrders.mockResolvedValueOnce({ ...emptyPage, ...page });
 }
 
@@ -77,7 +79,7 @@ test("polling resumes from the last processed page after an error", async () => 
 
 test("a cancellation releases stock for an order on the same page", async () => {
   queuePage({ orders: [buildOrder("1001"), buildOrder("1002")], hasMore: true });
-  queuePage({ orders: [buildOrder("1003")], cancelledExternalIds: ["1001"] });
+  queuePage({ orders: [buildOrder("1003")], cancellations: [CANCELLATION] });
   await fixture.runSweep();
   const states = (await listRecords(ORDERS)).map((order) => `${order.externalId} ${order.state}`);
   expect(states.sort()).toEqual(["1001 cancelled", "1002 confirmed", "1003 confirmed"]);
@@ -87,10 +89,44 @@ test("a listing is restored when its sale is cancelled before the trigger has ru
   channel.listings.delete(part.sku);
   queuePage({ orders: [buildOrder("1001")] });
   const sale = await fixture.captureChange(part, fixture.runSweep);
-  queuePage({ cancelledExternalIds: ["1001"] });
+  queuePage({ cancellations: [CANCELLATION] });
   await fixture.runSweep();
   await fixture.deliverChange(sale);
   expect(channel.listings.get(part.sku)).toMatchObject({ availableQuantity: 2 });
+});
+
+test("an order from a slow poll is not stored after its cancellation", async () => {
+  let resolveSlowPoll;
+  channel.connector.pullOrders.mockImplementationOnce(
+    () => new Promise((resolve) => (resolveSlowPoll = resolve)),
+  );
+  const slowSweep = fixture.runSweep();
+  await vi.waitUntil(() => resolveSlowPoll, { timeout: 60_000 });
+  queuePage({ cancellations: [CANCELLATION], cursor: "cancelled" });
+  await fixture.runSweep();
+  resolveSlowPoll({ orders: [buildOrder("1001")], cancellations: [], cursor: "placed" });
+  await slowSweep;
+  expect(await listRecords(ORDERS)).toEqual([]);
+});
+
+test("an edit between a sale and the next poll does not relist the part", async () => {
+  channel.listings.delete(part.sku);
+  queuePage({ orders: [buildOrder("1001"), buildOrder("1002")] });
+  await fixture.changePart(part, { priceCents: 5000 });
+  expect(channel.listings.size).toBe(0);
+});
+
+test("an edit is retried later if the channel's orders cannot be read", async () => {
+  channel.connector.pullOrders.mockRejectedValueOnce(new ProviderError("provider-unavailable"));
+  await fixture.changePart(part, { priceCents: 5000 });
+  expect(await channel.readJob(part)).toMatchObject({ state: "pending", attempts: 1 });
+  expect(channel.listings.get(part.sku)).toMatchObject({ priceCents: part.priceCents });
+});
+
+test("a withdrawal does not wait for the channel's orders", async () => {
+  channel.connector.pullOrders.mockRejectedValue(new ProviderError("provider-unavailable"));
+  await fixture.changePart(part, { isUnlisted: true });
+  expect(channel.listings.size).toBe(0);
 });
 
 test("an order in another currency becomes a failed job and does not block the next", async () => {

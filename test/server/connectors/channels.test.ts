@@ -1,7 +1,7 @@
 import { getCollection } from "@bielora/backend/db/references";
 import { FALLBACK_CATEGORY_KEY } from "@bielora/core/channels/categoryMap";
 import { ORDERS } from "@bielora/core/orders/order";
-import { expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { insertVehicle } from "../../../dev/seed/records/vehicles";
 import { createFakeEbay } from "../../connectors/fakes/ebay";
@@ -31,6 +31,8 @@ async function connectChannel({ createChannel, callChannels }, fake: FakeChannel
   const categories = { [FALLBACK_CATEGORY_KEY]: { id: CATEGORY_ID, name: "Headlights" } };
   await callChannels("saveCategories", { channelId, categories });
   await callChannels("enableChannel", { channelId });
+  // The sweep of a later test would otherwise send this channel to that test's server.
+  onTestFinished(() => callChannels("disableChannel", { channelId, withdrawsListings: false }));
 }
 
 test("a part sold on eBay leaves the other three providers, and returns when the order is cancelled", async () => {
@@ -56,4 +58,35 @@ test("a part sold on eBay leaves the other three providers, and returns when the
   ebay.cancelOrder(externalId);
   await importOrders();
   expect(countListings()).toEqual([1, 1, 1, 1]);
+});
+
+describe("an eBay order that reserved no stock relists its part", () => {
+  async function sellOnEbay() {
+    const fixture = await createSyncFixture();
+    const ebay = createFakeEbay();
+    await connectChannel(fixture, ebay);
+    await fixture.addPart({ brand: "Valeo", photos: ["photo-1"] });
+    await fixture.runSweep();
+    return { ...fixture, ebay, externalId: ebay.sellUnit() };
+  }
+
+  test("when the buyer cancels it between two polls", async () => {
+    const { ebay, externalId, runSweep } = await sellOnEbay();
+    ebay.cancelOrder(externalId);
+    await runSweep();
+    expect(ebay.getActiveListings()).toHaveLength(1);
+  });
+
+  test("when staff cancel its flagged draft", async () => {
+    const { yard, ebay, externalId, runSweep } = await sellOnEbay();
+    const { lineItems } = ebay.orders[externalId];
+    lineItems.push({ ...lineItems[0], sku: "UNKNOWN" });
+    await runSweep();
+    expect(ebay.getActiveListings()).toEqual([]);
+
+    const [draft] = (await getCollection(yard, ORDERS).get()).docs;
+    await yard.sales.call("orders", "cancelOrder", { orderId: draft.id });
+    await runSweep();
+    expect(ebay.getActiveListings()).toHaveLength(1);
+  });
 });

@@ -1,6 +1,6 @@
-import { STORE_CHANNEL_ID } from "@bielora/core/channels/channel";
 import { getQueuedStatus, ORDER_SYNC_JOBS } from "@bielora/core/channels/syncJob";
-import { API_CHANNEL, type Order, type Shipment } from "@bielora/core/orders/order";
+import { isProviderOrder } from "@bielora/core/orders/incomingOrder";
+import type { Order, Shipment } from "@bielora/core/orders/order";
 import type { Transaction } from "firebase-admin/firestore";
 
 import type { CompanyContext } from "../../auth/context";
@@ -13,7 +13,7 @@ export function queueShipmentNotice(
   order: Order,
   { carrier, trackingNumber }: Shipment,
 ): void {
-  if (order.externalId === null || [API_CHANNEL, STORE_CHANNEL_ID].includes(order.channel)) return;
+  if (!isProviderOrder(order)) return;
   transaction.set(getCollection(context, ORDER_SYNC_JOBS).doc(order.id), {
     ...getQueuedStatus(context.getNow()),
     id: order.id,

@@ -1,3 +1,4 @@
+import { CHANNELS, isSyncActive } from "@bielora/core/channels/channel";
 import { ORDER_SYNC_JOBS, SYNC_JOBS } from "@bielora/core/channels/syncJob";
 import { getCollectionPath } from "@bielora/core/common/collection";
 import { DomainError } from "@bielora/core/common/errors";
@@ -6,7 +7,22 @@ import { getConnectionReference } from "./connection/connectionRecord";
 import { REMOTE_STATES } from "./connection/openConnection";
 import { updateChannel } from "./updateChannel";
 import type { CompanyContext } from "../../auth/context";
+import { getCollection, readRequired } from "../../db/references";
 import { writeInBatches } from "../../db/writeInBatches";
+
+/** False if the provider refuses the credentials, because no listing can be withdrawn then. */
+async function isWithdrawing(context: CompanyContext, channelId: string): Promise<boolean> {
+  const channel = await readRequired(getCollection(context, CHANNELS).doc(channelId));
+  if (channel.enabled || !isSyncActive(channel)) return false;
+  if (channel.lastError?.code === "provider-unauthorized") return false;
+  if (channel.backfill) return true;
+  const pendingJobs = await getCollection(context, SYNC_JOBS)
+    .where("channelId", "==", channelId)
+    .where("state", "==", "pending")
+    .limit(1)
+    .get();
+  return !pendingJobs.empty;
+}
 
 /**
  * Deletes a disabled channel's jobs and credentials. `removedAt` is set last, so that a call that
@@ -16,6 +32,7 @@ export async function removeChannel(
   context: CompanyContext,
   { channelId }: { channelId: string },
 ): Promise<void> {
+  if (await isWithdrawing(context, channelId)) throw new DomainError("channel-still-withdrawing");
   await updateChannel(context, channelId, ({ enabled }) => {
     if (enabled) throw new DomainError("channel-still-enabled");
     return { changes: { isConnected: false }, resend: "none" };

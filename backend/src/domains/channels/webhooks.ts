@@ -12,8 +12,6 @@ import { getCollection } from "../../db/references";
 import type { Dependencies } from "../../dependencies";
 import { eraseBuyer } from "../customers/eraseBuyer";
 
-const IMPORT_TIMEOUT_MS = 20_000;
-
 /** Imports the channel's orders after a verified notification. Returns the HTTP status. */
 export async function handleChannelWebhook(
   context: CompanyContext,
@@ -25,12 +23,11 @@ export async function handleChannelWebhook(
   // Providers unsubscribe a webhook after repeated errors, so a disabled channel acknowledges it.
   if (!isSyncActive(channel)) return 200;
 
-  const { connector, connection } = await openChannelSession(context, channelId);
+  const session = await openChannelSession(context, channelId);
+  const { connector, connection } = session;
   if (connection.company.closedAt) return 404;
   if (!connector.webhook?.verify(connection, request)) return 401;
-  await runChannelTask(context, channel, () =>
-    importOrders(context, channelId, AbortSignal.timeout(IMPORT_TIMEOUT_MS)),
-  );
+  await runChannelTask(context, channel, () => importOrders(session));
   return 200;
 }
 

@@ -48,10 +48,9 @@ function assertOrderAccepted(company: Company, incoming: IncomingOrder): void {
   }
 }
 
-function getValidPartIds(incoming: IncomingOrder): string[] {
-  return uniq(incoming.lines.map((line) => getPartId(line.sku))).filter(
-    (partId) => documentIdSchema.safeParse(partId).success,
-  );
+/** Omits a provider's stock numbers that are empty or too long to identify a part. */
+export function getValidPartIds(skus: string[]): string[] {
+  return uniq(skus.map(getPartId)).filter((partId) => documentIdSchema.safeParse(partId).success);
 }
 
 /**
@@ -72,11 +71,12 @@ export async function receiveOrder(
   assertOrderAccepted(company, incoming);
   const orderId = getIncomingOrderId(source, incoming.externalId);
   const buyerFields = getBuyerFields(incoming, company.country);
+  const partIds = getValidPartIds(incoming.lines.map((line) => line.sku));
 
   return context.firestore.runTransaction(async (transaction) => {
     const [orderSnapshot, partsById, buyer] = await Promise.all([
       transaction.get(getCollection(context, ORDERS).doc(orderId)),
-      readPartsById(context, transaction, getValidPartIds(incoming)),
+      readPartsById(context, transaction, partIds),
       readBuyer(context, transaction, buyerFields, matchedCustomerId),
     ]);
     const storedOrder = orderSnapshot.data();

@@ -1,5 +1,6 @@
 import { DomainError } from "@bielora/core/common/errors";
 import { parseInput } from "@bielora/core/common/validation";
+import { isProviderOrder } from "@bielora/core/orders/incomingOrder";
 import { getOrderPartIds, type Order, ORDERS, type Shipment } from "@bielora/core/orders/order";
 import { createOrderSchema } from "@bielora/core/orders/orderSchema";
 import { ORDER_TRANSITIONS, type OrderAction } from "@bielora/core/orders/orderState";
@@ -9,17 +10,22 @@ import { readPartsById, writeOrderChanges, writeTransition } from "./writeTransi
 import type { CompanyContext } from "../../auth/context";
 import { getCollection, getCompanyReference, readRequired } from "../../db/references";
 import { queueShipmentNotice } from "../channels/queueShipmentNotice";
+import { requeueListings } from "../channels/sync/requeueListings";
 
-/** Calls `applyAction` in a transaction, unless the order is already in the target state of `action`. */
+/**
+ * Calls `applyAction` in a transaction, unless the order is already in the target state of `action`.
+ * Returns the order as it was before.
+ */
 function runOrderAction(
   context: CompanyContext,
   orderId: string,
   action: OrderAction,
   applyAction: (transaction: Transaction, order: Order) => Promise<unknown>,
-): Promise<void> {
+): Promise<Order> {
   return context.firestore.runTransaction(async (transaction) => {
     const order = await readRequired(getCollection(context, ORDERS).doc(orderId), transaction);
     if (order.state !== ORDER_TRANSITIONS[action].to) await applyAction(transaction, order);
+    return order;
   });
 }
 
@@ -28,7 +34,7 @@ export async function confirmOrder(
   { orderId, version }: { orderId: string; version: number },
 ): Promise<void> {
   const { country } = await readRequired(getCompanyReference(context));
-  return runOrderAction(context, orderId, "confirm", async (transaction, order) => {
+  await runOrderAction(context, orderId, "confirm", async (transaction, order) => {
     if (order.version !== version) throw new DomainError("version-conflict");
     // Security rules cannot iterate over a list, so `lines` and `partIds` are untrusted until here.
     const { lines } = parseInput(createOrderSchema(country), order);
@@ -38,11 +44,11 @@ export async function confirmOrder(
   });
 }
 
-export function shipOrder(
+export async function shipOrder(
   context: CompanyContext,
   { orderId, ...shipment }: { orderId: string } & Shipment,
 ): Promise<void> {
-  return runOrderAction(context, orderId, "ship", async (transaction, order) => {
+  await runOrderAction(context, orderId, "ship", async (transaction, order) => {
     const partsById = await readPartsById(context, transaction, order.partIds);
     writeTransition(context, transaction, { order, partsById }, "ship", shipment);
     queueShipmentNotice(context, transaction, order, shipment);
@@ -60,13 +66,16 @@ export async function cancelInTransaction(
   return writeTransition(context, transaction, { order, partsById }, "cancel").order;
 }
 
-export function cancelOrder(
+export async function cancelOrder(
   context: CompanyContext,
   { orderId }: { orderId: string },
 ): Promise<void> {
-  return runOrderAction(context, orderId, "cancel", (transaction, order) =>
-    cancelInTransaction(context, transaction, order),
+  const order = await runOrderAction(context, orderId, "cancel", (transaction, storedOrder) =>
+    cancelInTransaction(context, transaction, storedOrder),
   );
+  if (isProviderOrder(order)) {
+    await requeueListings(context, order.channel, order.partIds, { restoresSoldUnits: true });
+  }
 }
 
 export function dismissOrderFlag(

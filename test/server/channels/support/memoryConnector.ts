@@ -31,7 +31,7 @@ export function createMemoryConnector(fields: SettingField[] = []) {
     withdrawListing: vi.fn(async (_connection, sku) => void listings.delete(sku)),
     pullOrders: vi.fn(async (_connection, cursor) => ({
       orders: [],
-      cancelledExternalIds: [],
+      cancellations: [],
       cursor: cursor ?? "",
       hasMore: false,
     })),

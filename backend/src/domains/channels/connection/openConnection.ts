@@ -33,14 +33,21 @@ export interface ConnectionDraft {
   secrets: Credentials;
 }
 
+export interface ConnectionOptions {
+  draft?: ConnectionDraft;
+  /** Saves a read if the caller has just read the company. */
+  company?: Company;
+}
+
 /** Loads a connection for provider calls. A channel's `connectionId` is the channel's id. */
 export async function openConnection(
   context: CompanyContext,
   connectionId: string,
-  draft?: ConnectionDraft,
+  options: ConnectionOptions = {},
 ): Promise<OpenConnection> {
+  const { draft } = options;
   const [company, record] = await Promise.all([
-    readRequired(getCompanyReference(context)),
+    options.company ?? readRequired(getCompanyReference(context)),
     readRequired(getConnectionReference(context, connectionId)),
   ]);
   const remoteStates = getCollection(context, REMOTE_STATES);

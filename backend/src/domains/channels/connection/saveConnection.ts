@@ -68,7 +68,7 @@ async function openDraftConnection(
       (value, key) => secretKeys.includes(key) && value !== "",
     ) as ConnectionValues,
   };
-  return { provider, draft, connection: await openConnection(context, record.id, draft) };
+  return { provider, draft, connection: await openConnection(context, record.id, { draft }) };
 }
 
 export async function loadConnectionOptions(

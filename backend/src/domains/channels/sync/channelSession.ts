@@ -1,7 +1,11 @@
 import type { ChannelConnector } from "@bielora/core/channels/connector";
 
 import type { CompanyContext } from "../../../auth/context";
-import { type OpenConnection, openConnection } from "../connection/openConnection";
+import {
+  type ConnectionOptions,
+  type OpenConnection,
+  openConnection,
+} from "../connection/openConnection";
 import { requireProvider } from "../connection/providers";
 
 export interface ChannelSession extends CompanyContext {
@@ -13,8 +17,9 @@ export interface ChannelSession extends CompanyContext {
 export async function openChannelSession(
   context: CompanyContext,
   channelId: string,
+  options?: ConnectionOptions,
 ): Promise<ChannelSession> {
-  const connection = await openConnection(context, channelId);
+  const connection = await openConnection(context, channelId, options);
   const connector = requireProvider(context.channelConnectors, connection.record.providerId);
   return { ...context, channelId, connector, connection };
 }

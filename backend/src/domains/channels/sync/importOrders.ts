@@ -1,36 +1,28 @@
-import {
-  getStatusAfterError,
-  getSyncJobId,
-  ORDER_SYNC_JOBS,
-  SYNC_JOBS,
-} from "@bielora/core/channels/syncJob";
+import type { OrderCancellation, OrderPage } from "@bielora/core/channels/connector";
+import { getStatusAfterError, ORDER_SYNC_JOBS } from "@bielora/core/channels/syncJob";
 import { DomainError } from "@bielora/core/common/errors";
 import type { IncomingOrder } from "@bielora/core/orders/incomingOrder";
-import { getPartId, skuSchema } from "@bielora/core/stock/part";
+import { union } from "es-toolkit";
 
-import { type ChannelSession, openChannelSession } from "./channelSession";
-import type { CompanyContext } from "../../../auth/context";
+import type { ChannelSession } from "./channelSession";
+import { requeueListings } from "./requeueListings";
 import { tryConditionalWrite } from "../../../db/conditionalWrite";
 import { runWithLock } from "../../../db/lock";
-import { getCollection } from "../../../db/references";
-import { cancelIncomingOrder, getIncomingOrderId, receiveOrder } from "../../orders/incomingOrders";
+import { getCollection, readRequired } from "../../../db/references";
+import {
+  cancelIncomingOrder,
+  getIncomingOrderId,
+  getValidPartIds,
+  receiveOrder,
+} from "../../orders/incomingOrders";
 import { getConnectionReference } from "../connection/connectionRecord";
 
-/** A sale changes the listing at the provider, so the next job must not be skipped as unchanged. */
-async function invalidateListings(session: ChannelSession, order: IncomingOrder): Promise<void> {
-  const skus = order.lines.map(({ sku }) => sku).filter((sku) => skuSchema.safeParse(sku).success);
-  for (const sku of skus) {
-    const jobId = getSyncJobId(session.channelId, getPartId(sku));
-    await tryConditionalWrite(
-      getCollection(session, SYNC_JOBS).doc(jobId).update({ contentHash: null }),
-    );
-  }
-}
+/** No further page is requested after this time. */
+const IMPORT_TIMEOUT_MS = 20_000;
 
 /** A refused order is stored as a failed job, so that it neither blocks the cursor nor goes unseen. */
 async function importOrder(session: ChannelSession, order: IncomingOrder): Promise<void> {
   const source = { channel: session.channelId };
-  await invalidateListings(session, order);
   try {
     await receiveOrder(session, source, order);
   } catch (error) {
@@ -51,35 +43,56 @@ async function importOrder(session: ChannelSession, order: IncomingOrder): Promi
         }),
     );
   }
+  // After the reservation, so that a worker that read a part before it must read the part again.
+  const partIds = getValidPartIds(order.lines.map((line) => line.sku));
+  await requeueListings(session, session.channelId, partIds);
 }
 
-/** Imports orders and cancellations from the saved cursor until the last page or `deadline`. */
-export function importOrders(
-  context: CompanyContext,
-  channelId: string,
-  deadline: AbortSignal,
+async function importCancellations(
+  session: ChannelSession,
+  cancellations: OrderCancellation[],
 ): Promise<void> {
-  // Without the lock, a concurrent run could apply a cancellation before its order is stored.
-  return runWithLock(context, `importOrders/${channelId}`, async () => {
-    const session = await openChannelSession(context, channelId);
-    let cursor = session.connection.record.orderCursor;
-    while (!deadline.aborted) {
-      const page = await session.connector.pullOrders(session.connection, cursor);
-      const cancelOrders = async (): Promise<void> => {
-        for (const externalId of page.cancelledExternalIds) {
-          await cancelIncomingOrder(context, { channel: channelId }, externalId);
-        }
-      };
-      // Before the imports, to release stock that they need; after, for orders of this same page.
-      await cancelOrders();
-      for (const order of page.orders) await importOrder(session, order);
-      if (page.orders.length > 0) await cancelOrders();
+  const { channelId } = session;
+  for (const { externalId, skus } of cancellations) {
+    const order = await cancelIncomingOrder(session, { channel: channelId }, externalId);
+    const partIds = union(order?.partIds ?? [], getValidPartIds(skus));
+    await requeueListings(session, channelId, partIds, { restoresSoldUnits: true });
+  }
+}
 
-      if (page.cursor !== cursor) {
-        await getConnectionReference(context, channelId).update({ orderCursor: page.cursor });
-      }
-      if (!page.hasMore) return;
-      cursor = page.cursor;
-    }
+/**
+ * Imports `page`, which was pulled from `cursor`, unless another process has moved the cursor since.
+ * Returns the stored cursor.
+ */
+function importPage(
+  session: ChannelSession,
+  cursor: string | null,
+  page: OrderPage,
+): Promise<string | null> {
+  const reference = getConnectionReference(session, session.channelId);
+  // Without the lock and the cursor check, an order could be stored after its cancellation.
+  return runWithLock(session, `importOrders/${session.channelId}`, async () => {
+    const { orderCursor } = await readRequired(reference);
+    if (orderCursor !== cursor) return orderCursor;
+
+    // Before the orders, to release stock that they need; after, for orders of this same page.
+    await importCancellations(session, page.cancellations);
+    for (const order of page.orders) await importOrder(session, order);
+    if (page.orders.length > 0) await importCancellations(session, page.cancellations);
+    await reference.update({ orderCursor: page.cursor });
+    return page.cursor;
   });
+}
+
+/** Imports orders and cancellations from the saved cursor. Finding none costs no Firestore request. */
+export async function importOrders(session: ChannelSession): Promise<void> {
+  const deadline = AbortSignal.timeout(IMPORT_TIMEOUT_MS);
+  let cursor = session.connection.record.orderCursor;
+  while (!deadline.aborted) {
+    const page = await session.connector.pullOrders(session.connection, cursor);
+    const isEmpty = page.orders.length === 0 && page.cancellations.length === 0;
+    if (isEmpty && page.cursor === cursor) return;
+    cursor = await importPage(session, cursor, page);
+    if (cursor === page.cursor && !page.hasMore) return;
+  }
 }

@@ -1,20 +1,15 @@
 import { CHANNELS } from "@bielora/core/channels/channel";
 import { getQueuedStatus, ORDER_SYNC_JOBS, SYNC_JOBS } from "@bielora/core/channels/syncJob";
-import { FieldValue } from "firebase-admin/firestore";
 
-import { openChannelSession } from "./channelSession";
+import { getRequeueChanges } from "./requeueListings";
 import { runChannelTask } from "./runChannelTask";
-import { sendSyncJob } from "./sendSyncJob";
+import { openJobSession, sendSyncJob } from "./sendSyncJob";
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection, readRequired } from "../../../db/references";
 import { writeInBatches } from "../../../db/writeInBatches";
 
 interface JobInput {
   jobId: string;
-}
-
-function getRequeueChanges(context: CompanyContext): object {
-  return { ...getQueuedStatus(context.getNow()), revision: FieldValue.increment(1) };
 }
 
 /** Queues the job again and makes its first attempt. */
@@ -24,7 +19,7 @@ export async function retrySyncJob(context: CompanyContext, { jobId }: JobInput)
   await reference.update(getRequeueChanges(context));
   const channel = await readRequired(getCollection(context, CHANNELS).doc(channelId));
   await runChannelTask(context, channel, async () =>
-    sendSyncJob(await openChannelSession(context, channelId), jobId),
+    sendSyncJob(await openJobSession(context, channelId), jobId),
   );
 }
 

@@ -2,20 +2,20 @@ import { type Channel, CHANNELS } from "@bielora/core/channels/channel";
 import { getRetryAfterMs } from "@bielora/core/channels/syncJob";
 import { DomainError, getErrorDetails } from "@bielora/core/common/errors";
 import { addMilliseconds } from "date-fns/addMilliseconds";
-import { differenceInSeconds } from "date-fns/differenceInSeconds";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { error as logError } from "firebase-functions/logger";
 
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection } from "../../../db/references";
 
-/** Limits writes to the channel document, which every part trigger would otherwise update. */
-const LAST_SYNC_RESOLUTION_SECONDS = 30;
+/** Limits writes to the channel document, each of which every open device reads. */
+const LAST_SYNC_RESOLUTION_MINUTES = 10;
 
 function isStatusCurrent({ lastError, lastSyncAt }: Channel, now: Date): boolean {
   return (
     lastError === null &&
     lastSyncAt !== null &&
-    differenceInSeconds(now, lastSyncAt) < LAST_SYNC_RESOLUTION_SECONDS
+    differenceInMinutes(now, lastSyncAt) < LAST_SYNC_RESOLUTION_MINUTES
   );
 }
 

@@ -9,8 +9,7 @@ import {
 import pLimit from "p-limit";
 
 import { advanceBackfill } from "./backfill";
-import { type ChannelSession, openChannelSession } from "./channelSession";
-import { sendSyncJob } from "./sendSyncJob";
+import { type JobSession, openJobSession, sendSyncJob } from "./sendSyncJob";
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection, readRequired } from "../../../db/references";
 
@@ -39,7 +38,7 @@ async function findReadyJobs(context: CompanyContext, channelId: string): Promis
 
 /** Throws if the provider throttles the channel or `MAX_ERROR_COUNT` is reached. */
 async function sendJobs(
-  session: ChannelSession,
+  session: JobSession,
   jobs: SyncJob[],
   deadline: AbortSignal,
 ): Promise<void> {
@@ -72,8 +71,7 @@ export async function sendDueJobs(
   while (!deadline.aborted && isSyncActive(await readRequired(channelReference))) {
     const jobs = await findReadyJobs(context, channelId);
     // Opened after the query, so that jobs queued by a settings change use the new settings.
-    if (jobs.length > 0)
-      await sendJobs(await openChannelSession(context, channelId), jobs, deadline);
+    if (jobs.length > 0) await sendJobs(await openJobSession(context, channelId), jobs, deadline);
     else if (!(await advanceBackfill(context, channelId))) return;
   }
 }

@@ -13,10 +13,13 @@ import {
 } from "@bielora/core/channels/syncJob";
 import { getAvailableQuantity, PARTS } from "@bielora/core/stock/part";
 import { addSeconds } from "date-fns/addSeconds";
+import { attemptAsync, once } from "es-toolkit";
 import type { Timestamp } from "firebase-admin/firestore";
 
 import { buildListing } from "./buildListing";
-import type { ChannelSession } from "./channelSession";
+import { type ChannelSession, openChannelSession } from "./channelSession";
+import { importOrders } from "./importOrders";
+import type { CompanyContext } from "../../../auth/context";
 import { tryConditionalWrite } from "../../../db/conditionalWrite";
 import { getCollection, readRequired } from "../../../db/references";
 
@@ -34,18 +37,41 @@ interface Claim {
   listing: Listing | null;
 }
 
+export interface JobSession extends ChannelSession {
+  /** Imports the channel's orders on the first call. Every call has that call's outcome. */
+  importOrdersOnce(): Promise<void>;
+}
+
+export async function openJobSession(
+  context: CompanyContext,
+  channelId: string,
+): Promise<JobSession> {
+  const session = await openChannelSession(context, channelId);
+  return { ...session, importOrdersOnce: once(() => importOrders(session)) };
+}
+
 function computeContentHash({ connection }: ChannelSession, listing: Listing | null): string {
   const settings = Object.entries(connection.settings).sort();
   return hash("sha256", JSON.stringify(listing && [listing, settings]));
 }
 
-async function sendListing(
-  { connector, connection }: ChannelSession,
-  { job, listing }: Claim,
-): Promise<void> {
+function isAlreadySent(session: ChannelSession, job: SyncJob, listing: Listing | null): boolean {
+  return !job.restoresSoldUnits && job.contentHash === computeContentHash(session, listing);
+}
+
+/** Any earlier attempt may have listed the part, and a buyer may have bought it since the last poll. */
+async function importPossibleSales(session: JobSession, job: SyncJob): Promise<void> {
+  const wasAttempted = job.leaseExpiresAt !== undefined;
+  if (wasAttempted) await session.importOrdersOnce();
+}
+
+async function sendListing(session: JobSession, { job, listing }: Claim): Promise<void> {
+  const { connector, connection } = session;
   if (!listing) return connector.withdrawListing(connection, job.sku);
   assertListingComplete(listing, connector.requirements);
-  return connector.publishListing(connection, listing);
+  await importPossibleSales(session, job);
+  const { restoresSoldUnits } = job;
+  return connector.publishListing(connection, listing, { restoresSoldUnits });
 }
 
 /** Releases the lease and stores `remoteFields`. Stores `status` only if the job is unchanged. */
@@ -65,21 +91,22 @@ async function releaseJob(
   return "superseded";
 }
 
-async function sendClaimedJob(session: ChannelSession, claim: Claim): Promise<AttemptResult> {
-  const contentHash = computeContentHash(session, claim.listing);
+async function sendClaimedJob(session: JobSession, claim: Claim): Promise<AttemptResult> {
+  const { job, listing } = claim;
   try {
-    if (contentHash !== claim.job.contentHash) await sendListing(session, claim);
+    if (!isAlreadySent(session, job, listing)) await sendListing(session, claim);
   } catch (error) {
-    const status = getStatusAfterError(claim.job.attempts, error, session.getNow());
+    const status = getStatusAfterError(job.attempts, error, session.getNow());
     const result = await releaseJob(session, claim, status);
     if (result === "finished" && isChannelError(error)) throw error;
     return result;
   }
-  const isListed = claim.listing !== null;
-  return releaseJob(session, claim, getSentStatus(session.getNow()), { contentHash, isListed });
+  const status = { ...getSentStatus(session.getNow()), restoresSoldUnits: false };
+  const contentHash = computeContentHash(session, listing);
+  return releaseJob(session, claim, status, { contentHash, isListed: listing !== null });
 }
 
-async function attemptJob(session: ChannelSession, jobId: string): Promise<AttemptResult> {
+async function attemptJob(session: JobSession, jobId: string): Promise<AttemptResult> {
   const snapshot = await getCollection(session, SYNC_JOBS).doc(jobId).get();
   const job = snapshot.data();
   if (!job || !isJobReady(job, session.getNow())) return "finished";
@@ -96,6 +123,12 @@ async function attemptJob(session: ChannelSession, jobId: string): Promise<Attem
   const listing =
     isOffered && getAvailableQuantity(part) > 0 ? await buildListing(session, channel, part) : null;
 
+  if (listing && !isAlreadySent(session, job, listing)) {
+    // An imported sale queues the job again, so the lease below fails. `sendListing` rethrows an
+    // import error, so that it counts as a failed attempt.
+    await attemptAsync(() => importPossibleSales(session, job));
+  }
+
   const leaseExpiresAt = addSeconds(session.getNow(), JOB_LEASE_SECONDS);
   const lease = { leaseExpiresAt, nextAttemptAt: leaseExpiresAt, contentHash: null };
   const leaseWriteTime = await tryConditionalWrite(
@@ -111,7 +144,7 @@ async function attemptJob(session: ChannelSession, jobId: string): Promise<Attem
  * Sends the part's current state if the job is due and no other worker holds it. Every failure is
  * stored on the job; one that concerns the whole channel is also rethrown.
  */
-export async function sendSyncJob(session: ChannelSession, jobId: string): Promise<void> {
+export async function sendSyncJob(session: JobSession, jobId: string): Promise<void> {
   let result: AttemptResult;
   do {
     result = await attemptJob(session, jobId);

@@ -1,35 +1,77 @@
 import { type Channel, CHANNELS, isSyncActive } from "@bielora/core/channels/channel";
-import { getRetryAfterMs } from "@bielora/core/channels/syncJob";
+import { getRetryAfterMs, ORDER_SYNC_JOBS, SYNC_JOBS } from "@bielora/core/channels/syncJob";
 import { createRecordConverter } from "@bielora/core/common/collection";
-import { attemptAsync } from "es-toolkit";
+import type { Company } from "@bielora/core/company/company";
+import { attemptAsync, groupBy, once } from "es-toolkit";
 import { error as logError } from "firebase-functions/logger";
 
+import { openChannelSession } from "./channelSession";
 import { importOrders } from "./importOrders";
 import { runChannelTask } from "./runChannelTask";
 import { sendDueJobs } from "./sendDueJobs";
 import { sendDueShipments } from "./sendDueShipments";
+import type { CompanyContext } from "../../../auth/context";
 import { createSystemContext } from "../../../auth/systemContext";
-import { getCompanyReference, readRequired } from "../../../db/references";
+import { getCollection, getCompanyReference, readRequired } from "../../../db/references";
 import type { Dependencies } from "../../../dependencies";
 
-/** No job or order page starts after this time, so a run normally ends before the next one starts. */
+/** No job starts after this time, so a run normally ends before the next one starts. */
 const WORK_TIMEOUT_MS = 35_000;
 
-async function sweepChannel(dependencies: Dependencies, channel: Channel): Promise<void> {
-  const context = createSystemContext(dependencies, channel.companyId);
-  const deadline = AbortSignal.timeout(WORK_TIMEOUT_MS);
-  if ((await readRequired(getCompanyReference(context))).closedAt) return;
+interface DueWork {
+  hasJobs: boolean;
+  hasShipments: boolean;
+}
 
-  await runChannelTask(context, channel, async () => {
-    // Orders come first, so that a part sold on this channel is reserved before any job sends it.
-    const [importError] = await attemptAsync(() => importOrders(context, channel.id, deadline));
-    // Unless the provider is throttling, a failed import must not delay withdrawals.
-    if (getRetryAfterMs(importError) === 0) {
-      await sendDueShipments(context, channel.id, deadline);
-      await sendDueJobs(context, channel.id, deadline);
-    }
-    if (importError) throw importError;
-  });
+/** What the channels of one company share in a sweep, so that an idle channel costs two reads. */
+interface CompanySweep extends CompanyContext {
+  company: Company;
+  findDueWorkOnce(): Promise<DueWork>;
+}
+
+async function findDueWork(context: CompanyContext, channels: Channel[]): Promise<DueWork> {
+  const channelIds = channels.map((channel) => channel.id);
+  const now = context.getNow();
+  const [jobs, shipments] = await Promise.all([
+    getCollection(context, SYNC_JOBS)
+      .where("channelId", "in", channelIds)
+      .where("nextAttemptAt", "<=", now)
+      .limit(1)
+      .get(),
+    getCollection(context, ORDER_SYNC_JOBS)
+      .where("channelId", "in", channelIds)
+      .where("nextAttemptAt", "<=", now)
+      .limit(1)
+      .get(),
+  ]);
+  return { hasJobs: !jobs.empty, hasShipments: !shipments.empty };
+}
+
+async function sweepChannel(sweep: CompanySweep, channel: Channel): Promise<void> {
+  const deadline = AbortSignal.timeout(WORK_TIMEOUT_MS);
+  const session = await openChannelSession(sweep, channel.id, { company: sweep.company });
+  const [importError] = await attemptAsync(() => importOrders(session));
+  // Unless the provider is throttling, a failed import must not delay withdrawals.
+  if (getRetryAfterMs(importError) === 0) {
+    const { hasJobs, hasShipments } = await sweep.findDueWorkOnce();
+    if (hasShipments) await sendDueShipments(sweep, channel.id, deadline);
+    if (hasJobs || channel.backfill) await sendDueJobs(sweep, channel.id, deadline);
+  }
+  if (importError) throw importError;
+}
+
+async function sweepCompany(context: CompanyContext, channels: Channel[]): Promise<void> {
+  const company = await readRequired(getCompanyReference(context));
+  if (company.closedAt) return;
+  const findDueWorkOnce = once(() => findDueWork(context, channels));
+  const sweep = { ...context, company, findDueWorkOnce };
+  await Promise.all(
+    channels.map((channel) =>
+      runChannelTask(context, channel, () => sweepChannel(sweep, channel)).catch((error) =>
+        logError(`Status update of channel ${channel.id} failed`, error),
+      ),
+    ),
+  );
 }
 
 /** Does the work that is due at `dependencies.getNow()`, on every channel concurrently. */
@@ -43,12 +85,13 @@ export async function sweepChannels(dependencies: Dependencies): Promise<void> {
     .where("isConnected", "==", true)
     .get();
 
-  const sweeps = connected.docs
-    .filter((snapshot) => isSyncActive(snapshot.data()))
-    .map((snapshot) =>
-      sweepChannel(dependencies, snapshot.data()).catch((error) =>
-        logError(`Sweep of ${snapshot.ref.path} failed`, error),
+  const activeChannels = connected.docs.map((snapshot) => snapshot.data()).filter(isSyncActive);
+  const channelsByCompanyId = groupBy(activeChannels, (channel) => channel.companyId);
+  await Promise.all(
+    Object.entries(channelsByCompanyId).map(([companyId, channels]) =>
+      sweepCompany(createSystemContext(dependencies, companyId), channels).catch((error) =>
+        logError(`Channel sweep of company ${companyId} failed`, error),
       ),
-    );
-  await Promise.all(sweeps);
+    ),
+  );
 }

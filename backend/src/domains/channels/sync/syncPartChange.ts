@@ -4,11 +4,10 @@ import { getSyncJobId, SYNC_JOBS, type SyncPriority } from "@bielora/core/channe
 import { getAvailableQuantity, type Part } from "@bielora/core/stock/part";
 import { compact } from "es-toolkit";
 
-import { openChannelSession } from "./channelSession";
 import { getJobPriority, queueSyncJob, type SyncRequest } from "./queueSyncJob";
 import { readSyncTargets } from "./readSyncTargets";
 import { runChannelTask } from "./runChannelTask";
-import { sendSyncJob } from "./sendSyncJob";
+import { openJobSession, sendSyncJob } from "./sendSyncJob";
 import type { CompanyContext } from "../../../auth/context";
 import { getCollection } from "../../../db/references";
 
@@ -38,7 +37,7 @@ async function makeFirstAttempt(context: CompanyContext, request: SyncRequest): 
   const { channel, part } = request;
   if (await hasBacklog(context, channel.id, getJobPriority(request))) return;
   await runChannelTask(context, channel, async () =>
-    sendSyncJob(await openChannelSession(context, channel.id), getSyncJobId(channel.id, part.id)),
+    sendSyncJob(await openJobSession(context, channel.id), getSyncJobId(channel.id, part.id)),
   );
 }
 
