@@ -119,6 +119,29 @@ describe("confirm", () => {
   });
 });
 
+describe.each([null, 7, { title: {}, qty: "2", unitPriceCents: 0.5, partId: "a/b" }])(
+  "a draft with the malformed line %j",
+  (line) => {
+    async function insertMalformedDraft() {
+      const order = await insertOrder(yard);
+      const changes = { lines: [...order.lines, line], partIds: [line] };
+      await getCollection(yard, ORDERS).doc(order.id).update(changes);
+      return order;
+    }
+
+    test("reads with an empty line in its place", async () => {
+      expect(await readOrder(await insertMalformedDraft())).toMatchObject({
+        lines: [{ title: "Fitting" }, { partId: null, title: "", qty: 0, unitPriceCents: 0 }],
+        partIds: [],
+      });
+    });
+
+    test("cannot be confirmed", async () => {
+      await expect(confirmOrder(await insertMalformedDraft())).rejects.toThrow("invalid-input");
+    });
+  },
+);
+
 describe("ship", () => {
   test("lowers the quantity and the reservation with a sale move", async () => {
     const { wheel, order } = await insertWheelOrder({ state: "confirmed" });

@@ -1,6 +1,8 @@
 import type { PhotoSize } from "@bielora/core/photos/photo";
 import { onRequest } from "firebase-functions/https";
 
+import { createInstanceRateLimiter } from "../auth/instanceRateLimit";
+import { getClientIpAddress } from "../auth/ipAddress";
 import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
 import { readPhotoBytes } from "../domains/photos/readPhotoBytes";
@@ -13,6 +15,9 @@ export const PHOTO_TASKS: ScheduledTask[] = [
 /** The path that `getPhotoUrl` builds: company id, size and photo id. */
 const PHOTO_PATH = /^\/([A-Za-z0-9-]{1,64})\/(full|thumbnail)\/([A-Za-z0-9-]{1,64})\.jpg$/;
 
+/** Per IP address. A marketplace fetches the photos of a whole backfill from a few addresses. */
+const PHOTO_RATE_LIMIT = { maxCount: 6000, windowMs: 60_000 };
+
 const PHOTO_HEADERS = {
   "Content-Type": "image/jpeg",
   "Cache-Control": "public, max-age=31536000, immutable",
@@ -24,6 +29,7 @@ const PHOTO_HEADERS = {
 export function createPhotoFunctions(
   getDependencies: DependenciesProvider,
 ): Record<string, unknown> {
+  const tryRequest = createInstanceRateLimiter(PHOTO_RATE_LIMIT);
   return {
     // Public, because marketplaces fetch photos by URL. CORS lets the web app crop one.
     photo: onRequest({ cors: true, invoker: "public" }, async (request, response) => {
@@ -31,11 +37,16 @@ export function createPhotoFunctions(
         response.set("Allow", "GET, HEAD").sendStatus(405);
         return;
       }
+      const dependencies = getDependencies();
+      if (!tryRequest(getClientIpAddress(request), dependencies.getNow())) {
+        response.set("Retry-After", String(PHOTO_RATE_LIMIT.windowMs / 1000)).sendStatus(429);
+        return;
+      }
       const [, companyId, size, photoId] = PHOTO_PATH.exec(request.path) ?? [];
       const bytes =
         companyId &&
         photoId &&
-        (await readPhotoBytes({ ...getDependencies(), companyId }, photoId, size as PhotoSize));
+        (await readPhotoBytes({ ...dependencies, companyId }, photoId, size as PhotoSize));
       if (bytes) response.set(PHOTO_HEADERS).send(bytes);
       else response.set("Cache-Control", "no-store").sendStatus(404);
     }),

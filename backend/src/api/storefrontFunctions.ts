@@ -1,7 +1,13 @@
 import { onRequest } from "firebase-functions/https";
 
 import type { DependenciesProvider } from "../dependencies";
+import type { ScheduledTask } from "./scheduledTask";
 import { createStoreApp } from "./storefront/storeApp";
+import { cancelExpiredOrders } from "../domains/storefront/cancelExpiredOrders";
+
+export const STOREFRONT_TASKS: ScheduledTask[] = [
+  { name: "cancelExpiredOrders", intervalMinutes: 60, run: cancelExpiredOrders },
+];
 
 export function createStorefrontFunctions(
   getDependencies: DependenciesProvider,

@@ -35,7 +35,7 @@ export function getCollection<T extends CompanyRecord>(
 ): CollectionReference<T> {
   return scope.firestore
     .collection(getCollectionPath(scope.companyId, collection))
-    .withConverter<T>(createRecordConverter());
+    .withConverter<T>(createRecordConverter(collection.sanitizeRecord));
 }
 
 /** Reads a document, inside `transaction` if given. Throws `not-found` if it does not exist. */

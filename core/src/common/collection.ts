@@ -1,4 +1,4 @@
-import { isPlainObject } from "es-toolkit";
+import { identity, isPlainObject } from "es-toolkit";
 
 /** A document under `companies/{companyId}`. `id` is the document id and is not stored as a field. */
 export interface CompanyRecord {
@@ -11,10 +11,15 @@ export interface CollectionDefinition<T extends CompanyRecord> {
   name: string;
   /** Type marker; never set at run time. */
   recordType?: T;
+  /** Applied on every read, to repair fields that the security rules cannot validate. */
+  sanitizeRecord?(record: T): T;
 }
 
-export function defineCollection<T extends CompanyRecord>(name: string): CollectionDefinition<T> {
-  return { name };
+export function defineCollection<T extends CompanyRecord>(
+  name: string,
+  sanitizeRecord?: (record: T) => T,
+): CollectionDefinition<T> {
+  return { name, sanitizeRecord };
 }
 
 export function getCompanyPath(companyId: string): string {
@@ -45,7 +50,9 @@ function convertTimestamps(container: object): void {
 }
 
 /** Converter for the client and admin SDKs: maps the document id to `id` and Timestamps to Dates. */
-export function createRecordConverter<T extends { id: string }>(): RecordConverter<T> {
+export function createRecordConverter<T extends { id: string }>(
+  sanitizeRecord: (record: T) => T = identity,
+): RecordConverter<T> {
   return {
     toFirestore(record) {
       const { id: _id, ...fields } = record as Record<string, unknown>;
@@ -55,7 +62,7 @@ export function createRecordConverter<T extends { id: string }>(): RecordConvert
       // Both SDKs decode a new object on each `data` call, so it is changed in place.
       const fields = snapshot.data();
       convertTimestamps(fields);
-      return Object.assign(fields, { id: snapshot.id }) as T;
+      return sanitizeRecord(Object.assign(fields, { id: snapshot.id }) as T);
     },
   };
 }

@@ -100,11 +100,26 @@ export interface Order extends CompanyRecord, OrderFields, Shipment {
   version: number;
 }
 
-export const ORDERS = defineCollection<Order>("orders");
-
 export function getOrderPartIds(lines: Pick<OrderLine, "partId">[]): string[] {
   return uniq(compact(lines.map((line) => line.partId)));
 }
+
+/** A malformed line becomes free text with a `qty` of 0, which displays but cannot be confirmed. */
+function sanitizeLine(line: unknown): OrderLine {
+  const result = orderLineSchema.safeParse(line);
+  if (result.success) return result.data;
+  const title = orderLineSchema.pick({ title: true }).safeParse(line).data?.title ?? "";
+  return { partId: null, title, qty: 0, unitPriceCents: 0, vatRateBps: 0, treatment: "standard" };
+}
+
+/** Security rules cannot iterate over a list, so `lines` and `partIds` are unchecked until Confirm. */
+function sanitizeOrder(order: Order): Order {
+  if (order.confirmedAt !== null) return order;
+  const lines = order.lines.map(sanitizeLine);
+  return { ...order, lines, partIds: getOrderPartIds(lines) };
+}
+
+export const ORDERS = defineCollection<Order>("orders", sanitizeOrder);
 
 /** Returns the short reference that people quote for an order. */
 export function getOrderReference(order: Pick<Order, "id" | "externalId">): string {

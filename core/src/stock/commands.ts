@@ -13,7 +13,7 @@ import {
   skuSchema,
 } from "./part";
 import { getReferenceKeys } from "./references";
-import { applyMove, STOCK_MOVES } from "./stockMove";
+import { applyMove, getRestockChanges, STOCK_MOVES } from "./stockMove";
 import { DomainError } from "../common/errors";
 import { documentIdSchema } from "../common/validation";
 import {
@@ -72,7 +72,12 @@ function getPartWrites(
   const { quantity } = applyMove(part, move);
   if (quantity > MAX_QUANTITY) throw new DomainError("number-too-large");
   return [
-    updateRecord(PARTS, part.id, { ...changes, quantity, lastMoveId: context.commandId }),
+    updateRecord(PARTS, part.id, {
+      ...changes,
+      ...getRestockChanges(part, move),
+      quantity,
+      lastMoveId: context.commandId,
+    }),
     setRecord(STOCK_MOVES, context.commandId, {
       ...move,
       at: context.serverTime,

@@ -38,6 +38,23 @@ export function applyMove(
   return { quantity, reserved };
 }
 
+/**
+ * Returns the changes that restore an archived part when units come back to it. A part that was
+ * archived with stock was taken off sale on purpose, so it stays off the channels.
+ */
+export function getRestockChanges(
+  part: Part,
+  { reason, delta }: Pick<StockMove, "reason" | "delta">,
+): Partial<Part> {
+  const isRestock = reason === "cancel" || (reason === "return" && delta > 0);
+  if (part.status !== "archived" || !isRestock) return {};
+  return {
+    status: "active",
+    isUnlisted: part.isUnlisted || part.quantity > 0,
+    version: part.version + 1,
+  };
+}
+
 export function formatDelta(delta: number): string {
   return delta < 0 ? `−${-delta}` : `+${delta}`;
 }

@@ -33,7 +33,7 @@ function getCollection<T extends CompanyRecord>(
   return collection(
     getServices().firestore,
     getCollectionPath(companyId, definition),
-  ).withConverter<T>(createRecordConverter());
+  ).withConverter<T>(createRecordConverter(definition.sanitizeRecord));
 }
 
 export function getRecordReference<T extends CompanyRecord>(

@@ -1,14 +1,17 @@
 import { randomUUID } from "node:crypto";
 
+import { cancelExpiredOrders } from "@bielora/backend/domains/storefront/cancelExpiredOrders";
 import { BUYER_LIMITS } from "@bielora/backend/domains/storefront/storeOrders";
 import { DomainError } from "@bielora/core/common/errors";
 import { ORDERS } from "@bielora/core/orders/order";
 import { PARTS } from "@bielora/core/stock/part";
 import { LINK_LIFETIME_MINUTES } from "@bielora/core/storefront/storeOrder";
+import { millisecondsInDay } from "date-fns/constants";
 import { range } from "es-toolkit";
-import { expect, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { startStore } from "./support";
+import { insertOrder } from "../../../dev/seed/records/orders";
 import { insertPart } from "../../../dev/seed/records/parts";
 import { listRecords } from "../../support/transfer";
 
@@ -160,4 +163,46 @@ test("a form can be sent again after the mail failed", async () => {
   expect((await submitForm({ formId: "form" })).status).toBe(503);
   await submitForm({ formId: "form" });
   expect(sendMail).toHaveBeenCalledTimes(2);
+});
+
+describe("the reservation deadline", () => {
+  async function placeOrder() {
+    const store = await startStoreWithPart();
+    await store.confirmLink(await store.requestLink());
+    return store;
+  }
+
+  async function sweepAfterDays({ yard, advanceClock }, dayCount: number) {
+    advanceClock(dayCount * millisecondsInDay);
+    await cancelExpiredOrders(yard);
+  }
+
+  test("is in the buyer's receipt", async () => {
+    const { listMails } = await placeOrder();
+    const receipt = listMails().findLast((mail) => mail.to === "buyer@harbour.example");
+    expect(receipt.text).toMatch(/no payment by \d\d\/\d\d\/\d{4}/);
+  });
+
+  test("releases the part after 14 days", async () => {
+    const store = await placeOrder();
+    await sweepAfterDays(store, 13);
+    expect(await listRecords(store.yard, PARTS)).toMatchObject([{ reserved: 1 }]);
+    await sweepAfterDays(store, 1);
+    expect(await listRecords(store.yard, PARTS)).toMatchObject([{ reserved: 0 }]);
+  });
+
+  test("does not apply to an invoiced order", async () => {
+    const store = await placeOrder();
+    const [{ id: orderId }] = await listRecords(store.yard, ORDERS);
+    await store.yard.sales.call("invoices", "issueInvoice", { orderId });
+    await sweepAfterDays(store, 14);
+    expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
+  });
+
+  test("does not apply to an order that staff entered", async () => {
+    const store = await startStore();
+    await insertOrder(store.yard, { channel: "store", state: "confirmed" });
+    await sweepAfterDays(store, 14);
+    expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
+  });
 });

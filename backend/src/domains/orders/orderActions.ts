@@ -36,7 +36,7 @@ export async function confirmOrder(
   const { country } = await readRequired(getCompanyReference(context));
   await runOrderAction(context, orderId, "confirm", async (transaction, order) => {
     if (order.version !== version) throw new DomainError("version-conflict");
-    // Security rules cannot iterate over a list, so `lines` and `partIds` are untrusted until here.
+    // `lines` and `partIds` are written back, because the stored ones are unchecked client input.
     const { lines } = parseInput(createOrderSchema(country), order);
     const partIds = getOrderPartIds(lines);
     const partsById = await readPartsById(context, transaction, partIds);

@@ -1,5 +1,10 @@
 import { type Part, PARTS } from "@bielora/core/stock/part";
-import { applyMove, STOCK_MOVES, type StockMove } from "@bielora/core/stock/stockMove";
+import {
+  applyMove,
+  getRestockChanges,
+  STOCK_MOVES,
+  type StockMove,
+} from "@bielora/core/stock/stockMove";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import type { CompanyContext } from "../../auth/context";
@@ -16,7 +21,11 @@ export function writeStockMove(
   move: Pick<StockMove, "delta" | "reservedDelta" | "reason" | "refId">,
 ): Part {
   const moveReference = getCollection(context, STOCK_MOVES).doc();
-  const changes = { ...applyMove(part, move), lastMoveId: moveReference.id };
+  const changes = {
+    ...applyMove(part, move),
+    ...getRestockChanges(part, move),
+    lastMoveId: moveReference.id,
+  };
   transaction.create(moveReference, {
     ...move,
     id: moveReference.id,

@@ -5,6 +5,7 @@ import type { Order } from "@bielora/core/orders/order";
 import {
   getRequestReference,
   getRequestTotalCents,
+  getReservationDeadline,
   LINK_LIFETIME_MINUTES,
   type OrderRequest,
 } from "@bielora/core/storefront/storeOrder";
@@ -30,7 +31,12 @@ export function describeOrder(store: Store, request: OrderRequest, order: Order)
   const stateText = t(`${order.state}Text`, params);
   if (order.state !== "confirmed") return [stateText];
   const isShipped = request.form.delivery === "shipping";
-  return [stateText, t(isShipped ? "transferInstructions" : "collectionInstructions", params)];
+  const deadline = getReservationDeadline(order);
+  return compact([
+    stateText,
+    t(isShipped ? "transferInstructions" : "collectionInstructions", params),
+    deadline && t("deadlineText", { deadline: store.formatDateTime(deadline) }),
+  ]);
 }
 
 function describeLine(request: OrderRequest): string {

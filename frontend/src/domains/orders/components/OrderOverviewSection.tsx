@@ -1,8 +1,10 @@
 import type { Order } from "@bielora/core/orders/order";
+import { getReservationDeadline } from "@bielora/core/storefront/storeOrder";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OrderBadges } from "./OrderBadges";
+import { Notice } from "../../../components/feedback/Notice";
 import { Section } from "../../../components/layout/Section";
 import { LinkItem } from "../../../components/navigation/LinkItem";
 import { DetailRow } from "../../../components/ui/DetailRow";
@@ -17,9 +19,13 @@ export function OrderOverviewSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { getChannelName } = useChannelNames();
+  const deadline = getReservationDeadline(order);
   return (
     <Section>
       <OrderBadges order={order} />
+      {deadline && (
+        <Notice message={t("orders.reservedUntil", { time: formatDateTime(deadline) })} />
+      )}
       {order.customerId ? (
         <LinkItem
           href={`/customers/${order.customerId}`}
