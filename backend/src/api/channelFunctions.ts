@@ -46,8 +46,8 @@ export function createChannelFunctions(
   getDependencies: DependenciesProvider,
 ): Record<string, unknown> {
   return {
-    // Each request can hold a page of 1,000 parts in memory.
-    api: onRequest({ memory: "1GiB", concurrency: 20 }, createApiApp(getDependencies)),
+    // The memory holds the stock cache, and a page of 1,000 parts for each request.
+    api: onRequest({ memory: "2GiB", concurrency: 20 }, createApiApp(getDependencies)),
     webhook: onRequest({ timeoutSeconds: 120 }, createWebhookApp(getDependencies)),
     oauthCallback: onRequest(async (request, response) => {
       const callback = callbackQuerySchema.parse(request.query);

@@ -1,7 +1,7 @@
 import type { ChannelConnector } from "@bielora/core/channels/connector";
 import type { ProviderConnection } from "@bielora/core/channels/provider";
 
-import { createShopClient, getApiUrl } from "./api";
+import { createShopClient } from "./api";
 import { WOOCOMMERCE_DESCRIPTOR } from "./descriptor";
 import { createShopListingApi } from "./listings";
 import { pullOrders, sendShipment } from "./orders";
