@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { STORED_PAGES } from "@bielora/backend/domains/offline/storedPages";
 import { getCollectionPath } from "@bielora/core/common/collection";
 import { COMMAND_RECEIPTS } from "@bielora/core/offline/runCommand";
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
@@ -19,6 +20,7 @@ import { connectAs, expectPermission } from "../support/rules";
 
 const yard = await createTestCompany();
 const receiptsPath = getCollectionPath(yard.companyId, COMMAND_RECEIPTS);
+const storedPagePath = `${getCollectionPath(yard.companyId, STORED_PAGES)}/v1-parts`;
 
 function buildReceipt(by: string) {
   return { companyId: yard.companyId, by, committedAt: serverTimestamp(), expiresAt: new Date() };
@@ -68,3 +70,11 @@ test("no client deletes a receipt", async () => {
 
 test("no client lists receipts", () =>
   expectPermission(yard, null, (firestore) => getDocs(collection(firestore, receiptsPath))));
+
+test("no client reads a stored page", () =>
+  expectPermission(yard, null, (firestore) => getDoc(doc(firestore, storedPagePath))));
+
+test("no client writes a stored page", () =>
+  expectPermission(yard, null, (firestore) =>
+    setDoc(doc(firestore, storedPagePath), { companyId: yard.companyId }),
+  ));

@@ -11,7 +11,6 @@ const STOREFRONT_PATH = `${companyPath}/storefronts/store`;
 const SERVER_ONLY_PATHS = {
   storeAddresses: "storeAddresses/some-yard",
   storeOrderRequests: `${companyPath}/storeOrderRequests/request`,
-  storeSearchChunks: `${companyPath}/storeSearchChunks/1-0`,
 };
 
 test("only an admin reads the store's settings", () =>

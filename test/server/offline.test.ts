@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getCollection } from "@bielora/backend/db/references";
-import { CHANGES_PAGE_SIZE } from "@bielora/backend/domains/offline/listChanges";
+import { CHANGES_PAGE_SIZE } from "@bielora/backend/domains/offline/readChanges";
 import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { decodeRecords } from "@bielora/core/offline/serialization";
 import { type Part, PARTS } from "@bielora/core/stock/part";

@@ -6,12 +6,14 @@ import { INVOICE_TASKS } from "./invoiceFunctions";
 import { PHOTO_TASKS } from "./photoFunctions";
 import { listSchedulerJobs, type ScheduledTask } from "./scheduledTask";
 import { WASTE_TASKS } from "./wasteFunctions";
+import { rebuildStoredPages } from "../domains/offline/rebuildStoredPages";
 
 export const SCHEDULED_TASKS: ScheduledTask[] = [
   ...CHANNEL_TASKS,
   ...INVOICE_TASKS,
   ...PHOTO_TASKS,
   ...WASTE_TASKS,
+  { name: "rebuildStoredPages", intervalMinutes: 60, run: rebuildStoredPages },
 ];
 
 export function createSchedules(

@@ -24,12 +24,12 @@ const changesRequestSchema = z.object({
 });
 export type ChangesRequest = z.infer<typeof changesRequestSchema>;
 
-/** Records updated after `sinceMs`, oldest first. */
+/** Records updated after `sinceMs`, oldest first. A later page can hold a newer version of one. */
 export interface ChangesPage {
   records: RecordTable;
   /** The server time at which the page was read. */
   readTimeMs: number;
-  /** The number of records in all pages. Only the first page has it. */
+  /** The number of distinct records in all pages. Only the first page has it. */
   totalCount: number | null;
   nextPageToken: ChangesRequest["pageToken"];
 }

@@ -7,7 +7,7 @@ import type { ReplicatedRecord } from "./replicatedCollections";
 import { decodeRecords, encodeRecords } from "./serialization";
 
 /** Raise it when stored records can no longer be read: devices then download their copy again. */
-const FORMAT_VERSION = 1;
+export const REPLICA_FORMAT_VERSION = 1;
 const KEY_PREFIX = "replica/";
 
 /** About 45 kB of typical parts, and under Android's 2 MB per value with the largest. */
@@ -20,7 +20,7 @@ interface Manifest extends Checkpoint {
 }
 
 function getKeyPrefix({ userId, companyId }: DeviceScope, collectionName: string): string {
-  return `${KEY_PREFIX}v${FORMAT_VERSION}/${userId}/${companyId}/${collectionName}/`;
+  return `${KEY_PREFIX}v${REPLICA_FORMAT_VERSION}/${userId}/${companyId}/${collectionName}/`;
 }
 
 /** Removes the replicas of other users, companies, format versions and collections. */

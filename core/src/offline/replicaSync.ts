@@ -101,7 +101,8 @@ export class ReplicaSync {
         pageToken && server.listChanges({ ...request, pageToken });
       const records = decodeRecords<ReplicatedRecord>(page.records);
       replica.mergeRecords(records);
-      receivedCount += records.length;
+      // Pages can hold several versions of one record.
+      receivedCount = Math.min(receivedCount + records.length, totalCount);
       const pageCursorMs = pageToken ? pageToken.seconds * 1000 - 1 : finalCursorMs;
       replica.advanceCheckpoint({
         cursorMs: Math.min(pageCursorMs, finalCursorMs),

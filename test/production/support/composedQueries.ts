@@ -36,7 +36,7 @@ function buildQueries(
  * is the number of fragments that it finds in the file, so a new fragment fails until it is listed.
  */
 export const COMPOSED_QUERIES: Record<string, { fragmentCount: number; queries: QueryShape[] }> = {
-  "backend/src/domains/channels/api/listStock.ts": {
+  "backend/src/domains/channels/api/queryPartPage.ts": {
     fragmentCount: 3,
     queries: [
       { collection: PARTS, where: [["referenceKeys", "array-contains"]] },
@@ -68,21 +68,13 @@ export const COMPOSED_QUERIES: Record<string, { fragmentCount: number; queries: 
     fragmentCount: 3,
     queries: buildQueries([ORDERS, INVOICES], "customerId", "=="),
   },
-  "backend/src/domains/offline/listChanges.ts": {
+  "backend/src/domains/offline/readChanges.ts": {
     fragmentCount: 1,
     queries: buildQueries(REPLICATED_COLLECTIONS, "updatedAt", ">"),
   },
   "backend/src/domains/photos/sweepOrphanedPhotos.ts": {
     fragmentCount: 1,
     queries: buildQueries([PARTS, VEHICLES, STOREFRONTS], "photos", "array-contains-any"),
-  },
-  "backend/src/domains/storefront/searchCache.ts": {
-    fragmentCount: 1,
-    queries: buildQueries([PARTS, VEHICLES], "updatedAt", ">"),
-  },
-  "backend/src/domains/storefront/searchSnapshot.ts": {
-    fragmentCount: 1,
-    queries: [{ collection: { name: "storeSearchChunks" }, where: [["cursorMs", "<"]] }],
   },
   "backend/src/domains/transfer/exportPage.ts": {
     fragmentCount: 6,

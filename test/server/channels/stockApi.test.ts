@@ -144,6 +144,41 @@ describe("reading", () => {
   });
 });
 
+describe("reading from the cache", () => {
+  test("large pages give the same items as small pages", async () => {
+    const { id: vehicleId } = await insertVehicle(yard);
+    const variants = [
+      { vehicleId, notes: "Private note", photos: ["first", "second"] },
+      { reserved: 1 },
+      { isUnlisted: true },
+      { status: "archived" },
+      { status: "deleted" },
+      { sku: "24/ä 7" },
+    ];
+    await insertParts(yard, [...variants, ...range(500).map(() => ({}))]);
+    await saveWebsiteTerms(yard, { markupBps: 1500 });
+    for (const client of [reader, writer]) {
+      const expectedItems = await listAllItems(client, "limit=499");
+      expect(await listAllItems(client, "limit=500")).toEqual(expectedItems);
+    }
+  });
+
+  test("a first page shows the writes before it", async () => {
+    await insertParts(yard, [{ sku: "B" }, { sku: "C" }]);
+    await listSkus(reader, "limit=1000");
+    await writeItems({ sku: "A", title: "Starter", price: "5", quantity: 1 });
+    await writeItems({ sku: "C", quantity: 0 });
+    expect(await listSkus(reader, "limit=1000")).toEqual(["A", "B"]);
+  });
+
+  test("a key reads only its own company's parts", async () => {
+    await insertPart(yard);
+    await listSkus(reader, "limit=1000");
+    const otherReader = await createApiClient(await createTestCompany());
+    expect(await listSkus(otherReader, "limit=1000")).toEqual([]);
+  });
+});
+
 describe("writing", () => {
   test("quantities go through the ledger", async () => {
     await writeItems({ sku: "N-1", title: "Starter", quantity: 5 });

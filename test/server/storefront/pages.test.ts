@@ -1,4 +1,6 @@
 import { getCollection, getCompanyReference } from "@bielora/backend/db/references";
+import { writeInBatches } from "@bielora/backend/db/writeInBatches";
+import { MIN_STORED_PAGE_SIZE } from "@bielora/backend/domains/offline/readChanges";
 import { REFRESH_INTERVAL_MS } from "@bielora/backend/domains/storefront/searchCache";
 import { PARTS } from "@bielora/core/stock/part";
 import { range } from "es-toolkit";
@@ -101,13 +103,15 @@ describe("lists", () => {
     expect(await listPartIds()).toEqual([]);
   });
 
-  test("a new index loads from the snapshot and rereads no unchanged part", async () => {
+  test("a new index loads from the stored pages and rereads no unchanged part", async () => {
     const { yard, listPartIds } = await startStore();
-    await insertPart(yard, { sku: "A1", title: "Alternator" });
+    const fillers = range(MIN_STORED_PAGE_SIZE).map(() => ({ title: "Mirror" }));
+    await insertParts(yard, [{ sku: "A1", title: "Alternator" }, ...fillers]);
+    await writeInBatches(getCollection(yard, PARTS), (batch, part) =>
+      batch.update(part, { updatedAt: new Date("2020-01-01") }),
+    );
     await listPartIds();
-    await getCollection(yard, PARTS)
-      .doc("A1")
-      .update({ title: "Gearbox", updatedAt: new Date("2020-01-01") });
+    await getCollection(yard, PARTS).doc("A1").update({ title: "Gearbox" });
     // The index is cached by its conditions, so new conditions load it as a cold start does.
     await enableStorefront(yard, { conditions: ["used"] });
     expect(await listPartIds("q=alternator")).toEqual(["A1"]);

@@ -20,7 +20,7 @@ import { readRecordsById } from "../../db/readRecordsById";
 import { getCollection, getCompanyReference, readRequired } from "../../db/references";
 
 /** Documents per request. The server keeps nothing between requests, so this bounds its memory. */
-export const EXPORT_PAGE_SIZE = 2000;
+export const EXPORT_PAGE_SIZE = 5000;
 
 function getActiveRange({ entity, fromDate, toDate }: ExportPageRequest): ExportTable["range"] {
   return fromDate || toDate ? EXPORT_TABLES[entity].range : null;
@@ -38,7 +38,8 @@ function buildPageQuery(
     return getCompanyReference(context).parent.where(idField, "==", context.companyId);
   }
 
-  let query = getCollection(context, collection).limit(EXPORT_PAGE_SIZE);
+  // The extra document detects the end.
+  let query = getCollection(context, collection).limit(EXPORT_PAGE_SIZE + 1);
   const range = getActiveRange(request);
   if (!range) return cursor ? query.orderBy(idField).startAfter(cursor.id) : query;
 
@@ -87,16 +88,16 @@ export async function exportPage(
   const table = EXPORT_TABLES[request.entity];
   const company = await readRequired(getCompanyReference(context));
   const { docs } = await buildPageQuery(context, company.timeZone, request).get();
-  const records = docs.map((document) => document.data());
+  const records = docs.slice(0, EXPORT_PAGE_SIZE).map((document) => document.data());
   const lookups = await createLookups(
     context,
     request.entity === "parts" ? (records as Part[]) : [],
   );
   const rows = records.flatMap((record) => table.listRows(record, lookups));
-  const lastOfFullPage = docs[EXPORT_PAGE_SIZE - 1];
+  const cursorDocument = docs.length > EXPORT_PAGE_SIZE && docs[EXPORT_PAGE_SIZE - 1];
   return {
     csv: formatExportRows(company, table.fields, rows, request.cursor === null),
     rowCount: rows.length,
-    nextCursor: lastOfFullPage ? createCursor(lastOfFullPage, request) : null,
+    nextCursor: cursorDocument ? createCursor(cursorDocument, request) : null,
   };
 }

@@ -16,7 +16,7 @@ const DERIVED_COLLECTIONS = [
   "remoteStates",
   "salesMonths",
   "stockPrefixCounters",
-  "storeSearchChunks",
+  "storedPages",
   "vehicleKeys",
 ];
 const TRANSIENT_COLLECTIONS = ["commandReceipts", "locks", "registerTasks", "storeOrderRequests"];

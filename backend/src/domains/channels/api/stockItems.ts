@@ -17,6 +17,13 @@ import { getCollection } from "../../../db/references";
 
 export type ApiPart = ChannelPart & { updatedAt: Date };
 
+export interface PartPage {
+  parts: ApiPart[];
+  /** Includes the donor of each part. */
+  vehiclesById: Map<string, PublicVehicle | undefined>;
+  nextCursor: string | null;
+}
+
 export function isVisibleToKey({ apiKey, terms, company }: ApiContext, part: ApiPart): boolean {
   return apiKey.allowsChanges ? part.status !== "deleted" : isOnOffer(part, terms, company.country);
 }
@@ -24,7 +31,7 @@ export function isVisibleToKey({ apiKey, terms, company }: ApiContext, part: Api
 export async function readDonorVehicles(
   context: ApiContext,
   parts: ApiPart[],
-): Promise<Map<string, PublicVehicle | undefined>> {
+): Promise<PartPage["vehiclesById"]> {
   const vehicles = getCollection(context, VEHICLES).withConverter(null);
   const references = uniq(compact(parts.map((part) => part.vehicleId))).map((id) =>
     vehicles.doc(id),
@@ -40,7 +47,7 @@ export async function readDonorVehicles(
 export function toStockItem(
   { apiKey, company, terms, functionsUrl }: ApiContext,
   part: ApiPart,
-  vehiclesById: Map<string, PublicVehicle | undefined>,
+  vehiclesById: PartPage["vehiclesById"],
 ): StockItem {
   const vehicle = part.vehicleId ? vehiclesById.get(part.vehicleId) : null;
   const { priceCents, availableQuantity, photos, ...fields } = toPublicPart(part, vehicle, terms);
