@@ -1,7 +1,13 @@
 import { getListingBrand, type Listing } from "@bielora/core/channels/connectorListing";
-import type { LocalizedText, ProviderSettings } from "@bielora/core/channels/provider";
+import type {
+  LocalizedText,
+  ProviderConnection,
+  ProviderSettings,
+} from "@bielora/core/channels/provider";
+import { getRequiredLicence } from "@bielora/core/channels/requiredLicence";
 import type { Language } from "@bielora/core/common/language";
 import { getConditionName, getSideName } from "@bielora/core/stock/partNames";
+import { STORE_TEXTS } from "@bielora/core/storefront/storeTexts";
 import { html } from "hono/html";
 
 import { findManufacturer } from "./productSafety";
@@ -77,7 +83,11 @@ function formatManufacturer(listing: Listing, settings: ProviderSettings): strin
 }
 
 /** Lines are in order of importance, because some providers truncate the description. */
-function buildLines(listing: Listing, settings: ProviderSettings, language: Language): string[] {
+function buildLines(
+  listing: Listing,
+  { settings, company }: ProviderConnection,
+  language: Language,
+): string[] {
   const { vehicle, side, grade } = listing;
   const condition = getConditionName(listing.condition, language);
   const rows = [
@@ -87,6 +97,7 @@ function buildLines(listing: Listing, settings: ProviderSettings, language: Lang
     [LABELS.oeRef[language], listing.oeRef],
     [LABELS.vehicle[language], vehicle && `${vehicle.make} ${vehicle.model} ${vehicle.year}`],
     [LABELS.side[language], side && getSideName(side, language)],
+    [STORE_TEXTS[language].wasteLicence, getRequiredLicence(listing, company)],
     [LABELS.manufacturer[language], formatManufacturer(listing, settings)],
     [LABELS.safety[language], settings.safetyNotice],
     [LABELS.iamRefs[language], listing.iamRefs.join(", ")],
@@ -96,18 +107,18 @@ function buildLines(listing: Listing, settings: ProviderSettings, language: Lang
 
 export function buildTextDescription(
   listing: Listing,
-  settings: ProviderSettings,
+  connection: ProviderConnection,
   language: Language,
 ): string {
-  return [listing.title, ...buildLines(listing, settings, language)].join("\n");
+  return [listing.title, ...buildLines(listing, connection, language)].join("\n");
 }
 
 export function buildHtmlDescription(
   listing: Listing,
-  settings: ProviderSettings,
+  connection: ProviderConnection,
   language: Language,
 ): string {
-  const items = buildLines(listing, settings, language).map((line) => html`<li>${line}</li>`);
+  const items = buildLines(listing, connection, language).map((line) => html`<li>${line}</li>`);
   // prettier-ignore
   return String(html`<p>${listing.title}</p><ul>${items}</ul>`);
 }

@@ -91,7 +91,7 @@ export function buildOffer(
     availableQuantity: listing.availableQuantity,
     categoryId: listing.categoryId,
     includeCatalogProductDetails: false,
-    listingDescription: buildHtmlDescription(listing, settings, language),
+    listingDescription: buildHtmlDescription(listing, connection, language),
     listingDuration: "GTC",
     listingPolicies: {
       fulfillmentPolicyId: getRequiredValue(settings, "fulfillmentPolicyId"),

@@ -25,7 +25,7 @@ function buildPartForm(
     car_id: carId,
     category_id: listing.categoryId ?? undefined,
     quality: getRequiredValue(settings, `${listing.condition}QualityId`),
-    notes: buildTextDescription(listing, settings, getCompanyLanguage(company)),
+    notes: buildTextDescription(listing, connection, getCompanyLanguage(company)),
     manufacturer_code: listing.oeRef,
     "optional_codes[]": listing.iamRefs,
     price: formatFixedPoint(listing.priceCents, 2),

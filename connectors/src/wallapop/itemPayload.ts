@@ -46,13 +46,17 @@ function buildDelivery({ weightGrams }: Listing): object {
 }
 
 export function buildItemFields(
-  { settings, company }: ProviderConnection,
+  connection: ProviderConnection,
   listing: Listing,
   attributes: CategoryAttribute[],
 ): { title: string } & Record<string, unknown> {
   const getMaxLength = (field: keyof typeof DEFAULT_MAX_LENGTHS): number =>
     attributes.find(({ id }) => id === field)?.max_length ?? DEFAULT_MAX_LENGTHS[field];
-  const description = buildTextDescription(listing, settings, getCompanyLanguage(company));
+  const description = buildTextDescription(
+    listing,
+    connection,
+    getCompanyLanguage(connection.company),
+  );
   return {
     category_leaf_id: listing.categoryId,
     title: truncateText(listing.title, getMaxLength("title")),

@@ -62,7 +62,7 @@ function buildProductFields(
     sku: listing.sku,
     status: "publish",
     name: escapeShortcodes(escape(listing.title)),
-    description: escapeShortcodes(buildHtmlDescription(listing, connection.settings, language)),
+    description: escapeShortcodes(buildHtmlDescription(listing, connection, language)),
     regular_price: formatFixedPoint(listing.priceCents, 2),
     manage_stock: true,
     stock_quantity: listing.availableQuantity,

@@ -41,7 +41,10 @@ export interface ProviderDescriptor {
 
 /** One company's account at a provider. The backend passes it to every provider call. */
 export interface ProviderConnection {
-  company: Pick<Company, "name" | "country" | "currency" | "address" | "email" | "phone">;
+  company: Pick<
+    Company,
+    "name" | "country" | "currency" | "address" | "email" | "phone" | "wasteLicence"
+  >;
   settings: ProviderSettings;
   /** Reflects the result of `updateCredentials` once that has resolved. */
   readonly credentials: Credentials;

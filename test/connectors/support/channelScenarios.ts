@@ -70,6 +70,13 @@ function describeListings(createFake: () => FakeChannel) {
     );
   });
 
+  test("shows the licence number of a Portuguese dismantler", async () => {
+    const { fake, connector, connection } = await connectProvider(createFake());
+    Object.assign(connection.company, { country: "PT", wasteLicence: "TUA-0042" });
+    await connector.publishListing(connection, LISTING);
+    expect(fake.getActiveListings()[0].description).toContain("TUA-0042");
+  });
+
   test("reprices the existing listing", async () => {
     const { fake, connector, connection } = await connectAndPublish(createFake());
     await connector.publishListing(connection, { ...LISTING, priceCents: 7905 });

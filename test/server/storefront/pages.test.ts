@@ -180,3 +180,10 @@ test("malformed list parameters are ignored", async () => {
   await insertPart(yard, { sku: "A1" });
   expect(await listPartIds("q=a&q=b&page=-1&group=x&sort=x")).toEqual(["A1"]);
 });
+
+test("a used part's page shows the licence number of a Portuguese dismantler", async () => {
+  const { yard, requestPage } = await startStore();
+  await getCompanyReference(yard).update({ country: "PT", wasteLicence: "TUA-0042" });
+  const { id } = await insertPart(yard, { condition: "used" });
+  expect((await requestPage(`/en/parts/${id}`)).html).toContain("TUA-0042");
+});

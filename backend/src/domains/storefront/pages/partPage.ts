@@ -1,4 +1,5 @@
 import type { PublicPart } from "@bielora/core/channels/publicPart";
+import { getRequiredLicence } from "@bielora/core/channels/requiredLicence";
 import { formatFixedPoint } from "@bielora/core/common/decimal";
 import type { Markup } from "@bielora/core/common/printDocument";
 import { getPhotoUrl, type PhotoSize } from "@bielora/core/photos/photo";
@@ -122,7 +123,7 @@ function renderOffer(store: Store, part: PublicPart): Markup {
   </section>`;
 }
 
-function renderDetails({ t, language, formatNumber }: Store, part: PublicPart): Markup {
+function renderDetails({ t, company, language, formatNumber }: Store, part: PublicPart): Markup {
   const renderCode = (text?: string): Markup | null =>
     text ? html`<span class="code">${text}</span>` : null;
   const details: [StoreTextKey, string | Markup | null][] = [
@@ -136,6 +137,7 @@ function renderDetails({ t, language, formatNumber }: Store, part: PublicPart): 
     ["brand", part.brand],
     ["weight", part.weightGrams ? `${formatNumber(part.weightGrams / GRAMS_PER_KG)} kg` : null],
     ["sku", renderCode(part.sku)],
+    ["wasteLicence", getRequiredLicence(part, company)],
   ];
   return html`<section class="card stack">
     <h2>${t("details")}</h2>
