@@ -5,6 +5,7 @@ import { CHANNEL_TASKS } from "./channelFunctions";
 import { INVOICE_TASKS } from "./invoiceFunctions";
 import { PHOTO_TASKS } from "./photoFunctions";
 import { listSchedulerJobs, type ScheduledTask } from "./scheduledTask";
+import { STOREFRONT_TASKS } from "./storefrontFunctions";
 import { WASTE_TASKS } from "./wasteFunctions";
 import { rebuildStoredPages } from "../domains/offline/rebuildStoredPages";
 
@@ -12,6 +13,7 @@ export const SCHEDULED_TASKS: ScheduledTask[] = [
   ...CHANNEL_TASKS,
   ...INVOICE_TASKS,
   ...PHOTO_TASKS,
+  ...STOREFRONT_TASKS,
   ...WASTE_TASKS,
   { name: "rebuildStoredPages", intervalMinutes: 60, run: rebuildStoredPages },
 ];
