@@ -76,6 +76,28 @@ test("more changes than the listener holds all arrive", async () => {
   expectEqualToServer(device);
 });
 
+test("a replica reads nothing during a bulk write", async () => {
+  const device = await startSyncedDevice(server);
+  server.readCount = 0;
+  await device.database.runBulkWrite(async () => {
+    server.putRecords(PARTS, buildParts(10, 9));
+    await waitUntilIdle();
+    expect(server.readCount).toBe(0);
+  });
+});
+
+test("a replica catches up after a bulk write that failed", async () => {
+  const device = await startSyncedDevice(server);
+  const writing = device.database.runBulkWrite(async () => {
+    server.putRecords(PARTS, buildParts(10, 9));
+    throw new Error("Connection lost");
+  });
+  await expect(writing).rejects.toThrow("Connection lost");
+  await waitUntilIdle();
+
+  expectEqualToServer(device);
+});
+
 test("a write that commits after one with a later timestamp still arrives", async () => {
   const device = await startSyncedDevice(server);
   const earlierTimestamp = new Date(Date.now() - CURSOR_OVERLAP_MS / 2);

@@ -46,6 +46,8 @@ export class LocalDatabase {
   private readonly replayer: CommandReplayer;
   private readonly loading: Promise<void>;
   private isLoaded = false;
+  private isOnline = false;
+  private bulkWriteCount = 0;
 
   /** Starts loading from storage. The database stays offline until `setOnline(true)`. */
   constructor(options: LocalDatabaseOptions) {
@@ -84,6 +86,18 @@ export class LocalDatabase {
   async setOnline(isOnline: boolean): Promise<void> {
     await this.loading;
     this.applyConnectivity(isOnline && !this.lifetime.signal.aborted);
+  }
+
+  /** Pauses the replicas during `write`, so that its records are downloaded once, in pages. */
+  async runBulkWrite<T>(write: () => Promise<T>): Promise<T> {
+    this.bulkWriteCount += 1;
+    this.applyConnectivity(this.isOnline);
+    try {
+      return await write();
+    } finally {
+      this.bulkWriteCount -= 1;
+      this.applyConnectivity(this.isOnline);
+    }
   }
 
   getStatuses(): Record<string, ReplicaStatus> {
@@ -189,7 +203,9 @@ export class LocalDatabase {
   }
 
   private applyConnectivity(isOnline: boolean): void {
-    for (const { sync } of this.collections.values()) sync.setOnline(isOnline);
+    this.isOnline = isOnline;
+    const isReplicating = isOnline && this.bulkWriteCount === 0;
+    for (const { sync } of this.collections.values()) sync.setOnline(isReplicating);
     this.replayer.setOnline(isOnline);
     this.publishChanges();
   }

@@ -13,6 +13,9 @@ export const CURSOR_OVERLAP_MS = 10_000;
 /** More changes than this are downloaded in pages, which cost the device far less. */
 export const LISTENER_LIMIT = 200;
 
+/** An incomplete replica nearly always needs a download, which a small listener starts sooner. */
+const FIRST_LISTENER_LIMIT = 25;
+
 export interface DownloadProgress {
   receivedCount: number;
   totalCount: number;
@@ -55,6 +58,7 @@ export class ReplicaSync {
     this.disconnect();
     this.connection = new AbortController();
     const { signal } = this.connection;
+    const limit = this.replica.checkpoint.isComplete ? LISTENER_LIMIT : FIRST_LISTENER_LIMIT;
     let download: Promise<void> | undefined;
     const scheduleRetry = (): void => {
       if (!signal.aborted) this.retryTimer.schedule(() => this.connect(0));
@@ -62,19 +66,19 @@ export class ReplicaSync {
     this.stopListener = this.server.watchChanges({
       collectionName: this.replica.collectionName,
       sinceMs: this.replica.checkpoint.cursorMs,
-      limit: LISTENER_LIMIT,
+      limit,
       onError: scheduleRetry,
       onSnapshot: (snapshot) => {
-        this.applySnapshot(snapshot);
-        if (snapshot.size < LISTENER_LIMIT) return;
+        this.applySnapshot(snapshot, limit);
+        if (snapshot.size < limit) return;
         download ??= this.downloadChanges(downloadDelayMs, signal).catch(scheduleRetry);
       },
     });
   }
 
-  private applySnapshot({ changedRecords, size, isCurrent }: ChangesSnapshot): void {
+  private applySnapshot({ changedRecords, size, isCurrent }: ChangesSnapshot, limit: number): void {
     this.replica.mergeRecords(changedRecords);
-    if (isCurrent && size < LISTENER_LIMIT) {
+    if (isCurrent && size < limit) {
       const latestMs = Math.max(0, ...changedRecords.map(({ updatedAt }) => updatedAt.getTime()));
       this.replica.advanceCheckpoint({ cursorMs: latestMs - CURSOR_OVERLAP_MS, isComplete: true });
     }

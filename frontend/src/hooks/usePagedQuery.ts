@@ -1,5 +1,6 @@
 import type { CompanyRecord } from "@bielora/core/common/collection";
 import type { QuerySpec } from "@bielora/core/common/query";
+import { noop } from "es-toolkit";
 import { limit, onSnapshot, query } from "firebase/firestore";
 import { useState } from "react";
 
@@ -12,10 +13,14 @@ export interface PagedQuery<T> extends RemoteData<T[]> {
   loadMore(): void;
 }
 
-/** A live query whose limit grows by `pageSize` on each `loadMore`. */
+/**
+ * A live query whose limit grows by `pageSize` on each `loadMore`. While `isActive` is false, it
+ * keeps its last result and reads nothing.
+ */
 export function usePagedQuery<T extends CompanyRecord>(
   spec: QuerySpec<T>,
   pageSize = 50,
+  isActive = true,
 ): PagedQuery<T> {
   const { company } = useSession();
   const key = `query/${pageSize}/${JSON.stringify(spec)}`;
@@ -24,8 +29,9 @@ export function usePagedQuery<T extends CompanyRecord>(
 
   const result = useSubscription<T[]>(
     key,
-    (onData, onError) =>
-      onSnapshot(
+    (onData, onError) => {
+      if (!isActive) return noop;
+      return onSnapshot(
         query(buildQuery(company.id, spec), limit(rowLimit)),
         { includeMetadataChanges: true },
         (snapshot) => {
@@ -33,8 +39,9 @@ export function usePagedQuery<T extends CompanyRecord>(
             onData(snapshot.docs.map((document) => document.data()));
         },
         onError,
-      ),
-    rowLimit,
+      );
+    },
+    isActive && rowLimit,
   );
 
   const hasMore = (result.data?.length ?? 0) >= rowLimit;

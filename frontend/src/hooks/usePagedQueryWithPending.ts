@@ -9,8 +9,9 @@ import { useOfflineStore } from "../store/offlineState";
 export function usePagedQueryWithPending<T extends CompanyRecord>(
   spec: QuerySpec<T>,
   pageSize?: number,
+  isActive?: boolean,
 ): PagedQuery<T> {
-  const result = usePagedQuery(spec, pageSize);
+  const result = usePagedQuery(spec, pageSize, isActive);
   const overlay = useOfflineStore((state) => state.overlay);
   const records = applyQuery(spec, overlay.applyToRecords(spec.collection.name, result.data ?? []));
   if (result.data) return { ...result, data: records };

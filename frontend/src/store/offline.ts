@@ -51,6 +51,11 @@ export function discardCommands(rejectedIds: string[]): Promise<void> {
   return requireDatabase().discardCommands(rejectedIds);
 }
 
+/** Runs `write`, which changes many records on the server, and then downloads them. */
+export function runBulkWrite<T>(write: () => Promise<T>): Promise<T> {
+  return requireDatabase().runBulkWrite(write);
+}
+
 /** Returns a part, vehicle or customer from the device, with pending commands applied. */
 export function getLocalRecord<T extends CompanyRecord>(
   collection: CollectionDefinition<T>,

@@ -39,10 +39,10 @@ export function buildChangesQuery(
     : changes;
 }
 
-function toPageContent(documents: RecordDocument[], hasNextPage: boolean): PageContent {
+function toPageContent(documents: RecordDocument[]): PageContent {
   const records = encodeRecords(documents.map((document) => document.data()));
   const lastDocument = documents.at(-1);
-  if (!hasNextPage || !lastDocument) return { records, nextPageToken: null };
+  if (!lastDocument) return { records, nextPageToken: null };
   const { seconds, nanoseconds }: Timestamp = lastDocument.get("updatedAt");
   return { records, nextPageToken: { seconds, nanoseconds, id: lastDocument.id } };
 }
@@ -54,7 +54,7 @@ async function storeDocuments(
   documents: RecordDocument[],
 ): Promise<PageContent | null> {
   if (documents.length < MIN_STORED_PAGE_SIZE) return null;
-  const content = toPageContent(documents, true);
+  const content = toPageContent(documents);
   if (await writeStoredPage(context, request, content)) return content;
   return storeDocuments(context, request, documents.slice(0, Math.ceil(documents.length / 2)));
 }
@@ -80,7 +80,9 @@ export async function readChangesPage(
     (document) => document.get("updatedAt").toMillis() < readTimeMs - CURSOR_OVERLAP_MS,
   );
   const newPage = usesStoredPages && (await storeDocuments(context, request, settledDocuments));
-  return { ...(newPage || toPageContent(documents, docs.length > documents.length)), readTimeMs };
+  const { records, nextPageToken } = newPage || toPageContent(documents);
+  const isLastPage = records.rows.length === docs.length;
+  return { records, nextPageToken: isLastPage ? null : nextPageToken, readTimeMs };
 }
 
 /**

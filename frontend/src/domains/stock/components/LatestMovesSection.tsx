@@ -1,6 +1,6 @@
 import { PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES, type StockMove } from "@bielora/core/stock/stockMove";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -32,9 +32,12 @@ function LatestMoveItem({ move }: { move: StockMove }): ReactNode {
 
 export function LatestMovesSection(): ReactNode {
   const { t } = useTranslation();
+  // The Dashboard stays mounted behind the other screens.
+  const isFocused = useIsFocused();
   const moves = usePagedQueryWithPending(
     { collection: STOCK_MOVES, orderBy: ["at", "desc"] },
     LATEST_MOVE_COUNT,
+    isFocused,
   );
   return (
     <Section title={t("stock.moves.latest")}>

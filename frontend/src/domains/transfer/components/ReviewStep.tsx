@@ -21,6 +21,7 @@ import { LabelledProgress } from "../../../components/ui/LabelledProgress";
 import { useAbortableAction } from "../../../hooks/useAbortableAction";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSession } from "../../../hooks/useSession";
+import { runBulkWrite } from "../../../store/offline";
 import type { ImportSource } from "../services/importSource";
 import { runImport } from "../services/runImport";
 
@@ -49,7 +50,7 @@ export function ReviewStep({
   const rechecking = useAsyncAction(onOptionsChange);
   const importing = useAbortableAction(async (signal) => {
     const job = { companyId: company.id, source, options, settings, rows };
-    const result = await runImport(job, signal, setSentCount);
+    const result = await runBulkWrite(() => runImport(job, signal, setSentCount));
     if (result)
       onImported({ ...result, errors: sortBy(errors.concat(result.errors), ["rowNumber"]) });
   });
