@@ -1,32 +1,21 @@
 import { Bitset } from "./bitset";
 import { compactText } from "./normalizeText";
 
-const ROWS_PER_BLOCK = 1024;
+/** A row within a block fits in one byte. */
+const ROWS_PER_BLOCK = 256;
 
 /** Up to this many candidates, testing each is faster than scanning every block. */
 const MAX_TESTED_CANDIDATES = 3000;
 
 interface Block {
   text: string;
-  /** The offset in `text` at which each row ends. */
-  endOffsets: number[];
+  /** The row within the block of each character of `text`. */
+  rowByOffset: Uint8Array;
 }
 
 /** Returns the needle that matches references that start with `prefix`. */
 export function getPrefixNeedle(prefix: string): string {
   return `\n${prefix}`;
-}
-
-/** Binary search for the first row that ends after `offset`. */
-function findRowAtOffset(endOffsets: number[], offset: number): number {
-  let low = 0;
-  let high = endOffsets.length - 1;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (endOffsets[middle]! <= offset) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** Substring search over normalized references, by native `indexOf` on blocks of joined rows. */
@@ -61,20 +50,25 @@ export class ReferenceIndex {
 
   private scanBlock(blockIndex: number, needle: string): number[] {
     const firstRow = blockIndex * ROWS_PER_BLOCK;
-    const { text, endOffsets } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
+    const { text, rowByOffset } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
     const rows: number[] = [];
     let offset = text.indexOf(needle);
     while (offset !== -1) {
-      const rowInBlock = findRowAtOffset(endOffsets, offset);
-      rows.push(firstRow + rowInBlock);
-      offset = text.indexOf(needle, endOffsets[rowInBlock]);
+      rows.push(firstRow + rowByOffset[offset]!);
+      offset = text.indexOf(needle, offset + 1);
     }
     return rows;
   }
 
   private buildBlock(firstRow: number): Block {
-    const texts = this.rowTexts.slice(firstRow, firstRow + ROWS_PER_BLOCK);
-    let endOffset = 0;
-    return { text: texts.join(""), endOffsets: texts.map((text) => (endOffset += text.length)) };
+    const rowTexts = this.rowTexts.slice(firstRow, firstRow + ROWS_PER_BLOCK);
+    const text = rowTexts.join("");
+    const rowByOffset = new Uint8Array(text.length);
+    let offset = 0;
+    rowTexts.forEach(({ length }, row) => {
+      rowByOffset.fill(row, offset, offset + length);
+      offset += length;
+    });
+    return { text, rowByOffset };
   }
 }

@@ -29,6 +29,8 @@ export class Vocabulary {
   /** The first list is the word's own; the others belong to shared texts that contain the word. */
   private readonly listsByWord = new Map<string, [PostingList, ...PostingList[]]>();
   private readonly listBySharedText = new Map<string, PostingList>();
+  /** For each prefix shorter than `MIN_INFIX_LENGTH`, the lists of the words that have it. */
+  private readonly listsByPrefix = new Map<string, Set<PostingList>>();
   /** Every word between spaces, so that the engine's native `indexOf` does the scanning. */
   private joinedWords = " ";
 
@@ -43,7 +45,10 @@ export class Vocabulary {
     if (existingList) return existingList;
     const list = new PostingList();
     this.listBySharedText.set(text, list);
-    for (const word of getIndexedWords(text)) this.registerWord(word).push(list);
+    for (const word of getIndexedWords(text)) {
+      this.registerWord(word).push(list);
+      this.registerPrefixes(word, list);
+    }
     return list;
   }
 
@@ -53,15 +58,15 @@ export class Vocabulary {
 
   /** Includes the exact matches. */
   findPartialMatches(token: string): PostingList[] {
+    if (token.length < MIN_INFIX_LENGTH) return [...(this.listsByPrefix.get(token) ?? [])];
     const { joinedWords } = this;
-    const needle = token.length < MIN_INFIX_LENGTH ? ` ${token}` : token;
     const lists = new Set<PostingList>();
-    let offset = joinedWords.indexOf(needle);
+    let offset = joinedWords.indexOf(token);
     while (offset !== -1) {
       const start = joinedWords.lastIndexOf(" ", offset) + 1;
       const end = joinedWords.indexOf(" ", start);
       for (const list of this.findExactMatches(joinedWords.slice(start, end))) lists.add(list);
-      offset = joinedWords.indexOf(needle, end);
+      offset = joinedWords.indexOf(token, end);
     }
     return [...lists];
   }
@@ -79,8 +84,18 @@ export class Vocabulary {
     if (!lists) {
       lists = [new PostingList()];
       this.listsByWord.set(word, lists);
+      this.registerPrefixes(word, lists[0]);
       this.joinedWords += `${word} `;
     }
     return lists;
+  }
+
+  private registerPrefixes(word: string, list: PostingList): void {
+    for (let length = 1; length < MIN_INFIX_LENGTH; length++) {
+      const prefix = word.slice(0, length);
+      const lists = this.listsByPrefix.get(prefix);
+      if (lists) lists.add(list);
+      else this.listsByPrefix.set(prefix, new Set([list]));
+    }
   }
 }
