@@ -61,6 +61,9 @@ export interface Company extends CompanyRecord, CompanySettings, InvoiceSeries {
   invoiceYear: number | null;
   nextCreditNoteNo: number;
   creditNoteYear: number | null;
+  /** Absent until the first document of the simplified series is issued. */
+  nextSimplifiedNo?: number;
+  simplifiedYear?: number;
   /** Time of the last change of `pricesIncludeVat`. Absent if it has never changed. */
   vatBasisChangedAt?: Date;
   /** Set when the sole member closes the company. Its API keys, channels and store stop working. */

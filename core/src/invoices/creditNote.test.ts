@@ -31,7 +31,7 @@ const invoiceArbitrary = fc
   .filter((order) => order.discountCents <= sumBy(order.lines, getLineAmount))
   .map((order) => {
     const records = {
-      company: { country: "DE", timeZone: "Europe/Berlin", defaultVatRateBps: 1900 },
+      company: { country: "DE", taxId: "", timeZone: "Europe/Berlin", defaultVatRateBps: 1900 },
       settings: DEFAULT_INVOICING_SETTINGS,
       order,
       customer: null,

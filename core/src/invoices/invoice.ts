@@ -120,8 +120,10 @@ export interface ExternalIssue {
 export type SubmissionStatus = "pending" | "accepted" | "acceptedWithErrors" | "rejected";
 
 export interface FiscalStatus {
-  /** False where the law needs certified software and the deployment has no certificate. */
+  /** False for a sales record: an Italian walk-in sale, or a Portuguese document without a signature. */
   isFiscal: boolean;
+  /** Portugal only. True from signing until the first PDF. Every later PDF is marked as a reprint. */
+  isOriginalUnprinted?: boolean;
   fiscalRecord: FiscalRecord | null;
   submissionStatus: SubmissionStatus | null;
 }

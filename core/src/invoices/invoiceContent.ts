@@ -8,6 +8,7 @@ import type { InvoicingSettings } from "./invoicingSettings";
 import { computeMarginLedger } from "./marginScheme";
 import { allocateLineRevenue, type UnallocatedLine } from "./netLines";
 import { PAYMENT_METHODS } from "./paymentMethod";
+import { getVatNumber, type TaxParty } from "./taxNumbers";
 import { computeTotals, getChargedRate, type TaxGroup } from "./totals";
 import { getCalendarDate, getStartOfDay } from "../common/calendar";
 import { calendarDateSchema, createTextSchema } from "../common/validation";
@@ -45,6 +46,17 @@ function buildSeller({ company, settings }: InvoiceRecords): Seller {
 function buildBuyer(customer: Customer): Buyer {
   const { name, isBusiness, taxId, country, email, phone, address, eInvoiceAddress } = customer;
   return { name, isBusiness, taxId, country, email, phone, address, eInvoiceAddress };
+}
+
+/** An intra-EU supply must state both VAT numbers with their country prefix, however they were typed. */
+function buildParties(records: InvoiceRecords): Pick<InvoiceContent, "seller" | "buyer"> {
+  const { company, customer, order } = records;
+  const isIntraEu = order.lines.some((line) => line.treatment === "intraEu");
+  const getTaxId = (party: TaxParty): string => (isIntraEu && getVatNumber(party)) || party.taxId;
+  return {
+    seller: { ...buildSeller(records), taxId: getTaxId(company) },
+    buyer: customer && { ...buildBuyer(customer), taxId: getTaxId(customer) },
+  };
 }
 
 function buildLines({ order, parts }: InvoiceRecords): UnallocatedLine[] {
@@ -86,7 +98,7 @@ export function buildInvoiceContent(
   const amounts = { ...computeTotals(order), pricesIncludeVat: order.pricesIncludeVat };
   const lines = allocateLineRevenue({ ...amounts, lines: buildLines(records) });
   const marginLedger = computeMarginLedger({ ...amounts, lines }, defaultVatRateBps);
-  const parties = { seller: buildSeller(records), buyer: customer && buildBuyer(customer) };
+  const parties = buildParties(records);
   return {
     ...amounts,
     ...parties,

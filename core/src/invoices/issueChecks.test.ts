@@ -53,7 +53,7 @@ test.each([
 });
 
 test.each([
-  ["IT", { buyer: null }, "invoice-customer-required"],
+  ["IT", { buyer: null, group: { treatment: "export" } }, "invoice-customer-required"],
   ["ES", { buyer: null, totalCents: 300_001 }, "invoice-customer-required"],
   ["DE", { group: { treatment: "intraEu" } }, "invoice-treatment-not-applicable"],
   ["PT", { group: { vatRateBps: 0 } }, "invoice-zero-rate"],

@@ -2,10 +2,10 @@ import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 import type { ChainInput, FiscalConfiguration } from "./countries/countryRules";
-import { getCountryRules } from "./countries/getCountryRules";
+import { getCountryRules, getSimplifiedInvoiceTitle } from "./countries/getCountryRules";
 import type { ChainLink, InvoiceContent, IssuedInvoice } from "./invoice";
 import { createMissingDetailsError, findContentError } from "./issueChecks";
-import { allocateNumber, type Counters } from "./numbering";
+import { type AllocatedNumber, allocateNumber, type Counters } from "./numbering";
 import type { MissingDetails } from "./requiredDetails";
 import { getNationalTaxId } from "./taxNumbers";
 import type { ErrorDetails } from "../common/errors";
@@ -30,8 +30,23 @@ export function formatLocalTime(instant: Date, timeZone: string): string {
   return format(new TZDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm:ssxxx");
 }
 
+export function isSalesRecord(content: InvoiceContent, { fiscalServices }: IssuerState): boolean {
+  return getCountryRules(content.seller.country).isSalesRecord?.(content, fiscalServices) ?? false;
+}
+
+function allocateDocumentNumber(content: InvoiceContent, state: IssuerState): AllocatedNumber {
+  const isSimplified =
+    isSalesRecord(content, state) || getSimplifiedInvoiceTitle(content) !== undefined;
+  return allocateNumber(
+    state.company,
+    isSimplified ? "simplified" : content.kind,
+    content.issueDate,
+  );
+}
+
 function findMissingSeriesCode(content: InvoiceContent, state: IssuerState): MissingDetails {
-  const { series } = allocateNumber(state.company, content.kind, content.issueDate);
+  if (isSalesRecord(content, state)) return {};
+  const { series } = allocateDocumentNumber(content, state);
   const { chain } = getCountryRules(state.company.country);
   return { [`${content.kind}SeriesCode`]: chain?.isSeriesCodeMissing?.(series, state) };
 }
@@ -59,27 +74,27 @@ export function issueDocument(
 ): IssueResult {
   const { company } = state;
   const { chain, formatLegalNumber } = getCountryRules(company.country);
-  const allocated = allocateNumber(company, content.kind, content.issueDate);
+  const allocated = allocateDocumentNumber(content, state);
   const { number, series, sequence, counterChanges } = allocated;
-  const legalNumber = formatLegalNumber?.(content.kind, allocated) ?? number;
-  const numbered = { ...content, number, legalNumber, series, sequence };
-  if (!chain) {
-    const invoice = { ...numbered, isFiscal: true, fiscalRecord: null, submissionStatus: null };
-    return { invoice, counterChanges, chainHeads: null };
+  const numbered = { ...content, number, legalNumber: number, series, sequence };
+  const isFiscal = !isSalesRecord(content, state);
+  if (!chain || !isFiscal) {
+    const status = { isFiscal, fiscalRecord: null, submissionStatus: null };
+    return { invoice: { ...numbered, ...status }, counterChanges, chainHeads: null };
   }
 
+  const legalNumber = formatLegalNumber?.(content.kind, allocated) ?? number;
   const chainId = chain.getChainId(series);
   const status = chain.createRecord({
     ...state,
-    invoice: numbered,
+    invoice: { ...numbered, legalNumber },
     previous: state.chainHeads[chainId] ?? null,
     recordedAt: formatLocalTime(now, company.timeZone),
     computeSha256,
   });
   if (!status.fiscalRecord) {
     // The legal number form would make a non-fiscal document look like a certified one.
-    const invoice = { ...numbered, ...status, legalNumber: number };
-    return { invoice, counterChanges, chainHeads: null };
+    return { invoice: { ...numbered, ...status }, counterChanges, chainHeads: null };
   }
   const head: ChainLink = {
     sellerTaxId: getNationalTaxId(content.seller),
@@ -88,7 +103,7 @@ export function issueDocument(
     hash: status.fiscalRecord.hash,
   };
   return {
-    invoice: { ...numbered, ...status },
+    invoice: { ...numbered, ...status, legalNumber },
     counterChanges,
     chainHeads: { ...state.chainHeads, [chainId]: head },
   };

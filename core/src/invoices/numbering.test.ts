@@ -23,6 +23,17 @@ test("credit notes count in their own series", () => {
   });
 });
 
+test("a company without a simplified counter starts that series at 1", () => {
+  expect(allocateNumber(COUNTERS, "simplified", "2026-05-01").number).toBe("FTS-2026-00001");
+});
+
+test("a simplified document fixes the year of the starting number", () => {
+  const counters = { ...COUNTERS, invoiceYear: null };
+  expect(allocateNumber(counters, "simplified", "2026-05-01").counterChanges.invoiceYear).toBe(
+    2026,
+  );
+});
+
 test("a lagging clock does not reopen the previous year", () => {
   expect(allocateNumber(COUNTERS, "invoice", "2025-12-31").number).toBe("FT-2026-00413");
 });

@@ -1,15 +1,19 @@
 import type { InvoiceKind } from "./invoice";
 import type { Company } from "../company/company";
 
+/** `simplified` numbers Spain's simplified invoices, and the sales records that are not invoices. */
+export type SeriesKind = InvoiceKind | "simplified";
+
+export const SERIES_COUNTERS = {
+  invoice: { letter: "", sequenceField: "nextInvoiceNo", yearField: "invoiceYear" },
+  creditNote: { letter: "C", sequenceField: "nextCreditNoteNo", yearField: "creditNoteYear" },
+  simplified: { letter: "S", sequenceField: "nextSimplifiedNo", yearField: "simplifiedYear" },
+} as const;
+
 export type Counters = Pick<
   Company,
-  "invoicePrefix" | "nextInvoiceNo" | "invoiceYear" | "nextCreditNoteNo" | "creditNoteYear"
+  "invoicePrefix" | (typeof SERIES_COUNTERS)[SeriesKind]["sequenceField" | "yearField"]
 >;
-
-const COUNTER_FIELDS = {
-  invoice: { sequence: "nextInvoiceNo", year: "invoiceYear" },
-  creditNote: { sequence: "nextCreditNoteNo", year: "creditNoteYear" },
-} as const;
 
 export interface AllocatedNumber {
   number: string;
@@ -19,9 +23,8 @@ export interface AllocatedNumber {
   counterChanges: Partial<Counters>;
 }
 
-/** Credit notes have their own series, whose prefix ends in `C`. */
-export function getSeriesName(invoicePrefix: string, kind: InvoiceKind, year: number): string {
-  return `${invoicePrefix}${kind === "creditNote" ? "C" : ""}-${year}`;
+export function getSeriesName(invoicePrefix: string, kind: SeriesKind, year: number): string {
+  return `${invoicePrefix}${SERIES_COUNTERS[kind].letter}-${year}`;
 }
 
 export function formatSequence(sequence: number): string {
@@ -31,20 +34,25 @@ export function formatSequence(sequence: number): string {
 /** Returns the next number for a document dated `issueDate`. Each year restarts at 1. */
 export function allocateNumber(
   counters: Counters,
-  kind: InvoiceKind,
+  kind: SeriesKind,
   issueDate: string,
 ): AllocatedNumber {
-  const fields = COUNTER_FIELDS[kind];
+  const { sequenceField, yearField } = SERIES_COUNTERS[kind];
   const issueYear = Number(issueDate.slice(0, 4));
-  const counterYear = counters[fields.year] ?? issueYear;
+  const counterYear = counters[yearField] ?? issueYear;
   // A server whose clock lags at midnight must not reopen the previous year and repeat a number.
   const year = Math.max(issueYear, counterYear);
-  const sequence = year === counterYear ? counters[fields.sequence] : 1;
+  const sequence = year === counterYear ? (counters[sequenceField] ?? 1) : 1;
   const series = getSeriesName(counters.invoicePrefix, kind, year);
   return {
     number: `${series}-${formatSequence(sequence)}`,
     series,
     sequence,
-    counterChanges: { [fields.sequence]: sequence + 1, [fields.year]: year },
+    counterChanges: {
+      // The first document of any series fixes the prefix and the starting number.
+      ...(counters.invoiceYear === null && { invoiceYear: year }),
+      [sequenceField]: sequence + 1,
+      [yearField]: year,
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { getVatNumber } from "./taxNumbers";
+import { getNationalTaxId, getVatNumber } from "./taxNumbers";
 
 test.each([
   ["PT", "599 999 993", "PT599999993"],
@@ -13,4 +13,8 @@ test.each([
   ["IE", "", null],
 ])("the VAT number of %s %j is %s", (country, taxId, expected) => {
   expect(getVatNumber({ country, taxId })).toBe(expected);
+});
+
+test("a non-EU tax ID keeps letters that equal its country code", () => {
+  expect(getNationalTaxId({ country: "CH", taxId: "CHE-123.456.788" })).toBe("CHE123456788");
 });

@@ -9,10 +9,13 @@ function getVatPrefix(country: string): string {
   return country === "GR" ? "EL" : country;
 }
 
-/** Returns the tax ID in upper case, without separators or a country prefix. */
+/** Returns the tax ID in upper case, without separators or an EU country prefix. */
 export function getNationalTaxId({ country, taxId }: TaxParty): string {
   const compactId = taxId.toUpperCase().replace(/[^A-Z0-9]/g, "");
-  const hasPrefix = compactId.startsWith(getVatPrefix(country)) && !isItalianFiscalCode(compactId);
+  const hasPrefix =
+    isEuCountry(country) &&
+    compactId.startsWith(getVatPrefix(country)) &&
+    !isItalianFiscalCode(compactId);
   return hasPrefix ? compactId.slice(2) : compactId;
 }
 

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { listTreatments, suggestTreatment } from "./taxTreatment";
 
-const BUSINESS = { isBusiness: true, taxId: "123456789" };
+const BUSINESS = { isBusiness: true, taxId: "123456789", address: { postcode: "28001" } };
 
 test.each([
   ["a walk-in buyer", "DE", null, "standard"],
@@ -29,6 +29,15 @@ test.each([
   expect(suggestTreatment("DE", { ...BUSINESS, country }, { isMarginEligible: true })).toBe(
     expected,
   );
+});
+
+test.each([
+  ["ES", "35001"],
+  ["ES", "52001"],
+  ["DE", "38001"],
+])("a sale from %s to the Spanish postcode %s is an export", (sellerCountry, postcode) => {
+  const customer = { ...BUSINESS, country: "ES", address: { postcode } };
+  expect(suggestTreatment(sellerCountry, customer)).toBe("export");
 });
 
 test("reverse charge is offered for a domestic business", () => {

@@ -8,18 +8,27 @@ export type TaxTreatment = (typeof TAX_TREATMENTS)[number];
 export type SpecialTreatment = Exclude<TaxTreatment, "standard">;
 
 /** Null stands for a walk-in buyer. */
-export type TaxCustomer = Pick<CustomerFields, "country" | "isBusiness" | "taxId"> | null;
+export type TaxCustomer = Pick<
+  CustomerFields,
+  "country" | "isBusiness" | "taxId" | "address"
+> | null;
 
-/** Monaco is inside the French VAT territory. */
-function getVatCountry(country: string): string {
+/** Las Palmas, Santa Cruz de Tenerife, Ceuta and Melilla. */
+const NON_VAT_SPANISH_POSTCODE = /^(35|38|51|52)\d{3}$/;
+
+/** Returns the country whose VAT applies at the customer's address, or null if none does. */
+function getVatCountry({ country, address }: NonNullable<TaxCustomer>): string | null {
+  if (country === "ES" && NON_VAT_SPANISH_POSTCODE.test(address.postcode)) return null;
+  // Monaco is inside the French VAT territory.
   return country === "MC" ? "FR" : country;
 }
 
 /** Lists the treatments that can apply to a sale from `sellerCountry` to `customer`. */
 export function listTreatments(sellerCountry: string, customer: TaxCustomer): TaxTreatment[] {
-  const buyerCountry = getVatCountry(customer?.country ?? sellerCountry);
+  const buyerCountry = customer ? getVatCountry(customer) : sellerCountry;
   const isDomestic = buyerCountry === sellerCountry;
-  const isWithinEu = isEuCountry(sellerCountry) && isEuCountry(buyerCountry);
+  const isWithinEu =
+    isEuCountry(sellerCountry) && buyerCountry !== null && isEuCountry(buyerCountry);
   const isBusiness = customer?.isBusiness ?? false;
   const isApplicable: Record<TaxTreatment, boolean> = {
     standard: true,

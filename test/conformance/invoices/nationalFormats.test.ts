@@ -48,6 +48,10 @@ test.each(Object.entries(fatturaPaFiles))(
   },
 );
 
+test("a FatturaPA invoice states a supply date that precedes its issue date", () => {
+  expect(Object.values(fatturaPaFiles)[0]).toContain("<DataInizioTrasporto>2027-03-12<");
+});
+
 test("only the Verifactu message with an unknown type fails the schema", async () => {
   const invoices = Object.values(issueSampleDocuments("ES"));
   const submission = {

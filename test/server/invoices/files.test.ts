@@ -1,3 +1,4 @@
+import { describePrintedInvoice } from "@bielora/core/invoices/print/printedInvoice";
 import { renderInvoiceHtml } from "@bielora/core/invoices/print/renderInvoiceHtml";
 import { describe, expect, test } from "vitest";
 
@@ -31,6 +32,22 @@ test("an e-mail carries the PDF and the country's e-invoice", async () => {
 
 test("a buyer's name stays text in the printed invoice", () => {
   expect(renderInvoiceHtml(invoice)).toContain("R&amp;D; &lt;b&gt;");
+});
+
+test("an invoice with VAT-inclusive prices states the unit price without VAT", async () => {
+  const lines = [buildOrderLine(null, { unitPriceCents: 11_900, vatRateBps: 1900 })];
+  const order = { customerId: customer.id, pricesIncludeVat: true, lines };
+  const [row] = describePrintedInvoice(await issueNewInvoice(yard, order)).rows;
+  expect(row.details).toMatch(/^Einzelpreis netto 100,00/);
+});
+
+test("an intra-EU invoice states both VAT numbers with their country prefix", async () => {
+  const seller = await createTestCompany({ country: "ES" });
+  const buyer = await insertCustomer(seller, { country: "PT", taxId: "599 999 993" });
+  const order = { customerId: buyer.id, lines: [buildOrderLine(null, { treatment: "intraEu" })] };
+  expect(renderInvoiceHtml(await issueNewInvoice(seller, order))).toMatch(
+    /PT599999993.*ESB12345674/s,
+  );
 });
 
 test("another country's format is refused", async () => {

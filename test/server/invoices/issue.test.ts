@@ -62,7 +62,8 @@ test("two requests for one order give one invoice", async () => {
 test("the series restarts at midnight in the company's time zone", async () => {
   const yard = await createYard({ country: "ES", now: "2026-12-31T23:10:00Z" });
   await getCompanyReference(yard).update({ invoiceYear: 2026, nextInvoiceNo: 413 });
-  expect(await issueNewInvoice(yard)).toMatchObject({
+  const customer = await insertCustomer(yard, { country: "ES", taxId: "B12345674" });
+  expect(await issueNewInvoice(yard, { customerId: customer.id })).toMatchObject({
     number: "FT-2027-00001",
     issueDate: "2027-01-01",
   });

@@ -4,11 +4,11 @@ import { getPrintedSignature } from "@bielora/core/invoices/countries/portugal";
 import { formatSequence } from "@bielora/core/invoices/numbering";
 import { describePrintedInvoice } from "@bielora/core/invoices/print/printedInvoice";
 import { renderInvoiceHtml } from "@bielora/core/invoices/print/renderInvoiceHtml";
-import { range, sortBy } from "es-toolkit";
+import { omit, range, sortBy } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 
-import { createTestCompany } from "../../support/backend";
-import { creditInvoice, issueNewInvoice } from "../../support/invoices";
+import { createTestCompany, createUniqueEmail } from "../../support/backend";
+import { creditInvoice, issueNewInvoice, readInvoice } from "../../support/invoices";
 import { TEST_CERTIFICATION, TEST_PUBLIC_KEY } from "../../support/portugueseCertification";
 
 function createYard(portugal) {
@@ -54,6 +54,41 @@ test("twenty invoices issued at once form one signature chain", async () => {
     );
   });
   expect(verifications).toEqual(Array(20).fill(true));
+});
+
+test("a discount is not printed as a negative amount", async () => {
+  const invoice = await issueNewInvoice(await createCertifiedYard(), { discountCents: 500 });
+  expect(Object.fromEntries(describePrintedInvoice(invoice).subtotals).Desconto).toMatch(/^5,00/);
+});
+
+test("a signed document is printed as the original at first", async () => {
+  const invoice = await issueNewInvoice(await createCertifiedYard());
+  expect(describePrintedInvoice(invoice).copyLabel).toBe("Original");
+});
+
+test.each([
+  ["getInvoiceFile", { format: "pdf" }],
+  ["emailInvoice", { to: createUniqueEmail() }],
+])("after %s a signed document is printed as a reprint", async (operation, input) => {
+  const yard = await createCertifiedYard();
+  const { id: invoiceId } = await issueNewInvoice(yard);
+  await yard.sales.call("invoices", operation, { ...input, invoiceId });
+  expect(renderInvoiceHtml(await readInvoice(yard, invoiceId))).toContain("2.ª via");
+});
+
+test("a document stored without isOriginalUnprinted is printed as a reprint", async () => {
+  const invoice = await issueNewInvoice(await createCertifiedYard());
+  expect(describePrintedInvoice(omit(invoice, ["isOriginalUnprinted"])).copyLabel).toBe("2.ª via");
+});
+
+test("a sales record from before certification is not corrected by a fiscal credit note", async () => {
+  const yard = await createYard(undefined);
+  const salesRecord = await issueNewInvoice(yard);
+  yard.fiscalServices.portugal = TEST_CERTIFICATION;
+  expect(await creditInvoice(yard, salesRecord)).toMatchObject({
+    isFiscal: false,
+    legalNumber: "AS-2027-00001",
+  });
 });
 
 describe("a certified invoice and its credit note", async () => {

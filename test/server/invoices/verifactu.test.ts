@@ -13,6 +13,7 @@ import { describe, expect, test, vi } from "vitest";
 
 import { DEMO_PRODUCER } from "../../../dev/fakes/invoicing";
 import { answerVerifactuRequest } from "../../../dev/fakes/taxAgency";
+import { insertCustomer } from "../../../dev/seed/records/customers";
 import { createTestCompany } from "../../support/backend";
 import { creditInvoice, issueNewInvoice, readInvoice } from "../../support/invoices";
 import { createCertificateUpload } from "../../support/pkcs12";
@@ -42,12 +43,30 @@ test("twenty invoices issued at once form one hash chain", async () => {
   const hashes = invoices.map((invoice) => invoice.fiscalRecord.hash);
   const expected = range(20).map((index) =>
     computeSha256(
-      `IDEmisorFactura=B12345674&NumSerieFactura=FT-2027-${formatSequence(index + 1)}` +
+      `IDEmisorFactura=B12345674&NumSerieFactura=FTS-2027-${formatSequence(index + 1)}` +
         "&FechaExpedicionFactura=15-03-2027&TipoFactura=F2&CuotaTotal=9.20&ImporteTotal=49.20" +
         `&Huella=${hashes[index - 1] ?? ""}&FechaHoraHusoGenRegistro=2027-03-15T11:00:00+01:00`,
     ).toUpperCase(),
   );
   expect(hashes).toEqual(expected);
+});
+
+describe("a full invoice after a simplified one", async () => {
+  const yard = await createYard({ hasCertificate: false });
+  const customer = await insertCustomer(yard, { country: "ES", taxId: "B12345674" });
+  const simplifiedInvoice = await issueNewInvoice(yard);
+  const fullInvoice = await issueNewInvoice(yard, { customerId: customer.id });
+
+  test("is numbered in a separate series", () => {
+    expect([simplifiedInvoice.number, fullInvoice.number]).toEqual([
+      "FTS-2027-00001",
+      "FT-2027-00001",
+    ]);
+  });
+
+  test("continues the same chain", () => {
+    expect(fullInvoice.fiscalRecord.previous.hash).toBe(simplifiedInvoice.fiscalRecord.hash);
+  });
 });
 
 test("a credit note continues the chain of the invoices", async () => {

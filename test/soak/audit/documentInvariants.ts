@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 
 import { computeVerifactuHash, getRecordFields } from "@bielora/core/invoices/countries/spain";
+import { SERIES_COUNTERS } from "@bielora/core/invoices/numbering";
 import { difference, range } from "es-toolkit";
 
 import type { YardState } from "./yardState";
@@ -14,11 +15,13 @@ function* findSeriesErrors(name: string, numbers: number[], lastNumber: number):
 
 export function* findNumberGaps(state: YardState): Generator<string> {
   const { company, invoices, registerEntries, lastRegisterNumber } = state;
-  const listNumbers = (kind: string): number[] =>
-    invoices.filter((invoice) => invoice.kind === kind).map((invoice) => invoice.sequence);
+  for (const [kind, { letter, sequenceField }] of Object.entries(SERIES_COUNTERS)) {
+    const numbers = invoices
+      .filter((invoice) => invoice.series.startsWith(`${company.invoicePrefix}${letter}-`))
+      .map((invoice) => invoice.sequence);
+    yield* findSeriesErrors(`Series ${kind}`, numbers, (company[sequenceField] ?? 1) - 1);
+  }
   const registerNumbers = registerEntries.map((entry) => entry.number);
-  yield* findSeriesErrors("Invoices", listNumbers("invoice"), company.nextInvoiceNo - 1);
-  yield* findSeriesErrors("Credit notes", listNumbers("creditNote"), company.nextCreditNoteNo - 1);
   yield* findSeriesErrors("Waste register", registerNumbers, lastRegisterNumber);
 }
 

@@ -9,7 +9,11 @@ import {
   type InvoiceTerms,
   isInvoiceable,
 } from "@bielora/core/invoices/invoiceContent";
-import { findIssueError, type IssuerState } from "@bielora/core/invoices/issueDocument";
+import {
+  findIssueError,
+  isSalesRecord,
+  type IssuerState,
+} from "@bielora/core/invoices/issueDocument";
 import { getOrderPartIds, type Order, ORDERS } from "@bielora/core/orders/order";
 import type { Part } from "@bielora/core/stock/part";
 import type { Transaction } from "firebase-admin/firestore";
@@ -70,7 +74,7 @@ export function writeInvoice(
     createdAt,
     content,
     issuerState: source,
-    externalIssuer: source.externalIssuer,
+    externalIssuer: isSalesRecord(content, source) ? null : source.externalIssuer,
   });
   writeOrderChanges(context, transaction, order, { invoiceId: invoice.id });
   return invoice;

@@ -38,11 +38,13 @@ export interface CountryRules {
   formats: readonly XmlFormat[];
   /** Replaces the language's default wording. */
   mentions?: InvoiceContent["mentions"];
-  printsCreditAsPositive?: boolean;
-  /** Printed instead of the usual title on an invoice without an identified buyer. */
+  printsUnsignedAmounts?: boolean;
+  /** Where set, an invoice without an identified buyer has this title and a series of its own. */
   simplifiedInvoiceTitle?: string;
   /** True if a line without VAT must use a special treatment, which supplies its reason code. */
   requiresExemptionCode?: boolean;
+  /** True if `content` has no fiscal effect, and so must not use a number of a fiscal series. */
+  isSalesRecord?(content: InvoiceContent, fiscalServices: FiscalServices): boolean;
   requiresBuyer?(content: InvoiceContent): boolean;
   findMissingDetails?(content: InvoiceContent): MissingDetails;
   listLegalNotes?(parties: Parties): InvoiceContent["legalNotes"];

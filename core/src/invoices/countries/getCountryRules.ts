@@ -5,6 +5,7 @@ import { ITALY } from "./italy";
 import { PORTUGAL } from "./portugal";
 import { SPAIN } from "./spain";
 import { type CompanyCountry, isEuCountry } from "../../company/countries";
+import type { InvoiceContent } from "../invoice";
 
 const RULES_BY_COUNTRY: Partial<Record<CompanyCountry, CountryRules>> = {
   DE: GERMANY,
@@ -16,4 +17,14 @@ const RULES_BY_COUNTRY: Partial<Record<CompanyCountry, CountryRules>> = {
 
 export function getCountryRules(country: CompanyCountry): CountryRules {
   return RULES_BY_COUNTRY[country] ?? { formats: isEuCountry(country) ? ["ubl"] : [] };
+}
+
+/** Returns undefined unless the document is a simplified invoice. */
+export function getSimplifiedInvoiceTitle({
+  kind,
+  seller,
+  buyer,
+}: InvoiceContent): string | undefined {
+  if (kind !== "invoice" || buyer?.taxId) return undefined;
+  return getCountryRules(seller.country).simplifiedInvoiceTitle;
 }

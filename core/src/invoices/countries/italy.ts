@@ -6,6 +6,7 @@ import type { Buyer } from "../invoice";
 import type { PaymentMethod } from "../paymentMethod";
 import { isCompleteAddress } from "../requiredDetails";
 
+/** None of these owes stamp duty. N1, N2, N3.5, N3.6 and N4 would, and need `DatiBollo`. */
 export const NATURA_CODES: Record<SpecialTreatment, string> = {
   intraEu: "N3.2",
   export: "N3.1",
@@ -42,8 +43,8 @@ function hasValidAddress({ country, address }: { country: string; address: Addre
 export const ITALY: CountryRules = {
   formats: ["fatturapa"],
   requiresExemptionCode: true,
-  // FatturaPA has no anonymous buyer.
-  requiresBuyer: () => true,
+  // FatturaPA has no anonymous buyer. A cash register's receipt documents a walk-in sale.
+  isSalesRecord: ({ buyer }) => buyer === null,
   findMissingDetails: ({ seller, buyer }) => ({
     sellerAddress: !hasValidAddress(seller),
     sellerTaxId: getVatNumber(seller) === null,

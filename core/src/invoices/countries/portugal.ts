@@ -23,7 +23,7 @@ export const SAFT_EXEMPTION_CODES: Record<SpecialTreatment, string> = {
 
 export const SAFT_DOCUMENT_TYPES: Record<InvoiceKind, string> = { invoice: "FT", creditNote: "NC" };
 
-const FINAL_CONSUMER_TAX_ID = "999999990";
+export const FINAL_CONSUMER_TAX_ID = "999999990";
 
 /** Zero-based indexes of the signature characters that are printed. */
 const PRINTED_SIGNATURE_INDEXES = [0, 10, 20, 30];
@@ -148,6 +148,7 @@ function createRecord(input: ChainInput): FiscalStatus {
   const statement = `${printedSignature}-Processado por programa certificado n.º ${certificateNumber}/AT`;
   return {
     isFiscal: true,
+    isOriginalUnprinted: true,
     submissionStatus: null,
     fiscalRecord: {
       hash,
@@ -161,10 +162,17 @@ function createRecord(input: ChainInput): FiscalStatus {
   };
 }
 
+/** Only a signed invoice has the legal number form. */
+function correctsUnsignedDocument({ original }: InvoiceContent): boolean {
+  return original !== null && !original.number.startsWith(`${SAFT_DOCUMENT_TYPES.invoice} `);
+}
+
 export const PORTUGAL: CountryRules = {
   formats: [],
-  printsCreditAsPositive: true,
+  printsUnsignedAmounts: true,
   requiresExemptionCode: true,
+  isSalesRecord: (content, { portugal }) =>
+    portugal !== undefined && correctsUnsignedDocument(content),
   findMissingDetails: ({ buyer }) => ({
     buyerTaxId:
       buyer?.country === "PT" &&

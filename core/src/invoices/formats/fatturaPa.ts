@@ -116,6 +116,7 @@ function buildPayment({ paymentMethod, dueDate, totalCents, seller }: NumberedIn
 
 function buildBody(invoice: NumberedInvoice): XmlNode {
   const { original } = invoice;
+  const isSuppliedEarlier = invoice.kind === "invoice" && invoice.supplyDate < invoice.issueDate;
   return {
     DatiGenerali: {
       DatiGeneraliDocumento: {
@@ -131,6 +132,7 @@ function buildBody(invoice: NumberedInvoice): XmlNode {
       ...(original && {
         DatiFattureCollegate: { IdDocumento: original.number, Data: original.issueDate },
       }),
+      ...(isSuppliedEarlier && { DatiTrasporto: { DataInizioTrasporto: invoice.supplyDate } }),
     },
     DatiBeniServizi: {
       DettaglioLinee: buildLines(invoice),

@@ -46,14 +46,22 @@ function estimateTextHeight(paragraphs: string[], width: number): number {
   return lineCount * LINE_HEIGHT;
 }
 
-function estimateRowHeight({ title, sku }: PrintedRow): number {
-  return estimateTextHeight([`${title} ${sku}`], DESCRIPTION_WIDTH) + ROW_SPACING;
+function estimateRowHeight({ title, details }: PrintedRow): number {
+  return estimateTextHeight([`${title} ${details}`], DESCRIPTION_WIDTH) + ROW_SPACING;
 }
 
 /** The height that the header, table heading and footer leave on each page. */
-function estimateBodyHeight({ sellerName, warning, footerLines }: PrintedInvoice): number {
+function estimateBodyHeight({
+  sellerName,
+  warning,
+  copyLabel,
+  footerLines,
+}: PrintedInvoice): number {
   const nameHeight = 1.4 * estimateTextHeight([sellerName], SELLER_NAME_WIDTH);
-  const headerHeight = Math.max(nameHeight, TITLE_HEIGHT + (warning ? LINE_HEIGHT : 0));
+  const headerHeight = Math.max(
+    nameHeight,
+    TITLE_HEIGHT + (warning || copyLabel ? LINE_HEIGHT : 0),
+  );
   const footerHeight = estimateTextHeight(footerLines, PAGE_WIDTH) + SINGLE_ROW_HEIGHT;
   return PAGE_HEIGHT - headerHeight - SINGLE_ROW_HEIGHT - footerHeight - 2 * SECTION_GAP;
 }

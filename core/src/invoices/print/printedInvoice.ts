@@ -4,17 +4,18 @@ import { friendlyFormatIBAN } from "ibantools";
 import { createFormatters, type Formatters } from "../../common/formatters";
 import type { Language } from "../../common/language";
 import { getCountryName } from "../../company/countryNames";
-import { getCountryRules } from "../countries/getCountryRules";
-import type { Buyer, InvoiceContent, IssuedInvoice, Seller } from "../invoice";
+import { getCountryRules, getSimplifiedInvoiceTitle } from "../countries/getCountryRules";
+import type { Buyer, InvoiceContent, InvoiceLine, IssuedInvoice, Seller } from "../invoice";
 import { INVOICE_TEXTS } from "../invoiceTexts";
 import { toPositiveAmounts } from "../netLines";
-import { getLineAmount, type TaxCategory } from "../totals";
+import { getLineAmount, splitVat, type TaxCategory } from "../totals";
 
 export type LabeledValue = [label: string, value: string];
 
 export interface PrintedRow {
   title: string;
-  sku: string;
+  /** The stock number and, where prices include VAT, the unit price without it. */
+  details: string;
   /** Quantity, unit price, VAT rate and amount. */
   figures: string[];
   /** The sum of the amounts up to and including this row. */
@@ -26,6 +27,8 @@ export interface PrintedInvoice {
   title: string;
   number: string;
   warning: string | null;
+  /** Says whether a signed Portuguese document is the original or a reprint. */
+  copyLabel: string | null;
   sellerName: string;
   sellerLines: string[];
   buyerHeading: string;
@@ -58,8 +61,12 @@ export function listAddressLines(
 function getDocumentTitle(invoice: IssuedInvoice): string {
   const texts = INVOICE_TEXTS[invoice.language];
   if (!invoice.isFiscal) return invoice.kind === "invoice" ? texts.salesRecord : texts.returnRecord;
-  if (invoice.kind === "creditNote" || invoice.buyer?.taxId) return texts[invoice.kind];
-  return getCountryRules(invoice.seller.country).simplifiedInvoiceTitle ?? texts.invoice;
+  return getSimplifiedInvoiceTitle(invoice) ?? texts[invoice.kind];
+}
+
+function getCopyLabel({ fiscalRecord, isOriginalUnprinted }: IssuedInvoice): string | null {
+  if (!fiscalRecord?.signature) return null;
+  return isOriginalUnprinted ? "Original" : "2.ª via";
 }
 
 /** Returns the rate, or the number of the note that explains why there is none. */
@@ -73,7 +80,7 @@ function formatRate(
   return `(${specialGroups.findIndex((group) => group.treatment === category.treatment) + 1})`;
 }
 
-function listFacts(invoice: InvoiceContent, { formatDate }: Formatters): LabeledValue[] {
+function listFacts(invoice: IssuedInvoice, { formatDate }: Formatters): LabeledValue[] {
   const texts = INVOICE_TEXTS[invoice.language];
   const { original } = invoice;
   const dates: LabeledValue[] = [
@@ -81,13 +88,25 @@ function listFacts(invoice: InvoiceContent, { formatDate }: Formatters): Labeled
     [texts.supplyDate, formatDate(invoice.supplyDate)],
   ];
   if (original) {
-    return [...dates, [texts.original, original.number], ["", formatDate(original.issueDate)]];
+    const label = invoice.isFiscal ? texts.original : texts.salesRecord;
+    return [...dates, [label, original.number], ["", formatDate(original.issueDate)]];
   }
   return [
     ...dates,
     [texts.dueDate, formatDate(invoice.dueDate)],
     [texts.paymentMethod, texts.paymentMethods[invoice.paymentMethod]],
   ];
+}
+
+/** An invoice to a named buyer must state each unit price without VAT. */
+function formatNetUnitPrice(
+  invoice: InvoiceContent,
+  line: InvoiceLine,
+  { formatMoney }: Formatters,
+): string | null {
+  if (!invoice.pricesIncludeVat || !invoice.buyer || line.vatRateBps === 0) return null;
+  const { netCents } = splitVat(line.unitPriceCents, line.vatRateBps, true);
+  return `${INVOICE_TEXTS[invoice.language].netUnitPrice} ${formatMoney(netCents)}`;
 }
 
 function listRows(invoice: InvoiceContent, formatters: Formatters): PrintedRow[] {
@@ -97,7 +116,7 @@ function listRows(invoice: InvoiceContent, formatters: Formatters): PrintedRow[]
     runningCents += getLineAmount(line);
     return {
       title: collapseWhitespace(line.title),
-      sku: line.sku,
+      details: compact([line.sku, formatNetUnitPrice(invoice, line, formatters)]).join(" · "),
       figures: [
         formatNumber(line.qty),
         formatMoney(line.unitPriceCents),
@@ -112,9 +131,10 @@ function listRows(invoice: InvoiceContent, formatters: Formatters): PrintedRow[]
 function listSubtotals(invoice: InvoiceContent, formatters: Formatters): LabeledValue[] {
   const texts = INVOICE_TEXTS[invoice.language];
   const { linesCents, discountCents, shippingCents } = invoice;
+  const discountSign = getCountryRules(invoice.seller.country).printsUnsignedAmounts ? 1 : -1;
   const rows: [string, number][] = [];
   if (discountCents !== 0 || shippingCents !== 0) rows.push([texts.subtotal, linesCents]);
-  if (discountCents !== 0) rows.push([texts.discount, -discountCents]);
+  if (discountCents !== 0) rows.push([texts.discount, discountSign * discountCents]);
   if (shippingCents !== 0) rows.push([texts.shipping, shippingCents]);
   for (const group of invoice.taxGroups) {
     const rate = formatRate(invoice, group, formatters);
@@ -158,8 +178,8 @@ export function formatLegalFooter(seller: Seller, language: Language): string {
 
 export function describePrintedInvoice(storedInvoice: IssuedInvoice): PrintedInvoice {
   const { seller, buyer, language, currency, fiscalRecord } = storedInvoice;
-  const { printsCreditAsPositive } = getCountryRules(seller.country);
-  const invoice = printsCreditAsPositive ? toPositiveAmounts(storedInvoice) : storedInvoice;
+  const { printsUnsignedAmounts } = getCountryRules(seller.country);
+  const invoice = printsUnsignedAmounts ? toPositiveAmounts(storedInvoice) : storedInvoice;
   const texts = INVOICE_TEXTS[language];
   // Only calendar dates are printed, and they do not depend on the time zone.
   const formatters = createFormatters({ language, currency, timeZone: "UTC" });
@@ -168,6 +188,7 @@ export function describePrintedInvoice(storedInvoice: IssuedInvoice): PrintedInv
     title: getDocumentTitle(invoice),
     number: invoice.legalNumber,
     warning: invoice.isFiscal ? null : texts.notFiscal,
+    copyLabel: getCopyLabel(invoice),
     sellerName: seller.name,
     sellerLines: compact([...listAddressLines(seller, language), seller.phone, seller.email]),
     buyerHeading: texts.buyer,

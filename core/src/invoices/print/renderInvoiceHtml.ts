@@ -84,7 +84,7 @@ function renderTable(invoice: PrintedInvoice, page: PrintedPage): Markup {
   const rows = page.rows.map(
     (row) =>
       html`<tr>
-        <td>${row.title} <span class="secondary">${row.sku}</span></td>
+        <td>${row.title} <span class="secondary">${row.details}</span></td>
         ${row.figures.map((figure) => html`<td class="numeric">${figure}</td>`)}
       </tr>`,
   );
@@ -118,6 +118,7 @@ function renderPage(invoice: PrintedInvoice, page: PrintedPage): Markup {
         <h1>${invoice.title}</h1>
         <p class="name">${invoice.number}</p>
         <p class="warning">${invoice.warning}</p>
+        <p>${invoice.copyLabel}</p>
       </div>
     </header>
     ${!page.broughtForward && renderParties(invoice)} ${renderTable(invoice, page)}
@@ -129,7 +130,7 @@ function renderPage(invoice: PrintedInvoice, page: PrintedPage): Markup {
   </section>`;
 }
 
-/** Renders only what Issue froze, so a reprint always equals the original. */
+/** Renders only what Issue froze, so a reprint has the content of the original. */
 export function renderInvoiceHtml(issuedInvoice: IssuedInvoice): string {
   const { language } = issuedInvoice;
   const invoice = describePrintedInvoice(issuedInvoice);

@@ -106,6 +106,7 @@ export const SALES_TABLES = {
       "taxGroups",
       "fiscalRecord.signature.atcud",
       "submissionStatus",
+      "isFiscal",
       "external.providerName",
       "createdBy",
       "createdAt",

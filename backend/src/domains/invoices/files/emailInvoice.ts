@@ -3,7 +3,12 @@ import { INVOICE_TEXTS } from "@bielora/core/invoices/invoiceTexts";
 import { describePrintedInvoice } from "@bielora/core/invoices/print/printedInvoice";
 import { compact } from "es-toolkit";
 
-import { buildPdfFile, buildXmlFile, readIssuedInvoice } from "./invoiceFiles";
+import {
+  buildPdfFile,
+  buildXmlFile,
+  readIssuedInvoice,
+  recordOriginalPrinted,
+} from "./invoiceFiles";
 import type { CompanyContext } from "../../../auth/context";
 import { consumeRateLimit } from "../../../auth/rateLimit";
 import { getInvoiceReference, stampChanges } from "../records";
@@ -41,6 +46,7 @@ export async function emailInvoice(
       contentBase64,
     })),
   });
+  await recordOriginalPrinted(context, invoice);
   await getInvoiceReference(context, invoiceId).update(
     stampChanges({ lastEmail: { to, sentAt: context.getNow() } }),
   );

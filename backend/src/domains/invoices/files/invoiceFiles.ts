@@ -17,7 +17,7 @@ import {
   openExternalSession,
   readStoredPdf,
 } from "../external/externalSession";
-import { getInvoiceReference } from "../records";
+import { getInvoiceReference, stampChanges } from "../records";
 import { buildSubmissionXml } from "../verifactu/sendRecords";
 
 const XML_BUILDERS: Record<XmlFormat, (invoice: Invoice, context: CompanyContext) => string> = {
@@ -85,10 +85,24 @@ export function buildXmlFile(
   };
 }
 
+/** Marks every later PDF of a signed Portuguese document as a reprint. */
+export async function recordOriginalPrinted(
+  context: CompanyContext,
+  invoice: Invoice,
+): Promise<void> {
+  if (!invoice.isOriginalUnprinted) return;
+  await getInvoiceReference(context, invoice.id).update(
+    stampChanges({ isOriginalUnprinted: false }),
+  );
+}
+
 export async function getInvoiceFile(
   context: CompanyContext,
   { invoiceId, format }: { invoiceId: string; format: XmlFormat | "pdf" },
 ): Promise<InvoiceFile> {
   const invoice = await readIssuedInvoice(context, invoiceId);
-  return format === "pdf" ? buildPdfFile(context, invoice) : buildXmlFile(context, invoice, format);
+  if (format !== "pdf") return buildXmlFile(context, invoice, format);
+  const file = await buildPdfFile(context, invoice);
+  await recordOriginalPrinted(context, invoice);
+  return file;
 }

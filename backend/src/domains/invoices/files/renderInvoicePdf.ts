@@ -107,6 +107,7 @@ function drawHeader(pdf: Pdf, invoice: PrintedInvoice): number {
   let bottom = drawText(pdf, invoice.title, heading, TOP, "title");
   bottom = drawText(pdf, invoice.number, heading, bottom, "name");
   if (invoice.warning) bottom = drawText(pdf, invoice.warning, heading, bottom, "warning");
+  if (invoice.copyLabel) bottom = drawText(pdf, invoice.copyLabel, heading, bottom);
   return Math.max(nameBottom, bottom) + GAP;
 }
 
@@ -157,8 +158,8 @@ function drawTable(pdf: Pdf, invoice: PrintedInvoice, page: PrintedPage, top: nu
     bottom = drawLabeledValues(pdf, [page.broughtForward], FULL_WIDTH, bottom, "secondary");
     bottom = drawRule(pdf, FULL_WIDTH, bottom + ROW_PADDING);
   }
-  for (const { title, sku, figures } of page.rows) {
-    bottom = drawRow(pdf, [compact([title, sku]).join(" · "), ...figures], bottom);
+  for (const { title, details, figures } of page.rows) {
+    bottom = drawRow(pdf, [compact([title, details]).join(" · "), ...figures], bottom);
   }
   return drawLabeledValues(pdf, compact([page.carriedForward]), FULL_WIDTH, bottom, "secondary");
 }

@@ -2,6 +2,7 @@ import { DomainError, getErrorDetails } from "@bielora/core/common/errors";
 import type { VerifactuResponse } from "@bielora/core/invoices/fiscalServices";
 import { buildVerifactuXml } from "@bielora/core/invoices/formats/verifactu";
 import type { Invoice } from "@bielora/core/invoices/invoice";
+import { getNationalTaxId } from "@bielora/core/invoices/taxNumbers";
 import { addSeconds } from "date-fns/addSeconds";
 import { takeWhile } from "es-toolkit";
 import { error as logError } from "firebase-functions/logger";
@@ -62,7 +63,8 @@ async function sendPendingRecords(context: CompanyContext): Promise<void> {
   const [oldest, ...others] = snapshot.docs.map((document) => document.data());
   if (!oldest) return;
 
-  const sameSeller = takeWhile(others, ({ seller }) => seller.taxId === oldest.seller.taxId);
+  const taxpayerId = getNationalTaxId(oldest.seller);
+  const sameSeller = takeWhile(others, ({ seller }) => getNationalTaxId(seller) === taxpayerId);
   const invoices: [Invoice, ...Invoice[]] = [oldest, ...sameSeller];
   const isDelayed = context.getNow() > addSeconds(oldest.createdAt, DELAYED_AFTER_SECONDS);
   const batch = context.firestore.batch();

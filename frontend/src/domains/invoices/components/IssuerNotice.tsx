@@ -35,3 +35,10 @@ export function NotFiscalNotice(): ReactNode {
     />
   );
 }
+
+/** For a sale without a customer. In Italy its document is a sales record and not an invoice. */
+export function WalkInSaleNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useSession();
+  return company.country === "IT" ? <Notice message={t("invoices.issuer.italianWalkIn")} /> : null;
+}

@@ -11,7 +11,7 @@ import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { InvoiceActions } from "../components/InvoiceActions";
 import { InvoiceDeliverySection } from "../components/InvoiceDeliverySection";
 import { InvoiceStatusSection } from "../components/InvoiceStatusSection";
-import { NotFiscalNotice } from "../components/IssuerNotice";
+import { NotFiscalNotice, WalkInSaleNotice } from "../components/IssuerNotice";
 import { LinesSection } from "../components/LinesSection";
 import { PartiesSection } from "../components/PartiesSection";
 import { RelatedDocumentsSection } from "../components/RelatedDocumentsSection";
@@ -33,7 +33,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const isIssued = invoice.state !== "draft";
-  const kindName = t(`invoices.kinds.${invoice.kind}`);
+  const kindName = t(`invoices.${invoice.isFiscal ? "kinds" : "recordKinds"}.${invoice.kind}`);
   const status = <InvoiceStatusSection invoice={invoice} />;
   return (
     <Screen
@@ -42,7 +42,8 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
       footer={isIssued && <InvoiceActions invoice={invoice} />}
     >
       <SubmissionNotice invoice={invoice} />
-      {!invoice.isFiscal && <NotFiscalNotice />}
+      {!invoice.isFiscal && invoice.seller.country === "PT" && <NotFiscalNotice />}
+      {!invoice.buyer && <WalkInSaleNotice />}
       {!isWide && status}
       <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
         <>

@@ -54,3 +54,12 @@ test("the PDF of outside software is shared byte for byte", async () => {
     chunks: [Uint8Array.of(37, 255, 0)],
   });
 });
+
+test("a Portuguese original is requested from the server", async () => {
+  callOperation.mockResolvedValue({ contentBase64: "" });
+  await shareInvoice({ ...INVOICE, isOriginalUnprinted: true }, "pdf");
+  expect(callOperation).toHaveBeenCalledWith("invoices", "getInvoiceFile", {
+    invoiceId: INVOICE.id,
+    format: "pdf",
+  });
+});

@@ -15,9 +15,12 @@ export function shareInvoiceFile({
   return shareFile({ fileName, mimeType, chunks: [bytes] });
 }
 
-/** Bielora's own PDF is rendered on the device, so sharing it needs no connection. */
+/**
+ * Bielora's own PDF is rendered on the device, so sharing it needs no connection. A Portuguese
+ * original comes from the server, which records that it has been printed.
+ */
 export async function shareInvoice(invoice: Invoice, format: XmlFormat | "pdf"): Promise<void> {
-  if (format === "pdf" && !invoice.external) {
+  if (format === "pdf" && !invoice.external && !invoice.isOriginalUnprinted) {
     return sharePdf(renderInvoiceHtml(invoice), invoice.number);
   }
   return shareInvoiceFile(

@@ -11,6 +11,7 @@ import { Button } from "../../../components/ui/Button";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { callOperation } from "../../../services/callOperation";
+import { WalkInSaleNotice } from "../../invoices/components/IssuerNotice";
 import { MissingDetailsDialog } from "../../invoices/components/MissingDetailsDialog";
 
 interface CounterSaleDialogProps {
@@ -62,6 +63,7 @@ export function CounterSaleDialog({
     >
       <ErrorNotice error={completion.error} />
       <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
+      {sale.fields.customerId === null && <WalkInSaleNotice />}
       <OrderLineSummary lines={sale.fields.lines} />
       <DetailRow label={t("customers.title")} value={customerName} />
       <DetailRow
