@@ -3,9 +3,10 @@ import { parseArgs } from "node:util";
 
 import { formatFixedPoint } from "@bielora/core/common/decimal";
 import { DomainError, type ErrorDetails } from "@bielora/core/common/errors";
+import { COMPANY_COUNTRIES } from "@bielora/core/company/countries";
 import { DEFAULT_PART_FIELDS } from "@bielora/core/stock/part";
 import { checkFile } from "@bielora/core/transfer/import/checkFile";
-import { IMPORT_FIELDS, type ImportField } from "@bielora/core/transfer/import/importFields";
+import { type ImportField, listRecordFields } from "@bielora/core/transfer/import/importFields";
 import {
   DEFAULT_IMPORT_QUANTITY,
   IMPORT_ENTITIES,
@@ -20,7 +21,7 @@ import { runMain } from "./runMain";
 import { CATALOGS } from "../frontend/src/i18n/catalogs";
 
 const USAGE =
-  "Usage: npm run -s import:check -- parts|vehicles|customers FILE [--decimal-separator ,|.] [--date-order dayFirst|monthFirst] [--currency EUR]";
+  "Usage: npm run -s import:check -- parts|vehicles|customers FILE [--decimal-separator ,|.] [--date-order dayFirst|monthFirst] [--currency EUR] [--country DE]";
 
 const argumentsSchema = z.object({
   positionals: z.tuple([z.enum(IMPORT_ENTITIES), z.string()]),
@@ -28,6 +29,7 @@ const argumentsSchema = z.object({
     "decimal-separator": z.enum([",", "."]).optional(),
     "date-order": z.enum(["dayFirst", "monthFirst"]).optional(),
     currency: z.string().length(3).toUpperCase().optional(),
+    country: z.enum(COMPANY_COUNTRIES).optional(),
   }),
 });
 
@@ -48,7 +50,7 @@ function formatRow(entity: ImportEntity, values: RowValues): object {
   const defaults = { ...DEFAULT_PART_FIELDS, quantity: DEFAULT_IMPORT_QUANTITY, status: "active" };
   const allValues: Record<string, unknown> = { ...defaults, ...values };
   return Object.fromEntries(
-    IMPORT_FIELDS[entity].map((field) => [
+    listRecordFields(entity).map((field) => [
       field.headers[0],
       formatValue(field, allValues[field.name]),
     ]),
@@ -73,6 +75,7 @@ async function buildReport({
       decimalSeparator: options["decimal-separator"],
       dateOrder: options["date-order"],
       currency: options.currency,
+      country: options.country,
     });
     if (ignoredColumns.length > 0) console.error(`Ignored columns: ${ignoredColumns.join(", ")}`);
     return {
@@ -90,7 +93,12 @@ runMain(async () => {
   const parsedArguments = argumentsSchema.safeParse(
     parseArgs({
       allowPositionals: true,
-      options: { "decimal-separator": textOption, "date-order": textOption, currency: textOption },
+      options: {
+        "decimal-separator": textOption,
+        "date-order": textOption,
+        currency: textOption,
+        country: textOption,
+      },
     }),
   );
   if (!parsedArguments.success) throw new Error(USAGE);

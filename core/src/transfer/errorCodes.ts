@@ -10,6 +10,7 @@ export const TRANSFER_ERROR_CODES = [
   "import-unclosed-quote",
   "import-column-missing",
   "import-extra-cells",
+  "import-missing-cells",
   "import-not-a-number",
   "import-not-an-integer",
   "import-ambiguous-number",

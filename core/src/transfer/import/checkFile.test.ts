@@ -38,6 +38,11 @@ describe("layout", () => {
     ["a ruled line", HANDLE_CSV.replace("\n", "\n---;---;---;---\n")],
     ["a repeated header", `${HANDLE_CSV}\nsku;title;location;price`],
     ["a total row", `${HANDLE_CSV}\n;Total;;19,90`],
+    [
+      "a subtotal and a grand total",
+      `${HANDLE_CSV}\n;Sous-total;;19,90\n;Total général;;19,90 EUR`,
+    ],
+    ["an MS-DOS end-of-file character", `${HANDLE_CSV}\r\n\u001A`],
     ["a trailing delimiter", `${HANDLE_CSV};`],
     ["decomposed accents", HANDLE_CSV.normalize("NFD")],
     ["a text formula", HANDLE_CSV.replace("00731", '="00731"')],
@@ -50,15 +55,37 @@ describe("layout", () => {
     "Código;Denominación;Ubicación;PVP",
     "N° de stock;Désignation;Emplacement;Prix (€)",
     "STOCK NO.;Part name;Bin;Selling price",
+    "Stock #;Part Description;Location;Retail Price",
     "Art.-Nr.;Bezeichnung;Lagerplatz;Preis in EUR",
     "Codice articolo;Descrizione;Ubicazione;Prezzo di vendita",
+    "Cód. artículo;Descripción;Ubicación;P.V.P.",
   ])("recognizes the header %s", async (header) => {
     expect(await readValues("parts", HANDLE_CSV.replace(/.*/, header))).toEqual([HANDLE]);
+  });
+
+  test.each([
+    ["Referência;Designação", { oeRef: "P1" }],
+    ["Referência;Designação;Ref. Original", { sku: "P1" }],
+  ])("reads the first column of %s", async (header, expected) => {
+    expect(await readValues("parts", `${header}\nP1;Farolim`)).toMatchObject([expected]);
   });
 
   test("does not take a weight in grams for kilograms", async () => {
     const { ignoredColumns } = await checkCsv("parts", "title;Weight (g)\nClip;20");
     expect(ignoredColumns).toEqual(["Weight (g)"]);
+  });
+
+  test.each(["NULL", "\\N"])("reads a database's %s as an empty cell", async (nullText) => {
+    const values = await readValues("parts", `title;oeRef;price\nDoor;${nullText};${nullText}`);
+    expect(values).toEqual([{ title: "Door" }]);
+  });
+
+  test("reads rows whose empty last cells are omitted", async () => {
+    const values = await readValues(
+      "parts",
+      "sku;title;bin;price\nA1;Door;B1;5\nA2;Seat;B2\nA3;Lamp;B3",
+    );
+    expect(values.map((part) => part.sku)).toEqual(["A1", "A2", "A3"]);
   });
 
   test("reads quoted line breaks across chunk boundaries", async () => {
@@ -121,6 +148,20 @@ describe("numbers", () => {
     ).toEqual([code]);
   });
 
+  test("reads the dash of an accounting format as an empty cell", async () => {
+    expect(await readValues("parts", "title;cost\nDoor; -   € ")).toEqual([{ title: "Door" }]);
+  });
+
+  test("reads 1.250,- as a whole amount", async () => {
+    const [engine] = await readValues("parts", "title;price\nEngine;1.250,-");
+    expect(engine.priceCents).toBe(125_000);
+  });
+
+  test("rejects an amount whose header names another currency", async () => {
+    const codes = await readErrorCodes("parts", "title;Price (GBP)\nDoor;20", { currency: "EUR" });
+    expect(codes).toEqual(["import-other-currency"]);
+  });
+
   test("settles 1.250 by the file's other numbers", async () => {
     const [engine] = await readValues("parts", "title;price\nEngine;1.250\nDoor;19,90");
     expect(engine.priceCents).toBe(125_000);
@@ -164,6 +205,17 @@ describe("dates", () => {
     expect(await readErrorCodes("vehicles", buildVehicleCsv(date))).toEqual([code]);
   });
 
+  test("reads a UTC timestamp as the date in the company's time zone", async () => {
+    const csv = buildVehicleCsv("2025-12-31T23:00:00.000Z");
+    const [vehicle] = await readValues("vehicles", csv, { country: "DE" });
+    expect(vehicle.entryDate).toBe("2026-01-01");
+  });
+
+  test.each(["2.003", "03/2003", "14.03.2003"])("reads the year of %s", async (text) => {
+    const csv = buildVehicleCsv("2026-03-14").replace(";2003;", `;${text};`);
+    expect(await readValues("vehicles", csv)).toMatchObject([{ year: 2003 }]);
+  });
+
   test("settles 01/02/2026 by the file's other dates", async () => {
     const [vehicle] = await readValues("vehicles", buildVehicleCsv("01/02/2026", "03/14/2026"));
     expect(vehicle.entryDate).toBe("2026-01-02");
@@ -183,7 +235,63 @@ describe("terms", () => {
   });
 });
 
+describe("customers", () => {
+  test.each([
+    ["Cognome;Nome\nEsempio;Cliente", { name: "Cliente Esempio" }],
+    ["Nom;Prénom\nExemple;Client", { name: "Client Exemple" }],
+    ["Kunde;Vorname;Nachname\n1001;Kunde;Beispiel", { name: "Kunde Beispiel" }],
+    ["Firma;Vorname;Name\nAutohaus Nord;Kunde;Beispiel", { name: "Autohaus Nord" }],
+    ["Firma;Vorname;Name\n;Kunde;Beispiel", { name: "Kunde Beispiel" }],
+    ["Name;Straße;Hausnr.\nGarage;Hafenweg;12a", { name: "Garage", street: "Hafenweg 12a" }],
+    ["Name;Telefon;Mobil\nGarage;;0170 1234", { name: "Garage", phone: "0170 1234" }],
+    [
+      "Nome;Partita IVA;Codice fiscale\nGarage;;AAAAAA00A00A000J",
+      { name: "Garage", taxId: "AAAAAA00A00A000J" },
+    ],
+  ])("combines the columns of %j", async (text, expected) => {
+    expect(await readValues("customers", text, { country: "DE" })).toStrictEqual([expected]);
+  });
+
+  test("puts a French house number before the street", async () => {
+    const text = "Nom;N° de rue;Rue\nGarage;12;rue du Port";
+    const [customer] = await readValues("customers", text, { country: "FR" });
+    expect(customer.street).toBe("12 rue du Port");
+  });
+
+  test.each([
+    ["name;postcode\nGarage;8001", "ES", { postcode: "08001" }],
+    ["name;postcode;country\nGarage;1067;DE", "AT", { postcode: "01067" }],
+    ["name;postcode;country\nGarage;6020;AT", "DE", { postcode: "6020" }],
+    ["name;taxId\nGarage;1234567897", "IT", { taxId: "01234567897" }],
+  ])("restores the leading zeros of %j for a company in %s", async (text, country, expected) => {
+    expect(await readValues("customers", text, { country })).toMatchObject([expected]);
+  });
+
+  test("does not identify customers by Portugal's final-consumer number", async () => {
+    const values = await readValues("customers", "Nome;NIF\nOficina;999999990\nGaragem;999999990");
+    expect(values).toEqual([{ name: "Oficina" }, { name: "Garagem" }]);
+  });
+
+  test("keeps a customer named Total", async () => {
+    const values = await readValues("customers", "Nom;Téléphone\nTotal;0123456789\nGarage;");
+    expect(values.map((customer) => customer.name)).toEqual(["Total", "Garage"]);
+  });
+
+  test("reports a missing name at its first column", async () => {
+    const { errors } = await checkCsv("customers", "Vorname;Nachname;Ort\n;;Kiel");
+    expect(errors).toMatchObject([{ code: "required", cell: { column: "Vorname" } }]);
+  });
+});
+
 describe("row errors", () => {
+  test("rejects both lines of a row that an unquoted line break splits", async () => {
+    const text = "sku;title;notes;price\nA1;Door;Dent\nlower edge;19,90\nA2;Seat;;5";
+    expect((await checkCsv("parts", text)).errors).toMatchObject([
+      { rowNumber: 2, code: "import-missing-cells" },
+      { rowNumber: 3, code: "import-missing-cells" },
+    ]);
+  });
+
   test("names the row, column and text of each invalid cell", async () => {
     const { errors } = await checkCsv("parts", "Stock\nTitel;Menge\nTür;1\n\n;zwei");
     expect(errors).toMatchObject([
@@ -196,6 +304,7 @@ describe("row errors", () => {
     ["a repeated stock number", "sku;title\na1;Door\nA1;Seat", "import-duplicate-row"],
     ["an unquoted decimal comma", "title,price,notes\nDoor,19,90,\nSeat,5,", "import-extra-cells"],
     ["a reference in scientific notation", "title;oeRef\nDoor;8,2E+11", "import-altered-cell"],
+    ["a report's footer", "title;price\nDoor;5\nPage 1 of 1", "import-missing-cells"],
     ["an unknown condition", "title;condition\nDoor;mint", "import-unknown-value"],
     ["an empty quantity", "title;quantity\nDoor;", "required"],
   ])("rejects %s", async (_name, text, code) => {

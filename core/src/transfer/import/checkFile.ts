@@ -1,6 +1,5 @@
-import { type CheckedRows, checkRows } from "./checkRows";
+import { type CheckedRows, type CheckOptions, checkRows } from "./checkRows";
 import type { ImportEntity } from "./importRow";
-import type { CellFormat } from "./parseCell";
 import { type ImportFile, readSheet } from "./readSheet";
 
 interface CheckedFile extends CheckedRows {
@@ -12,13 +11,18 @@ interface CheckedFile extends CheckedRows {
 export async function checkFile(
   entity: ImportEntity,
   file: ImportFile,
-  { decimalSeparator = null, dateOrder = null, currency = null }: Partial<CellFormat> = {},
+  {
+    decimalSeparator = null,
+    dateOrder = null,
+    currency = null,
+    country = null,
+  }: Partial<Omit<CheckOptions, "columnMap">> = {},
 ): Promise<CheckedFile> {
   const sheet = await readSheet(entity, file);
   const { names, suggestedMap: columnMap } = sheet.header;
   const mappedIndexes = Object.values(columnMap);
   return {
-    ...(await checkRows(sheet, { columnMap, decimalSeparator, dateOrder, currency })),
+    ...(await checkRows(sheet, { columnMap, decimalSeparator, dateOrder, currency, country })),
     ignoredColumns: names.filter((name, index) => name && !mappedIndexes.includes(index)),
   };
 }

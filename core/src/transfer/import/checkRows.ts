@@ -1,4 +1,5 @@
-import { type ColumnMap, type Header, listMissingFields } from "./columnMap";
+import { type ColumnMap, getHeaderUnit, listMissingFields } from "./columnMap";
+import { buildCustomerValues } from "./customerValues";
 import type { DataRow } from "./dataRows";
 import { IMPORT_FIELDS, type ImportField } from "./importFields";
 import {
@@ -8,15 +9,17 @@ import {
   type RowError,
   type RowValues,
 } from "./importRow";
-import { type CellFormat, type CellParser, createCellParser } from "./parseCell";
+import { findMisalignedRows } from "./misalignedRows";
+import { type CellFormat, type CellParser, createCellParser, isEmptyCell } from "./parseCell";
 import { detectDateOrder } from "./parseDate";
 import { detectDecimalSeparator, isNumberKind } from "./parseNumber";
 import type { Sheet } from "./readSheet";
 import { getRowKey } from "./rowKey";
-import { getCellText, hasValue } from "./table";
+import { getCellText } from "./table";
 import { forEachInSlices } from "./timeSlice";
 import { DomainError, type ErrorDetails, getErrorDetails } from "../../common/errors";
 import { getIssueDetails } from "../../common/validation";
+import { type CompanyCountry, COUNTRY_DEFAULTS } from "../../company/countries";
 
 export interface CheckedRows {
   rows: ImportRow[];
@@ -25,7 +28,12 @@ export interface CheckedRows {
 }
 
 /** A null `decimalSeparator` or `dateOrder` is detected from the file. */
-export interface CheckOptions extends CellFormat {
+export interface CheckOptions extends Pick<
+  CellFormat,
+  "decimalSeparator" | "dateOrder" | "currency"
+> {
+  /** The company's country, which gives the time zone and a customer's default country. */
+  country: CompanyCountry | null;
   columnMap: ColumnMap;
 }
 
@@ -68,15 +76,19 @@ async function prepareColumns(
   });
   const numberColumns = columns.filter((column) => isNumberKind(column.kind));
   const dateColumns = columns.filter((column) => column.kind === "date");
-  const format: CellFormat = {
+  const fileFormat = {
     currency: options.currency,
+    timeZone: options.country ? COUNTRY_DEFAULTS[options.country].timeZone : "UTC",
     decimalSeparator:
       options.decimalSeparator ??
       (await detectConvention(dataRows, numberColumns, detectDecimalSeparator)),
     dateOrder:
       options.dateOrder ?? (await detectConvention(dataRows, dateColumns, detectDateOrder)),
   };
-  return columns.map((column) => ({ ...column, parseCell: createCellParser(column.kind, format) }));
+  return columns.map((column) => {
+    const format = { ...fileFormat, headerUnit: getHeaderUnit(column.header) };
+    return { ...column, parseCell: createCellParser(column.kind, format) };
+  });
 }
 
 /** Returns the row's values, or the first error of each of its invalid cells. */
@@ -84,13 +96,14 @@ function parseRow(
   entity: ImportEntity,
   columns: ParsedColumn[],
   { rowNumber, cells }: DataRow,
+  country: CompanyCountry | null,
 ): RowValues | RowError[] {
   const values: Record<string, unknown> = {};
   const errorsByField = new Map<unknown, ErrorDetails>();
-  for (const { name, index, parseCell } of columns) {
+  for (const { name, kind, index, parseCell } of columns) {
     const cell = cells[index] ?? null;
     try {
-      if (hasValue(cell)) values[name] = parseCell(cell);
+      if (!isEmptyCell(cell, kind)) values[name] = parseCell(cell);
       // An empty quantity could mean none or one.
       else if (name === "quantity") errorsByField.set(name, { code: "required", params: {} });
     } catch (error) {
@@ -98,10 +111,12 @@ function parseRow(
     }
   }
 
-  const result = ROW_SCHEMAS[entity].safeParse(values, { reportInput: true });
+  const recordValues = entity === "customers" ? buildCustomerValues(values, country) : values;
+  const result = ROW_SCHEMAS[entity].safeParse(recordValues, { reportInput: true });
   if (result.success && errorsByField.size === 0) return result.data;
   for (const issue of result.error?.issues ?? []) {
-    const [name] = issue.path;
+    const [fieldName] = issue.path;
+    const name = columns.find((column) => (column.componentOf ?? column.name) === fieldName)?.name;
     if (!errorsByField.has(name)) errorsByField.set(name, getIssueDetails(issue));
   }
   return columns.flatMap(({ name, index, header }) => {
@@ -111,19 +126,7 @@ function parseRow(
   });
 }
 
-/**
- * An unquoted delimiter, such as a decimal comma, shifts the following cells of a CSV row to the
- * right. Empty cells past the header are harmless only if every row has as many.
- */
-function createShiftDetector(dataRows: DataRow[], header: Header): (row: DataRow) => boolean {
-  const columnCount = header.names.length;
-  const minCellCount = dataRows.reduce((min, row) => Math.min(min, row.cells.length), Infinity);
-  return ({ cells }) =>
-    cells.length > columnCount &&
-    (cells.length > minCellCount || cells.slice(columnCount).some(hasValue));
-}
-
-/** Converts and validates every data row of `table`, without blocking the event loop. */
+/** Converts and validates every data row of `sheet`, without blocking the event loop. */
 export async function checkRows(sheet: Sheet, options: CheckOptions): Promise<CheckedRows> {
   const { entity, table, header, dataRows } = sheet;
   const missingHeaders = listMissingFields(entity, options.columnMap).map(
@@ -133,7 +136,8 @@ export async function checkRows(sheet: Sheet, options: CheckOptions): Promise<Ch
     throw new DomainError("import-column-missing", { fields: missingHeaders.join(", ") });
   }
   const columns = await prepareColumns(sheet, options);
-  const isShifted = createShiftDetector(dataRows, header);
+  const misalignedRows =
+    table.format === "csv" ? findMisalignedRows(dataRows, header.names.length) : null;
 
   const rows: ImportRow[] = [];
   const errors: RowError[] = [];
@@ -151,11 +155,12 @@ export async function checkRows(sheet: Sheet, options: CheckOptions): Promise<Ch
   }
 
   await forEachInSlices(dataRows, (dataRow) => {
-    if (table.format === "csv" && isShifted(dataRow)) {
-      errors.push({ rowNumber: dataRow.rowNumber, code: "import-extra-cells", params: {} });
+    const code = misalignedRows?.get(dataRow);
+    if (code) {
+      errors.push({ rowNumber: dataRow.rowNumber, code, params: {} });
       return;
     }
-    const result = parseRow(entity, columns, dataRow);
+    const result = parseRow(entity, columns, dataRow, options.country);
     if (Array.isArray(result)) errors.push(...result);
     else addValidRow(dataRow.rowNumber, result);
   });

@@ -1,7 +1,7 @@
-import { maxBy, memoize } from "es-toolkit";
+import { maxBy, memoize, sortBy } from "es-toolkit";
 import type { z } from "zod";
 
-import { type FieldName, IMPORT_FIELDS, type ImportField } from "./importFields";
+import { type FieldName, IMPORT_FIELDS, type ImportField, listRecordFields } from "./importFields";
 import { type ImportEntity, ROW_SCHEMAS } from "./importRow";
 import { type Cell, getCellText, hasValue, HEADER_SEARCH_ROW_COUNT } from "./table";
 import { normalizeTerm } from "./vocabularies";
@@ -22,9 +22,18 @@ const UNIT_SUFFIX = /[\s_([]+(in |en |em )?(€|£|eur|euros?|gbp|chf|kg|km)[)\]
 const CONNECTIVES = /[\s_](d[aeiou]|del|della|de la)(?=[\s_])|\sd['’]/gi;
 const MAX_HEADER_LENGTH = 100;
 
+/** Also abbreviates "code", "reference" and "number", so that "Cód. postal" equals "Código postal". */
 function normalizeHeader(header: string): string {
   const words = header.slice(0, MAX_HEADER_LENGTH).replace(UNIT_SUFFIX, "");
-  return normalizeTerm(words.replace(CONNECTIVES, " "));
+  return normalizeTerm(words.replace(CONNECTIVES, " ").replace("#", "number"))
+    .replace(/codigo|codice|code/, "cod")
+    .replace(/referencias?|references?|referenz|riferimento/, "ref")
+    .replace(/numero|number|nummer|num|nr|no$/, "n");
+}
+
+/** Returns the lower-case unit at the end of `header`, or "". */
+export function getHeaderUnit(header: string): string {
+  return UNIT_SUFFIX.exec(header.slice(0, MAX_HEADER_LENGTH))?.[2]?.toLowerCase() ?? "";
 }
 
 const getNormalizedHeaders = memoize((field: ImportField) => field.headers.map(normalizeHeader));
@@ -32,7 +41,8 @@ const getNormalizedHeaders = memoize((field: ImportField) => field.headers.map(n
 function suggestColumnMap(entity: ImportEntity, names: string[]): ColumnMap {
   const unclaimedNames = names.map(normalizeHeader);
   const columnMap: ColumnMap = {};
-  for (const field of IMPORT_FIELDS[entity]) {
+  // "Reference" is the stock number only if `oeRef` has a more specific column, so `sku` goes last.
+  for (const field of sortBy(IMPORT_FIELDS[entity], [({ name }) => name === "sku"])) {
     const match = getNormalizedHeaders(field).find((header) => unclaimedNames.includes(header));
     if (match === undefined) continue;
     const columnIndex = unclaimedNames.indexOf(match);
@@ -58,7 +68,10 @@ export function findHeader(entity: ImportEntity, rows: Cell[][]): Header {
 /** Lists the required fields that `columnMap` reads from no column. */
 export function listMissingFields(entity: ImportEntity, columnMap: ColumnMap): ImportField[] {
   const shape: Record<string, z.ZodType> = ROW_SCHEMAS[entity].shape;
-  return IMPORT_FIELDS[entity].filter(
-    ({ name }) => columnMap[name] === undefined && !shape[name]?.safeParse(undefined).success,
+  const mappedNames = IMPORT_FIELDS[entity]
+    .filter(({ name }) => columnMap[name] !== undefined)
+    .map(({ name, componentOf }) => componentOf ?? name);
+  return listRecordFields(entity).filter(
+    ({ name }) => !mappedNames.includes(name) && !shape[name]?.safeParse(undefined).success,
   );
 }

@@ -1,6 +1,8 @@
 import type { Header } from "./columnMap";
+import type { ImportEntity } from "./importRow";
 import { assertRowCount, type Cell, getCellText, hasValue, type Table } from "./table";
 import { forEachInSlices } from "./timeSlice";
+import { normalizeTerm } from "./vocabularies";
 import { DomainError } from "../../common/errors";
 
 export interface DataRow {
@@ -8,11 +10,15 @@ export interface DataRow {
   cells: Cell[];
 }
 
-const TOTAL_LABEL_PATTERN = /^(grand total|totals?|totale|totaux|sum|summe|gesamt(summe)?):?$/i;
+/** Matches text that `normalizeTerm` has normalized. */
+const TOTAL_LABEL_PATTERN =
+  /^((grand|sub|sous)?total[es]?(geral|generale?|complessivo)?|totaux|sum|suma|soma|gesamt|(gesamt|zwischen)?(summe|ergebnis))$/;
 
-/** False for an empty cell and for a ruled line such as "-----". */
+const AMOUNT_PATTERN = /^[\d\s.,'€£-]+(EUR)?$/;
+
+/** False for an empty cell, a ruled line such as "-----", and MS-DOS's end-of-file character. */
 function hasContent(cell: Cell): boolean {
-  return /[^\s`*_=-]/.test(getCellText(cell));
+  return /[^\s`*_=\u001A-]/.test(getCellText(cell));
 }
 
 /** Reports that are printed in pages repeat their header. */
@@ -21,25 +27,29 @@ function isRepeatedHeader(cells: Cell[], header: Header): boolean {
 }
 
 /** A label such as "Total" followed only by numbers. */
-function isTotalRow({ cells }: DataRow): boolean {
+function isTotalRow(cells: Cell[]): boolean {
   const [label = "", ...amounts] = cells.filter(hasValue).map(getCellText);
   return (
-    TOTAL_LABEL_PATTERN.test(label) &&
     amounts.length > 0 &&
-    amounts.every((amount) => /^[\d\s.,'€£-]+$/.test(amount))
+    amounts.every((amount) => AMOUNT_PATTERN.test(amount)) &&
+    TOTAL_LABEL_PATTERN.test(normalizeTerm(label))
   );
 }
 
-/** Lists the rows under the header, without empty rows, repeated headers and a closing total. */
-export async function listDataRows(table: Table, header: Header): Promise<DataRow[]> {
+/** Lists the rows under the header, without empty rows, repeated headers and totals. */
+export async function listDataRows(
+  entity: ImportEntity,
+  table: Table,
+  header: Header,
+): Promise<DataRow[]> {
   const dataRows: DataRow[] = [];
   await forEachInSlices(table.rows, (cells, rowIndex) => {
-    if (rowIndex > header.rowIndex && cells.some(hasContent) && !isRepeatedHeader(cells, header)) {
-      dataRows.push({ rowNumber: rowIndex + 1, cells });
-    }
+    if (rowIndex <= header.rowIndex || !cells.some(hasContent) || isRepeatedHeader(cells, header))
+      return;
+    // A customer list has no subtotals, and a customer can be named Total.
+    const canBeTotal = entity !== "customers" || rowIndex === table.rows.length - 1;
+    if (!canBeTotal || !isTotalRow(cells)) dataRows.push({ rowNumber: rowIndex + 1, cells });
   });
-  const lastRow = dataRows.at(-1);
-  if (lastRow && isTotalRow(lastRow)) dataRows.pop();
   if (dataRows.length === 0) throw new DomainError("import-no-rows");
   assertRowCount(dataRows.length);
   return dataRows;

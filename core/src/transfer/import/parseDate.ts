@@ -2,6 +2,7 @@ import { deburr, once, range, uniq } from "es-toolkit";
 
 import { type Cell, getCellText } from "./table";
 import { normalizeTerm } from "./vocabularies";
+import { getCalendarDate } from "../../common/calendar";
 import { DomainError } from "../../common/errors";
 import { LOCALES } from "../../common/language";
 import { calendarDateSchema } from "../../common/validation";
@@ -14,8 +15,9 @@ const MAX_DATE_LENGTH = 60;
 const TIME_SUFFIX = /(T|,?\s+)\d{1,2}:\d{2}.*$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d{2})(\d{2}))$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/. ]) ?(\d{1,2})[-/. ] ?(\d{4}|\d{2})\b/;
+const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|\+00:00)$/;
 
-/** Spreadsheets count days from 1899-12-30. Five digits from 2 to 5 cover 1954 to 2064. */
+/** A spreadsheet's serial number of a day from 1954 to 2064. */
 const SERIAL_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
 
 /** A two-digit year from this value on is in the 1900s. */
@@ -56,9 +58,20 @@ export function detectDateOrder(text: string): DateOrder | null {
   return Number(first) > 12 || separator === "." ? "dayFirst" : null;
 }
 
+/** Spreadsheets count days from 1899-12-30. Returns midnight UTC of the day. */
+export function convertSerialToDate(serial: number): Date {
+  return new Date(Date.UTC(1899, 11, 30 + Math.floor(serial)));
+}
+
+/** A program that stores local midnight in UTC writes the previous day's date. */
+function removeTime(text: string, timeZone: string): string {
+  const isUtcTimestamp = UTC_TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text));
+  return isUtcTimestamp ? getCalendarDate(new Date(text), timeZone) : text.replace(TIME_SUFFIX, "");
+}
+
 function splitDate(text: string, dateOrder: DateOrder | null): DateParts | null {
   if (SERIAL_PATTERN.test(text)) {
-    const date = new Date(Date.UTC(1899, 11, 30 + parseInt(text, 10)));
+    const date = convertSerialToDate(parseInt(text, 10));
     return [date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()];
   }
   const yearFirst = YEAR_FIRST_PATTERN.exec(text);
@@ -79,8 +92,8 @@ function formatDateParts([year, month, day]: DateParts): string {
 }
 
 /** Parses a cell into a calendar date (`YYYY-MM-DD`). A time of day is dropped. */
-export function parseDateCell(cell: Cell, dateOrder: DateOrder | null): string {
-  const text = getCellText(cell).slice(0, MAX_DATE_LENGTH).replace(TIME_SUFFIX, "");
+export function parseDateCell(cell: Cell, dateOrder: DateOrder | null, timeZone: string): string {
+  const text = removeTime(getCellText(cell).slice(0, MAX_DATE_LENGTH), timeZone);
   const parts = splitDate(text, dateOrder);
   const date = parts && calendarDateSchema.safeParse(formatDateParts(parts)).data;
   if (!date) throw new DomainError("import-not-a-date");

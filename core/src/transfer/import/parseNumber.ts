@@ -8,6 +8,8 @@ export interface NumberFormat {
   decimalSeparator: DecimalSeparator | null;
   /** The company's currency. Null accepts every currency sign. */
   currency: string | null;
+  /** The lower-case unit that the column's header names, or "". */
+  headerUnit: string;
 }
 
 const SCALES: Record<NumberKind, number> = { money: 2, kilograms: 3, count: 0, measure: 0 };
@@ -60,7 +62,9 @@ function splitUnit(text: string): { digits: string; unit: string } {
 
 /** Returns the decimal separator that `text` proves, or null if it fits both conventions or neither. */
 export function detectDecimalSeparator(text: string): DecimalSeparator | null {
-  const match = /([.,])(\d{1,2}|\d{4,})(?![\d.,])|(?:^0|[.,]\d{3})([.,])\d{3}(?![\d.,])/.exec(text);
+  const match = /([.,])(\d{1,2}|\d{4,}|-)(?![\d.,])|(?:^0|[.,]\d{3})([.,])\d{3}(?![\d.,])/.exec(
+    text,
+  );
   if (!match) return null;
   const separator = (match[1] ?? match[3]) as DecimalSeparator;
   const isRepeated = text.indexOf(separator) !== text.lastIndexOf(separator);
@@ -89,18 +93,22 @@ function parseDigits(
   return parseFixedPoint(digits, scale, decimalSeparator);
 }
 
+function assertCurrency(unit: string, { currency }: NumberFormat): void {
+  if (currency && UNITS.money.includes(unit) && !SIGNS_BY_CURRENCY[currency]?.includes(unit)) {
+    throw new DomainError("import-other-currency", { currency });
+  }
+}
+
 function parseNumberText(text: string, kind: NumberKind, format: NumberFormat): number | null {
   const { digits, unit } = splitUnit(text);
   if (unit && !UNITS[kind].includes(unit)) return null;
-  const { currency } = format;
-  if (unit && kind === "money" && currency && !SIGNS_BY_CURRENCY[currency]?.includes(unit)) {
-    throw new DomainError("import-other-currency", { currency });
-  }
+  assertCurrency(unit, format);
   return parseDigits(digits, kind, format.decimalSeparator);
 }
 
 /** Parses a cell into cents, grams or a plain integer. It never rounds. */
 export function parseNumberCell(cell: Cell, kind: NumberKind, format: NumberFormat): number {
+  assertCurrency(format.headerUnit, format);
   const scale = SCALES[kind];
   const value =
     typeof cell === "number"

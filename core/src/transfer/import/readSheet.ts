@@ -38,5 +38,5 @@ export async function readSheet(
   assertByteCount(file.bytes.length);
   const table = await readTable(entity, file, sheetName);
   const header = findHeader(entity, table.rows);
-  return { entity, table, header, dataRows: await listDataRows(table, header) };
+  return { entity, table, header, dataRows: await listDataRows(entity, table, header) };
 }

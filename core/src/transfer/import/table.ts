@@ -17,6 +17,9 @@ export const MAX_FILE_MEGABYTES = 100;
 const MAX_COLUMN_COUNT = 500;
 const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
 
+/** A spreadsheet keeps 15 significant digits of a number. */
+export const MAX_EXACT_NUMBER = 999_999_999_999_999;
+
 /** Shared by all empty rows, to save memory. */
 const EMPTY_ROW: never[] = [];
 
@@ -32,6 +35,12 @@ export function assertByteCount(byteCount: number): void {
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {
     throw new DomainError("import-too-many-rows", { maximum: MAX_ROW_COUNT });
+  }
+}
+
+export function assertColumnCount(columnCount: number): void {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new DomainError("import-too-many-columns", { maximum: MAX_COLUMN_COUNT });
   }
 }
 
@@ -60,9 +69,7 @@ export function createRowCollector(): RowCollector {
     if (rowIndex > MAX_SPREADSHEET_ROW_COUNT) assertRowCount(rowIndex);
     const lastFilledIndex = cells.findLastIndex(hasValue);
     if (lastFilledIndex === -1) return;
-    if (lastFilledIndex >= MAX_COLUMN_COUNT) {
-      throw new DomainError("import-too-many-columns", { maximum: MAX_COLUMN_COUNT });
-    }
+    assertColumnCount(lastFilledIndex + 1);
     filledRowCount += 1;
     assertRowCount(filledRowCount - HEADER_SEARCH_ROW_COUNT);
     while (rows.length < rowIndex) rows.push(EMPTY_ROW);

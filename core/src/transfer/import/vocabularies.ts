@@ -35,10 +35,10 @@ const VOCABULARIES = {
     listSpellings(
       PART_CONDITIONS,
       {
-        used: "second-hand, gebraucht, usado, usada, occasion, d'occasion, usato, usata",
-        new: "neu, novo, nova, nuevo, nueva, neuf, neuve, nuovo, nuova",
+        used: "second-hand, gebraucht, gebrauchtteil, usado, usada, segunda mano, réemploi, occasion, d'occasion, usato, usata",
+        new: "neu, neuteil, novo, nova, nuevo, nueva, neuf, neuve, nuovo, nuova",
         reman:
-          "reconditioned, refurbished, rebuilt, ueberholt, generalüberholt, aufbereitet, wiederaufbereitet, austausch, reconstruído, recondicionado, recondicionada, remanufaturado, remanufacturado, reacondicionado, reconditionné, reconditionnée, échange standard, rigenerato, revisionato, ricondizionato",
+          "reconditioned, refurbished, rebuilt, ueberholt, generalüberholt, aufbereitet, wiederaufbereitet, austausch, austauschteil, reconstruído, recondicionado, recondicionada, remanufaturado, remanufacturado, reacondicionado, reconditionné, reconditionnée, échange standard, rigenerato, revisionato, ricondizionato",
       },
       getConditionName,
     ),
@@ -69,10 +69,11 @@ const VOCABULARIES = {
     }),
   fuel: () =>
     listSpellings(FUELS, {
-      petrol: "gasoline, benzin, benziner, gasolina, essence, benzina",
-      diesel: "gasóleo, gasoil, gazole, gasolio",
+      petrol: "gasoline, benzin, benziner, super, gasolina, essence, es, benzina",
+      diesel: "gasóleo, gasoil, gazole, go, gasolio",
       hybrid: "híbrido, hybride, ibrido, ibrida",
-      electric: "ev, elektro, elektrisch, elétrico, eléctrico, électrique, elettrico, elettrica",
+      electric:
+        "ev, elektro, elektrisch, elétrico, eléctrico, électrique, el, elettrico, elettrica",
       lpg: "autogas, flüssiggas, gpl, glp",
       cng: "erdgas, gnc, gnv, metano",
       other: "sonstige, sonstiger, andere, outro, otro, autre, altro",

@@ -1,6 +1,6 @@
 import { LANGUAGES } from "@bielora/core/common/language";
 import { findHeader } from "@bielora/core/transfer/import/columnMap";
-import { IMPORT_FIELDS } from "@bielora/core/transfer/import/importFields";
+import { listRecordFields } from "@bielora/core/transfer/import/importFields";
 import { IMPORT_ENTITIES } from "@bielora/core/transfer/import/importRow";
 import { findTerm } from "@bielora/core/transfer/import/vocabularies";
 import { mapValues, omit } from "es-toolkit";
@@ -11,7 +11,9 @@ describe.each(LANGUAGES)("%s", (language) => {
   const { transfer, vehicles } = CATALOGS[language];
 
   test.each(IMPORT_ENTITIES)("the reader recognizes each header of the %s template", (entity) => {
-    const names = IMPORT_FIELDS[entity].map(({ name }) => name).filter((name) => name !== "id");
+    const names = listRecordFields(entity)
+      .map(({ name }) => name)
+      .filter((name) => name !== "id");
     const { suggestedMap } = findHeader(entity, [names.map((name) => transfer.fields[name])]);
     expect(suggestedMap).toEqual(Object.fromEntries(names.map((name, index) => [name, index])));
   });

@@ -1,6 +1,6 @@
 import { formatCsv } from "@bielora/core/transfer/csv";
 import { listMissingFields } from "@bielora/core/transfer/import/columnMap";
-import { IMPORT_FIELDS } from "@bielora/core/transfer/import/importFields";
+import { listRecordFields } from "@bielora/core/transfer/import/importFields";
 import { IMPORT_ENTITIES, type ImportEntity } from "@bielora/core/transfer/import/importRow";
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from "@bielora/core/transfer/import/table";
 import { type ReactNode, useEffect, useState } from "react";
@@ -42,7 +42,7 @@ export function FileStep({ onRead }: { onRead(source: ImportSource): void }): Re
     if (file) onRead(await readImportSource(entity, file));
   });
   const templateSharing = useAsyncAction(() => {
-    const fields = IMPORT_FIELDS[entity].filter(({ name }) => name !== "id");
+    const fields = listRecordFields(entity).filter(({ name }) => name !== "id");
     const headers = fields.map(({ name }) => t(`transfer.fields.${name}`));
     return shareCsv(`${entity}-template`, [formatCsv([headers], company.country)]);
   });

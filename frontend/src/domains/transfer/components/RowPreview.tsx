@@ -23,6 +23,7 @@ function useValueFormatters(): Record<FieldKind, (value: never) => string> {
     text: String,
     code: String,
     measure: String,
+    year: String,
     grade: String,
     count: formatNumber,
     money: formatMoney,

@@ -21,7 +21,7 @@ type ImportState =
   | { step: "result"; source: ImportSource; result: ImportResult };
 
 export function ImportScreen(): ReactNode {
-  const { currency } = useSession().company;
+  const { country, currency } = useSession().company;
   const [state, setState] = useState<ImportState>({ step: "file" });
 
   function showFileStep(): void {
@@ -46,7 +46,13 @@ export function ImportScreen(): ReactNode {
         onChange={showColumns}
         onBack={showFileStep}
         onConfirm={(columnMap) =>
-          showReview(source, { columnMap, currency, decimalSeparator: null, dateOrder: null })
+          showReview(source, {
+            columnMap,
+            country,
+            currency,
+            decimalSeparator: null,
+            dateOrder: null,
+          })
         }
       />
     );
