@@ -86,7 +86,7 @@ function planCollection(
         isWeighed: true,
         clearsBalance: true,
       };
-      return planLoadChanges(totals, transportDocument, fields, userId);
+      return planLoadChanges(massGrams, transportDocument, fields, userId);
     },
   );
 }

@@ -228,7 +228,65 @@ describe("a load", () => {
   );
 });
 
+describe("a backdated load", () => {
+  const LATER_DATE = "2026-12-01";
+
+  async function createYardWithLaterOil() {
+    const { yard } = await createYardWithOil();
+    const { vehicleId } = await receiveVehicle(yard);
+    const laterEntryId = await commitCommand(
+      yard,
+      buildWasteRequest(vehicleId, "oil", { eventDate: LATER_DATE }),
+    );
+    return { yard, vehicleId, laterEntryId };
+  }
+
+  test("that empties the site keeps the waste produced after its date", async () => {
+    const { yard } = await createYardWithLaterOil();
+    await recordLoad(yard, { massGrams: 4000, clearsBalance: true });
+    expect(await readBalance(yard, OIL_CODE)).toBe(OIL_GRAMS);
+  });
+
+  test("cannot include waste produced after its date", async () => {
+    const { yard } = await createYardWithLaterOil();
+    await expect(recordLoad(yard, { massGrams: OIL_GRAMS + 1 })).rejects.toThrow(
+      "load-exceeds-balance",
+    );
+  });
+
+  test("can include waste whose date was corrected to an earlier one", async () => {
+    const { yard, vehicleId, laterEntryId } = await createYardWithLaterOil();
+    await readRegister(yard);
+    await commitCommand(yard, buildWasteRequest(vehicleId, "oil", {}, laterEntryId));
+    await recordLoad(yard, { massGrams: 2 * OIL_GRAMS });
+    expect(await readBalance(yard, OIL_CODE)).toBe(0);
+  });
+
+  test("cannot include waste that a later load took", async () => {
+    const { yard } = await createYardWithOil();
+    await recordLoad(yard, { massGrams: OIL_GRAMS, eventDate: LATER_DATE });
+    await expect(recordLoad(yard, { massGrams: 1 })).rejects.toThrow("load-exceeds-balance");
+  });
+});
+
 describe("a correction", () => {
+  test("that lowers waste which has already left keeps the balance at zero", async () => {
+    const { yard, vehicleId, oilEntryId } = await createYardWithOil();
+    await recordLoad(yard, { massGrams: OIL_GRAMS });
+    await commitCommand(
+      yard,
+      buildWasteRequest(vehicleId, "oil", { quantityThousandths: 1000 }, oilEntryId),
+    );
+    await readRegister(yard);
+    expect(await readBalance(yard, OIL_CODE)).toBe(0);
+  });
+
+  test("cannot date a hulk before the vehicle's entry", async () => {
+    const yard = await createYardWithClosedVehicle();
+    const hulk = { ...(await findEntry(yard, "hulkSent")), eventDate: "2020-01-01" };
+    await expect(correctMass(yard, hulk, hulk.massGrams)).rejects.toThrow("date-before-entry");
+  });
+
   test("that cancels a load also cancels its weighing difference", async () => {
     const { yard } = await createYardWithOil();
     await recordLoad(yard, { massGrams: 50_000, clearsBalance: true });

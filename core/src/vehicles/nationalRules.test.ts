@@ -18,6 +18,10 @@ test("Spain counts from the entry until there is a certificate", () => {
   expect(getDepollutionDeadline(vehicle, "ES", FRIDAY)?.dueDate).toBe("2027-02-07");
 });
 
+test("Portugal counts thirty days from the entry", () => {
+  expect(getDepollutionDeadline(vehicle, "PT", FRIDAY)?.dueDate).toBe("2027-02-07");
+});
+
 test("a vehicle becomes overdue on the day after its due date", () => {
   expect(getDepollutionDeadline(vehicle, "IT", "2027-01-22")?.isOverdue).toBe(false);
   expect(getDepollutionDeadline(vehicle, "IT", "2027-01-23")?.isOverdue).toBe(true);

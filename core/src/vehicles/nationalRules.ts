@@ -60,12 +60,12 @@ const NATIONAL_RULES: Partial<Record<string, NationalRules>> = {
   },
   PT: {
     deadline: {
-      dayCount: 15,
-      dayType: "working",
+      dayCount: 30,
+      dayType: "calendar",
       startEvent: "entry",
       validFrom: "2018-01-01",
       legalSource: "Decreto-Lei 152-D/2017",
-      isVerified: false,
+      isVerified: true,
     },
     certificateSystem: "APA",
   },

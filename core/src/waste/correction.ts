@@ -1,6 +1,7 @@
+import { uniqBy } from "es-toolkit";
 import { z } from "zod";
 
-import { eventDateSchema } from "./eventDate";
+import { eventDateSchema, getEventYear } from "./eventDate";
 import { buildWeighingDifference, getDifferenceSourceKey, massGramsSchema } from "./load";
 import {
   getBalanceGrams,
@@ -9,6 +10,7 @@ import {
   type RegisterChange,
   type RegisterEntry,
   type RegisterTotals,
+  sumMassGrams,
 } from "./register";
 import { shipmentSchema } from "./shipment";
 import { isWasteCodeValidOn, materialCodeSchema, wasteCodeSchema } from "./wasteCodes";
@@ -82,4 +84,48 @@ export function planLoadCorrection(
   if (isUnchanged) return [correction];
   const differenceMovement = buildWeighingDifference(movement, differenceGrams);
   return [{ ...correction, movement: differenceMovement, replacedEntry: difference }, correction];
+}
+
+/** Returns a weighing difference for each year that closes below zero for `replacedEntry`'s code. */
+function listShortfalls(
+  totals: RegisterTotals,
+  replacedEntry: RegisterEntry,
+  correctedDate: string,
+): Movement[] {
+  const { number, wasteCode } = replacedEntry;
+  const dates = [correctedDate, replacedEntry.eventDate];
+  const shortfalls: Movement[] = [];
+  for (const year of Object.keys(totals.netGramsByYear).sort().map(Number)) {
+    const balanceGrams = getBalanceGrams(totals, wasteCode, year) + sumMassGrams(shortfalls);
+    if (balanceGrams >= 0) continue;
+    shortfalls.push({
+      sourceKey: `weighingDifference/${number}/${year}`,
+      kind: "weighingDifference",
+      eventDate: dates.find((date) => getEventYear(date) === year) ?? `${year}-01-01`,
+      wasteCode,
+      massGrams: -balanceGrams,
+      isWeighed: false,
+      vehicleId: null,
+      plate: "",
+      vin: "",
+      shipment: null,
+    });
+  }
+  return shortfalls;
+}
+
+/**
+ * A correction can lower waste that a load has already taken. The load is the better measurement, so
+ * the shortfall is entered as a weighing difference. `totals` must include `changes`.
+ */
+export function planShortfallChanges(
+  totals: RegisterTotals,
+  changes: readonly RegisterChange[],
+): RegisterChange[] {
+  const changePerCode = uniqBy(changes, (change) => change.replacedEntry?.wasteCode);
+  return changePerCode.flatMap(({ movement, replacedEntry, recordedBy }) => {
+    if (!replacedEntry || !materialCodeSchema.safeParse(replacedEntry.wasteCode).success) return [];
+    const shortfalls = listShortfalls(totals, replacedEntry, movement.eventDate);
+    return shortfalls.map((shortfall) => ({ movement: shortfall, recordedBy }));
+  });
 }

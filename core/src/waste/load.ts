@@ -1,14 +1,16 @@
+import { groupBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { eventDateSchema } from "./eventDate";
 import {
   getBalanceGrams,
+  getSignedMassGrams,
   type Movement,
   type RegisterChange,
   type RegisterTotals,
 } from "./register";
 import { shipmentSchema } from "./shipment";
-import { materialCodeSchema } from "./wasteCodes";
+import { materialCodeSchema, type WasteCode } from "./wasteCodes";
 import { DomainError } from "../common/errors";
 
 export const massGramsSchema = z.int().min(0).max(100_000_000);
@@ -37,14 +39,33 @@ export function buildWeighingDifference(load: Movement, massGrams: number): Move
   return { ...load, sourceKey, kind: "weighingDifference", massGrams, shipment: null };
 }
 
-/** Throws `load-exceeds-balance` if more leaves than is on site, unless the load clears it. */
-export function planLoadChanges(
+/**
+ * Returns the most that a load can take: the lowest balance at the end of its date or any later day.
+ * `laterMovements` are the current entries of `code` that are dated after the load.
+ */
+export function getAvailableGrams(
   totals: RegisterTotals,
+  code: WasteCode,
+  laterMovements: Movement[],
+): number {
+  const movementsByDate = groupBy(laterMovements, (movement) => movement.eventDate);
+  let balanceGrams = getBalanceGrams(totals, code);
+  let availableGrams = balanceGrams;
+  for (const date of Object.keys(movementsByDate).sort().reverse()) {
+    balanceGrams -= sumBy(movementsByDate[date] ?? [], getSignedMassGrams);
+    availableGrams = Math.min(availableGrams, balanceGrams);
+  }
+  return availableGrams;
+}
+
+/** Throws `load-exceeds-balance` if the load exceeds `availableGrams`, unless it clears the balance. */
+export function planLoadChanges(
+  availableGrams: number,
   loadId: string,
   { clearsBalance, ...fields }: LoadFields,
   recordedBy: string,
 ): RegisterChange[] {
-  const differenceGrams = fields.massGrams - getBalanceGrams(totals, fields.wasteCode);
+  const differenceGrams = fields.massGrams - availableGrams;
   if (differenceGrams > 0 && !clearsBalance) throw new DomainError("load-exceeds-balance");
   const load: Movement = {
     ...fields,

@@ -2,9 +2,14 @@ import { range, sumBy } from "es-toolkit";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { buildCorrection, canCorrectInRegister, planLoadCorrection } from "./correction";
+import {
+  buildCorrection,
+  canCorrectInRegister,
+  planLoadCorrection,
+  planShortfallChanges,
+} from "./correction";
 import { getOpenSteps, WASTE_STEPS, type WasteStep } from "./depollution";
-import { planLoadChanges } from "./load";
+import { getAvailableGrams, planLoadChanges } from "./load";
 import {
   applyChanges,
   createEmptyTotals,
@@ -113,7 +118,11 @@ class YardSimulation {
   sendLoad({ index, amount, eventDate }: OperationArguments) {
     const wasteCode = selectItem(this.wasteEntries, index)?.wasteCode ?? "15 02 02";
     const massGrams = amount + 1;
-    const clearsBalance = index % 2 === 0 || massGrams > getBalanceGrams(this.totals, wasteCode);
+    const laterEntries = getCurrentEntries(this.entries).filter(
+      (entry) => entry.wasteCode === wasteCode && entry.eventDate > eventDate,
+    );
+    const availableGrams = getAvailableGrams(this.totals, wasteCode, laterEntries);
+    const clearsBalance = index % 2 === 0 || massGrams > availableGrams;
     const fields = {
       wasteCode,
       massGrams,
@@ -122,7 +131,9 @@ class YardSimulation {
       isWeighed: true,
       shipment: SHIPMENT,
     };
-    this.appendChanges(planLoadChanges(this.totals, `load${this.entries.length}`, fields, "user"));
+    this.appendChanges(
+      planLoadChanges(availableGrams, `load${this.entries.length}`, fields, "user"),
+    );
   }
 
   correctEntry({ index, amount, eventDate }: OperationArguments) {
@@ -181,6 +192,8 @@ class YardSimulation {
     const { totals, entries } = applyChanges(this.totals, changes, new Date(0));
     this.totals = totals;
     this.entries.push(...entries);
+    const shortfalls = planShortfallChanges(totals, changes);
+    if (shortfalls.length > 0) this.appendChanges(shortfalls);
   }
 }
 
@@ -279,3 +292,20 @@ test("a year's entries lead from its opening stock to its closing stock", () =>
       }
     }
   }));
+
+test("no year closes with a negative mass of a material", () =>
+  checkProperty(({ totals }) => {
+    for (const code of materialCodeSchema.options) {
+      expect(getBalanceGrams(totals, code, 2026)).toBeGreaterThanOrEqual(0);
+      expect(getBalanceGrams(totals, code, 2027)).toBeGreaterThanOrEqual(0);
+    }
+  }));
+
+test("a checklist filled in after the hulk left leaves no vehicle mass in the hulk's year", () => {
+  const yard = new YardSimulation();
+  yard.receiveVehicle({ index: 0, amount: 1200, eventDate: "2026-12-15" });
+  yard.completeChecklist({ index: 0, amount: 1000, eventDate: "2027-01-05" });
+  yard.closeVehicle({ index: 0, amount: 850, eventDate: "2026-12-28" });
+  yard.processAllTasks();
+  expect(yard.totals.netGramsByYear[2026]).toEqual({ "16 01 04": 0, "16 01 06": 0 });
+});

@@ -63,7 +63,7 @@ function buildHulkSentMovement(vehicle: Vehicle, hulk: Hulk): Movement {
 }
 
 /** Returns the date on which the last of the nine steps was first recorded. */
-function getDepollutionDate(vehicle: Vehicle, wasteEntries: WasteEntry[]): string {
+function getChecklistDate(vehicle: Vehicle, wasteEntries: WasteEntry[]): string {
   return DEPOLLUTION_STEPS.map(
     (step) => wasteEntries.find((entry) => entry.step === step)?.eventDate ?? "",
   ).reduce((latestDate, date) => (date > latestDate ? date : latestDate), vehicle.entryDate);
@@ -72,11 +72,17 @@ function getDepollutionDate(vehicle: Vehicle, wasteEntries: WasteEntry[]): strin
 /** Depollution turns a hazardous vehicle into its removed waste and a non-hazardous remainder. */
 function buildDepollutionMovements(
   vehicle: Vehicle,
-  eventDate: string,
+  checklistDate: string,
   removals: Movement[],
+  hulkSent: Movement | null,
 ): Movement[] {
+  // A checklist that was filled in late can be dated after the hulk left.
+  const eventDate =
+    hulkSent && hulkSent.eventDate < checklistDate ? hulkSent.eventDate : checklistDate;
   const massGrams = vehicle.massKg * GRAMS_PER_KG;
-  const removedGrams = sumMassGrams(removals.filter((removal) => removal.eventDate <= eventDate));
+  const removedGrams = sumMassGrams(
+    removals.filter((removal) => removal.eventDate <= checklistDate),
+  );
   return [
     buildMovement(vehicle, "vehicleDepolluted", { eventDate, massGrams }),
     buildMovement(vehicle, "hulkProduced", {
@@ -122,6 +128,8 @@ function getExpectedMovements(
   const removals = wasteEntries.map((entry) =>
     applyManualCorrection(buildWasteMovement(vehicle, entry)),
   );
+  const hulkSent =
+    vehicle.hulk && applyManualCorrection(buildHulkSentMovement(vehicle, vehicle.hulk));
   const movements = [...removals];
   if (!vehicle.isImported) {
     const massGrams = vehicle.status === "deleted" ? 0 : vehicle.massKg * GRAMS_PER_KG;
@@ -129,11 +137,10 @@ function getExpectedMovements(
     movements.unshift(buildMovement(vehicle, "vehicleReceived", arrival));
   }
   if (!vehicle.isImported && !isAwaitingDepollution(vehicle)) {
-    const eventDate = getDepollutionDate(vehicle, wasteEntries);
-    movements.push(...buildDepollutionMovements(vehicle, eventDate, removals));
+    const checklistDate = getChecklistDate(vehicle, wasteEntries);
+    movements.push(...buildDepollutionMovements(vehicle, checklistDate, removals, hulkSent));
   }
-  if (vehicle.hulk) {
-    const hulkSent = applyManualCorrection(buildHulkSentMovement(vehicle, vehicle.hulk));
+  if (hulkSent) {
     const estimateGrams = sumMassGrams(movements.filter(({ kind }) => kind === "hulkProduced"));
     movements.push(...buildClosingMovements(vehicle, hulkSent, estimateGrams));
   }

@@ -55,6 +55,10 @@ export async function correctEntry(
     const history = await readVehicleHistory(context, register.transaction, entry.vehicleId);
     if (!canCorrectInRegister(entry, history.vehicle.state))
       throw new DomainError("entry-not-correctable");
+    const isDateChanged = fields.eventDate !== entry.eventDate;
+    if (isDateChanged && fields.eventDate < history.vehicle.entryDate) {
+      throw new DomainError("date-before-entry");
+    }
     requireCurrentEntry(entry, history.registerEntries);
     const registerEntries = [...history.registerEntries, ...register.append([correction])];
     register.append(planVehicleChanges({ ...history, registerEntries }, context.actorId));

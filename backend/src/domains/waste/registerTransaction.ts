@@ -1,3 +1,4 @@
+import { planShortfallChanges } from "@bielora/core/waste/correction";
 import {
   applyChanges,
   createEmptyTotals,
@@ -46,18 +47,20 @@ export function runRegisterTransaction(
     async (transaction) => {
       const initialTotals = await readTotals(context, transaction);
       let totals = initialTotals;
-      await update({
-        transaction,
-        getTotals: () => totals,
-        append(changes) {
-          const result = applyChanges(totals, changes, context.getNow());
-          totals = result.totals;
-          for (const entry of result.entries) {
-            transaction.create(getCollection(context, WASTE_REGISTER).doc(entry.id), entry);
-          }
-          return result.entries;
-        },
-      });
+      const appendedChanges: RegisterChange[] = [];
+
+      function appendChanges(changes: readonly RegisterChange[]): RegisterEntry[] {
+        const result = applyChanges(totals, changes, context.getNow());
+        totals = result.totals;
+        appendedChanges.push(...changes);
+        for (const entry of result.entries) {
+          transaction.create(getCollection(context, WASTE_REGISTER).doc(entry.id), entry);
+        }
+        return result.entries;
+      }
+
+      await update({ transaction, getTotals: () => totals, append: appendChanges });
+      appendChanges(planShortfallChanges(totals, appendedChanges));
       if (totals.lastNumber !== initialTotals.lastNumber) {
         transaction.set(getCollection(context, REGISTER_TOTALS).doc(totals.id), totals);
       }
