@@ -1,6 +1,6 @@
 import { getCollection, getCompanyReference, readRequired } from "@bielora/backend/db/references";
 import { EMPTY_ADDRESS } from "@bielora/core/common/validation";
-import { type CertificateFields, CERTIFICATES } from "@bielora/core/vehicles/certificate";
+import { CERTIFICATES } from "@bielora/core/vehicles/certificate";
 import { renderCertificateHtml } from "@bielora/core/vehicles/certificateDocument";
 import { VEHICLES } from "@bielora/core/vehicles/vehicle";
 import { expect, test } from "vitest";
@@ -8,30 +8,9 @@ import { expect, test } from "vitest";
 import type { SeededCompany } from "../../dev/seed/accounts";
 import { insertVehicle, insertVehicles } from "../../dev/seed/records/vehicles";
 import { createTestCompany } from "../support/backend";
-
-const FIELDS: CertificateFields = {
-  holder: {
-    name: "Tow & <Go> Ltd",
-    idNumber: "",
-    nationality: "PL",
-    address: { street: "5 Dock Road", postcode: "H91", city: "Galway" },
-  },
-  registrationCountry: "IE",
-  vehicleClass: "M1",
-  papers: "destroyed",
-  authorityName: "County Council",
-  authorityAddress: "1 Civic Square",
-};
+import { issueCertificate } from "../support/certificates";
 
 const irishYard = await createTestCompany();
-
-function issueCertificate(yard: SeededCompany, vehicleId: string, expectedRevision = 0) {
-  return yard.operator.call("vehicles", "issueCertificate", {
-    vehicleId,
-    expectedRevision,
-    fields: FIELDS,
-  });
-}
 
 async function renderCertificate(yard: SeededCompany, vehicleId: string, revision = 1) {
   const certificate = await readRequired(

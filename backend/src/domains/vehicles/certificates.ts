@@ -25,7 +25,7 @@ interface CertificateCounter extends CompanyRecord {
   lastNumber: number;
 }
 
-const CERTIFICATE_COUNTERS = defineCollection<CertificateCounter>("certificateCounters");
+export const CERTIFICATE_COUNTERS = defineCollection<CertificateCounter>("certificateCounters");
 
 type CertificateDetails = Pick<Certificate, "number" | "issueDate" | "content">;
 
