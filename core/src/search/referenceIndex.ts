@@ -32,7 +32,9 @@ export class ReferenceIndex {
 
   /** Returns the `candidates` with a reference equal to `reference`. */
   findExactMatches(reference: string, candidates: Bitset): Bitset {
-    return this.findPartialMatches(`\n${reference}\n`, candidates);
+    // `indexOf` stops at each occurrence of a needle's first character, and "\n" is the commonest.
+    const suffixMatches = this.findPartialMatches(`${reference}\n`, candidates);
+    return suffixMatches.filter((row) => this.rowTexts[row]!.includes(`\n${reference}\n`));
   }
 
   /** Returns the `candidates` with a reference that contains `needle`. */
