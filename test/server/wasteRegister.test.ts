@@ -51,10 +51,10 @@ async function createYardWithOil() {
 }
 
 /** A 1,215 kg car that yields 60 kg of tyres, 15 of oil, 5 of coolant, 20 of fuel and an 850 kg hulk. */
-async function createYardWithClosedVehicle(eventDate = SAMPLE_DATE) {
+async function createYardWithClosedVehicle(eventDate = SAMPLE_DATE, entryDate = eventDate) {
   const yard = await createTestCompany();
   const firestore = connectAs(yard.operator);
-  const { vehicleId } = await receiveVehicle(yard, { entryDate: eventDate });
+  const { vehicleId } = await receiveVehicle(yard, { entryDate });
   const kgByStep: Partial<Record<WasteStep, number>> = { tyres: 60, oil: 15, coolant: 5, fuel: 20 };
   for (const step of DEPOLLUTION_STEPS) {
     const quantityThousandths = (kgByStep[step] ?? 0) * 1000;
@@ -351,6 +351,11 @@ describe("the yearly report", () => {
   test("does not count as reuse the waste that was removed in an earlier year", async () => {
     const report = await getReport(await createYardWithClosedVehicle("2025-12-30"));
     expect(report.massBalance).toMatchObject({ vehicleCount: 1, reused: 170_000, stored: 80_000 });
+  });
+
+  test("does not count as reuse the waste that was recorded in a later year", async () => {
+    const report = await getReport(await createYardWithClosedVehicle("2027-01-05", SAMPLE_DATE));
+    expect(report.massBalance).toMatchObject({ reused: 170_000, stored: 80_000 });
   });
 
   test("keeps a destination as text in the PDF and the CSV file", async () => {

@@ -1,10 +1,5 @@
-import { getEventYear } from "@bielora/core/waste/eventDate";
 import { SHREDDER_FIGURES, type ShredderShares } from "@bielora/core/waste/massBalance";
-import {
-  getCurrentEntries,
-  type RegisterEntry,
-  WASTE_REGISTER,
-} from "@bielora/core/waste/register";
+import { type RegisterEntry, WASTE_REGISTER } from "@bielora/core/waste/register";
 import { buildYearlyReport, type YearlyReport } from "@bielora/core/waste/yearlyReport";
 import { chunk, pick, uniq, uniqBy } from "es-toolkit";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
@@ -16,7 +11,7 @@ import { type CompanyScope, getCollection } from "../../db/references";
 
 const MAX_IN_FILTER_VALUES = 30;
 
-/** Reads the year's entries, plus the history of each vehicle that arrived earlier and left in it. */
+/** Reads the year's entries, plus the history of each vehicle whose hulk left in it. */
 async function readReportEntries(
   scope: CompanyScope,
   transaction: Transaction,
@@ -27,18 +22,11 @@ async function readReportEntries(
     transaction,
     register.where("reportYears", "array-contains", year),
   );
-  const arrivedVehicleIds = new Set(
-    getCurrentEntries(entries)
-      .filter(
-        ({ kind, eventDate }) => kind === "vehicleReceived" && getEventYear(eventDate) === year,
-      )
-      .map((entry) => entry.vehicleId),
-  );
-  const earlierVehicleIds = entries
-    .filter(({ kind, vehicleId }) => kind === "hulkSent" && !arrivedVehicleIds.has(vehicleId))
+  const sentVehicleIds = entries
+    .filter(({ kind }) => kind === "hulkSent")
     .map((entry) => entry.vehicleId);
   const histories = await Promise.all(
-    chunk(uniq(earlierVehicleIds), MAX_IN_FILTER_VALUES).map((vehicleIds) =>
+    chunk(uniq(sentVehicleIds), MAX_IN_FILTER_VALUES).map((vehicleIds) =>
       readRecords(transaction, register.where("vehicleId", "in", vehicleIds)),
     ),
   );

@@ -106,11 +106,11 @@ export const SALES_TABLES = {
       "taxGroups",
       "fiscalRecord.signature.atcud",
       "submissionStatus",
-      "isFiscal",
       "external.providerName",
       "createdBy",
       "createdAt",
       "id",
+      "isFiscal",
     ],
   }),
   invoiceLines: defineDerivedTable(

@@ -36,9 +36,7 @@ export function NotFiscalNotice(): ReactNode {
   );
 }
 
-/** For a sale without a customer. In Italy its document is a sales record and not an invoice. */
-export function WalkInSaleNotice(): ReactNode {
+export function ItalianWalkInNotice(): ReactNode {
   const { t } = useTranslation();
-  const { company } = useSession();
-  return company.country === "IT" ? <Notice message={t("invoices.issuer.italianWalkIn")} /> : null;
+  return <Notice message={t("invoices.issuer.italianWalkIn")} />;
 }

@@ -20,7 +20,7 @@ import { useRequest } from "../../../hooks/useRequest";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { CustomerPicker } from "../../customers/components/CustomerPicker";
-import { IssuerNotice, WalkInSaleNotice } from "../components/IssuerNotice";
+import { IssuerNotice, ItalianWalkInNotice } from "../components/IssuerNotice";
 import { IssueScreen } from "../components/IssueScreen";
 import { LinesSection } from "../components/LinesSection";
 import { PartiesSection } from "../components/PartiesSection";
@@ -101,8 +101,11 @@ function DraftForm({ order, target, preview, onReload, buyerPicker }: DraftFormP
       onDetailsSaved={onReload}
       onIssue={(terms) => callOperation("invoices", "issueInvoice", { ...target, ...terms })}
     >
-      <IssuerNotice status={preview.status} />
-      {!content.buyer && <WalkInSaleNotice />}
+      {content.seller.country === "IT" && !content.buyer ? (
+        <ItalianWalkInNotice />
+      ) : (
+        <IssuerNotice status={preview.status} />
+      )}
       <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
         <>
           <PartiesSection content={content}>

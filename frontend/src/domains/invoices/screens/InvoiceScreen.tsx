@@ -11,7 +11,7 @@ import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { InvoiceActions } from "../components/InvoiceActions";
 import { InvoiceDeliverySection } from "../components/InvoiceDeliverySection";
 import { InvoiceStatusSection } from "../components/InvoiceStatusSection";
-import { NotFiscalNotice, WalkInSaleNotice } from "../components/IssuerNotice";
+import { ItalianWalkInNotice, NotFiscalNotice } from "../components/IssuerNotice";
 import { LinesSection } from "../components/LinesSection";
 import { PartiesSection } from "../components/PartiesSection";
 import { RelatedDocumentsSection } from "../components/RelatedDocumentsSection";
@@ -43,7 +43,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
     >
       <SubmissionNotice invoice={invoice} />
       {!invoice.isFiscal && invoice.seller.country === "PT" && <NotFiscalNotice />}
-      {!invoice.buyer && <WalkInSaleNotice />}
+      {!invoice.isFiscal && invoice.seller.country === "IT" && <ItalianWalkInNotice />}
       {!isWide && status}
       <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
         <>

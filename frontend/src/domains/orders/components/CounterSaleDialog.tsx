@@ -10,8 +10,9 @@ import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useSession } from "../../../hooks/useSession";
 import { callOperation } from "../../../services/callOperation";
-import { WalkInSaleNotice } from "../../invoices/components/IssuerNotice";
+import { ItalianWalkInNotice } from "../../invoices/components/IssuerNotice";
 import { MissingDetailsDialog } from "../../invoices/components/MissingDetailsDialog";
 
 interface CounterSaleDialogProps {
@@ -29,6 +30,7 @@ export function CounterSaleDialog({
   onClose,
 }: CounterSaleDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { company } = useSession();
   const completion = useAsyncAction(async () =>
     onCompleted(await callOperation("orders", "completeCounterSale", sale)),
   );
@@ -62,8 +64,11 @@ export function CounterSaleDialog({
       }
     >
       <ErrorNotice error={completion.error} />
-      <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
-      {sale.fields.customerId === null && <WalkInSaleNotice />}
+      {company.country === "IT" && sale.fields.customerId === null ? (
+        <ItalianWalkInNotice />
+      ) : (
+        <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
+      )}
       <OrderLineSummary lines={sale.fields.lines} />
       <DetailRow label={t("customers.title")} value={customerName} />
       <DetailRow
