@@ -1,3 +1,4 @@
+import { addDays } from "date-fns/addDays";
 import { pick, uniq } from "es-toolkit";
 
 import { API_CHANNEL, buildDraftOrder, type Order, orderFieldsSchema } from "./order";
@@ -35,6 +36,8 @@ export interface OrderSource {
   channel: string;
   /** With `API_CHANNEL`: each key has its own namespace of external ids. */
   apiKeyId?: string;
+  /** Sets the order's `reservedUntil`. */
+  reservationDays?: number;
 }
 
 /** True if a `ChannelConnector` imported `order`. */
@@ -147,6 +150,7 @@ export function buildIncomingDraft(
     externalId: incoming.externalId,
     externalBuyerId: incoming.externalBuyerId,
     apiKeyId: source.apiKeyId ?? null,
+    ...(source.reservationDays && { reservedUntil: addDays(now, source.reservationDays) }),
     recipient,
   };
 }

@@ -94,6 +94,8 @@ export interface Order extends CompanyRecord, OrderFields, Shipment {
   createdBy: string;
   createdAt: Date;
   confirmedAt: Date | null;
+  /** The deadline that a store buyer was told. Other orders have none, and never expire. */
+  reservedUntil?: Date;
   shippedAt: Date | null;
   cancelledAt: Date | null;
   updatedAt: Date;

@@ -1,16 +1,13 @@
-import { addHours } from "date-fns/addHours";
 import { z } from "zod";
 
-import { STORE_CHANNEL_ID } from "../channels/channel";
 import { type CompanyRecord, defineCollection } from "../common/collection";
 import { addressSchema, emailSchema } from "../common/validation";
 import { customerFieldsSchema } from "../customers/customer";
 import type { Order } from "../orders/order";
-import { SYSTEM_ACTOR_ID } from "../stock/stockMove";
 
 export const MAX_ORDER_QUANTITY = 10;
 export const LINK_LIFETIME_MINUTES = 60;
-export const RESERVATION_HOURS = 14 * 24;
+export const RESERVATION_DAYS = 14;
 
 const buyerSchema = z.object({
   name: customerFieldsSchema.shape.name,
@@ -54,10 +51,8 @@ export function getRequestTotalCents(request: OrderRequest): number {
 
 /** Returns when a buyer's store order is cancelled unless it is shipped or invoiced, or else null. */
 export function getReservationDeadline(order: Order): Date | null {
-  const isBuyerOrder = order.channel === STORE_CHANNEL_ID && order.createdBy === SYSTEM_ACTOR_ID;
   const isWaiting = order.state === "confirmed" && order.invoiceId === null;
-  if (!isBuyerOrder || !isWaiting || !order.confirmedAt) return null;
-  return addHours(order.confirmedAt, RESERVATION_HOURS);
+  return isWaiting ? (order.reservedUntil ?? null) : null;
 }
 
 /** Maps the aliases of one mailbox ("a.b+1@…", "ab+2@…") to one key, so that they share its limits. */

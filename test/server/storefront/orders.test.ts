@@ -5,6 +5,7 @@ import { BUYER_LIMITS } from "@bielora/backend/domains/storefront/storeOrders";
 import { DomainError } from "@bielora/core/common/errors";
 import { ORDERS } from "@bielora/core/orders/order";
 import { PARTS } from "@bielora/core/stock/part";
+import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
 import { LINK_LIFETIME_MINUTES } from "@bielora/core/storefront/storeOrder";
 import { millisecondsInDay } from "date-fns/constants";
 import { range } from "es-toolkit";
@@ -199,9 +200,13 @@ describe("the reservation deadline", () => {
     expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
   });
 
-  test("does not apply to an order that staff entered", async () => {
+  test("does not apply to an order that was stored without one", async () => {
     const store = await startStore();
-    await insertOrder(store.yard, { channel: "store", state: "confirmed" });
+    await insertOrder(store.yard, {
+      channel: "store",
+      state: "confirmed",
+      createdBy: SYSTEM_ACTOR_ID,
+    });
     await sweepAfterDays(store, 14);
     expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
   });

@@ -1,8 +1,5 @@
-import { STORE_CHANNEL_ID } from "@bielora/core/channels/channel";
 import { ORDERS } from "@bielora/core/orders/order";
-import { SYSTEM_ACTOR_ID } from "@bielora/core/stock/stockMove";
-import { getReservationDeadline, RESERVATION_HOURS } from "@bielora/core/storefront/storeOrder";
-import { subHours } from "date-fns/subHours";
+import { getReservationDeadline } from "@bielora/core/storefront/storeOrder";
 import { error as logError } from "firebase-functions/logger";
 
 import type { CompanyContext } from "../../auth/context";
@@ -23,11 +20,9 @@ function cancelExpiredOrder(context: CompanyContext, orderId: string): Promise<v
 export async function cancelExpiredOrders(dependencies: Dependencies): Promise<void> {
   const expiredOrders = await dependencies.firestore
     .collectionGroup(ORDERS.name)
-    .where("channel", "==", STORE_CHANNEL_ID)
-    .where("createdBy", "==", SYSTEM_ACTOR_ID)
     .where("invoiceId", "==", null)
     .where("state", "==", "confirmed")
-    .where("confirmedAt", "<=", subHours(dependencies.getNow(), RESERVATION_HOURS))
+    .where("reservedUntil", "<=", dependencies.getNow())
     .get();
   for (const snapshot of expiredOrders.docs) {
     const context = createSystemContext(dependencies, snapshot.get("companyId"));

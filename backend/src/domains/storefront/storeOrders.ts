@@ -13,6 +13,7 @@ import {
   ORDER_REQUESTS,
   type OrderForm,
   type OrderRequest,
+  RESERVATION_DAYS,
 } from "@bielora/core/storefront/storeOrder";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
@@ -28,7 +29,7 @@ import { consumeRateLimit, type RateLimit } from "../../auth/rateLimit";
 import { getCollection } from "../../db/references";
 import { getIncomingOrderId, receiveOrder } from "../orders/incomingOrders";
 
-const ORDER_SOURCE = { channel: STORE_CHANNEL_ID };
+const ORDER_SOURCE = { channel: STORE_CHANNEL_ID, reservationDays: RESERVATION_DAYS };
 
 /** How long a confirmed order's link keeps showing its state and payment details. */
 const RECEIPT_LIFETIME_DAYS = 30;
