@@ -4,6 +4,7 @@ import { expect, test } from "./support/fixtures";
 import { getButton, getField, signIn } from "./support/ui";
 import { insertVehicles } from "../../dev/seed/records/vehicles";
 import { createTestCompany } from "../support/backend";
+import { DESKTOP_VIEWPORT } from "../support/browser";
 
 /** Unlike `page.goBack`, does not wait for a navigation, which the app may cancel. */
 async function pressBrowserBack(page: Page): Promise<void> {
@@ -53,4 +54,32 @@ test("a link to a filtered list scrolls that filter into view", async ({ page })
   await signIn(page, yard.operator, "/vehicles?state=dismantling");
 
   await expect(page.getByRole("radio", { name: "Dismantling" })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe("the sidebar", () => {
+  test.use({ viewport: DESKTOP_VIEWPORT });
+
+  test("the browser's back button retraces its sections", async ({ page }) => {
+    await signIn(page, (await createTestCompany()).sales);
+    for (const section of ["Stock", "Vehicles", "Customers", "Invoices", "Orders"]) {
+      await getButton(page.getByRole("navigation"), section).click();
+      await expect(page).toHaveTitle(`${section} · Bielora`);
+    }
+
+    for (const section of ["Invoices", "Customers", "Vehicles", "Stock", "Dashboard"]) {
+      await page.goBack();
+      await expect(page).toHaveTitle(`${section} · Bielora`);
+    }
+  });
+
+  test("it asks before it discards typed text", async ({ page }) => {
+    await signIn(page, (await createTestCompany()).operator);
+    await getButton(page, "Add a part").click();
+    await getField(page, "Title").fill("Alternator");
+
+    await getButton(page.getByRole("navigation"), "Vehicles").click();
+    await getButton(page, "Keep editing").click();
+
+    await expect(getField(page, "Title")).toHaveValue("Alternator");
+  });
 });

@@ -35,6 +35,15 @@ const ROUTES_DIRECTORY = path.resolve(__dirname, "../../frontend/app");
 /** Some routes redirect without these. */
 const SEARCH_PARAMS = `?orderId=${SAMPLE_ID}&vehicleId=${SAMPLE_ID}`;
 
+const OTHER_SECTION_PATHNAMES = [
+  "/customers",
+  "/invoices",
+  "/team",
+  "/settings",
+  "/profile",
+  "/sync",
+];
+
 const ACTIVE_SESSION = {
   status: "active",
   userId: SAMPLE_ID,
@@ -68,6 +77,13 @@ async function openRoute(pathname: string, session = ACTIVE_SESSION): Promise<vo
   // The first pass loads the screen's record, and the second what its sections then request.
   await act(() => jest.advanceTimersByTimeAsync(100));
   await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function navigateThrough(pathnames: string[]): Promise<void> {
+  for (const pathname of pathnames) {
+    testRouter.navigate(pathname);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
 }
 
 function expectRenderedRoute(pathname: string): void {
@@ -111,4 +127,21 @@ test("a double tap on a part opens its screen once", async () => {
   testRouter.back();
 
   expect(screen).toHavePathname("/stock");
+});
+
+test("a screen far back in the history is unmounted", async () => {
+  await openRoute("/stock/new");
+
+  await navigateThrough(OTHER_SECTION_PATHNAMES);
+
+  expect(screen.queryByText("New part", { includeHiddenElements: true })).toBeNull();
+});
+
+test("a form far back in the history keeps its unsaved changes", async () => {
+  await openRoute("/stock/new");
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Title"), "Bonnet"));
+
+  await navigateThrough(OTHER_SECTION_PATHNAMES);
+
+  expect(screen.getByDisplayValue("Bonnet", { includeHiddenElements: true })).toBeTruthy();
 });

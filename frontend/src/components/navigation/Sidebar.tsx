@@ -1,5 +1,6 @@
 import { groupBy } from "es-toolkit";
 import { router, usePathname } from "expo-router";
+import { usePreventRemoveContext } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -12,23 +13,26 @@ import { MIN_TOUCH_SIZE, RADIUS, SIDEBAR_WIDTH, SPACING } from "../../theme/toke
 import { AppText } from "../ui/AppText";
 import { BrandMark } from "../ui/BrandMark";
 
-/** Closes the pushed screens first, so that their listeners do not accumulate. */
-function openDestination(destination: Destination): void {
-  if (router.canDismiss()) router.dismissTo(destination.href);
-  else router.navigate(destination.href);
-}
-
 function SidebarItem({ destination }: { destination: Destination }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const isActive = `/${usePathname().split("/")[1]}` === destination.href;
   const colors = isActive ? palette.tones.info : { text: palette.secondaryText, fill: undefined };
+  const { preventedRoutes } = usePreventRemoveContext();
+
+  function openDestination(): void {
+    const hasUnsavedChanges = Object.values(preventedRoutes).some((route) => route.preventRemove);
+    // Replacing a form triggers its `DiscardChangesGuard`; navigating would only hide the form.
+    if (hasUnsavedChanges) router.replace(destination.href);
+    else router.navigate(destination.href);
+  }
+
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-current={isActive ? "page" : undefined}
-      onPress={() => openDestination(destination)}
+      onPress={openDestination}
       style={[styles.item, { backgroundColor: colors.fill }]}
     >
       <View style={styles.itemContent}>

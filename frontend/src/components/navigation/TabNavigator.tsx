@@ -2,6 +2,7 @@ import { hasPermission } from "@bielora/core/access/permissions";
 import { Tabs } from "expo-router/js-tabs";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Icon } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -35,6 +36,8 @@ export function TabNavigator(): ReactNode {
   return (
     <TabScreenContext value={true}>
       <Tabs
+        // A browser's Back returns to the previous page, and Android's to the first tab.
+        backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
         screenOptions={{
           headerShown: false,
           tabBarHideOnKeyboard: true,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Sidebar } from "../../../components/navigation/Sidebar";
+import { StackScreenLayout } from "../../../components/navigation/StackScreenLayout";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useSessionStore } from "../../../store/session";
 import { usePalette } from "../../../theme/theme";
@@ -24,7 +25,12 @@ export function SignedInLayout(): ReactNode {
       {isWide && <Sidebar />}
       <View role="main" style={styles.main}>
         <OfflineBoundary>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => (
+              <StackScreenLayout routeKey={route.key}>{children}</StackScreenLayout>
+            )}
+          />
         </OfflineBoundary>
       </View>
     </SafeAreaView>
