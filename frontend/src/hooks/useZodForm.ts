@@ -1,9 +1,8 @@
-import { getIssueDetails } from "@bielora/core/common/validation";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 
-import { translateError } from "../i18n/i18n";
+import { serializeIssue } from "../i18n/fieldErrors";
 
 /** A form validated by the same core schema that the server applies. */
 export function useZodForm<Values extends FieldValues>(
@@ -12,6 +11,6 @@ export function useZodForm<Values extends FieldValues>(
 ): UseFormReturn<Values> {
   return useForm<Values>({
     defaultValues,
-    resolver: zodResolver(schema, { error: (issue) => translateError(getIssueDetails(issue)) }),
+    resolver: zodResolver(schema, { error: serializeIssue }),
   });
 }

@@ -1,9 +1,8 @@
-import { isErrorCode } from "@bielora/core/common/errors";
 import type { ReactNode } from "react";
 import type { FieldError } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { translateError } from "../../i18n/i18n";
+import { translateFieldError } from "../../i18n/fieldErrors";
 import { SPACING } from "../../theme/tokens";
 import { Notice } from "../feedback/Notice";
 import { AppText } from "../ui/AppText";
@@ -16,12 +15,6 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
-/** A schema's own messages are error codes; `useZodForm` has already translated the generic ones. */
-function getErrorMessage({ message }: FieldError): string {
-  const code = message ?? "invalid-value";
-  return isErrorCode(code) ? translateError({ code, params: {} }) : code;
-}
-
 /** Puts the label above a control, and its error, warning or hint below it. */
 export function FieldFrame({ label, hint, warning, error, children }: FieldFrameProps): ReactNode {
   return (
@@ -32,7 +25,7 @@ export function FieldFrame({ label, hint, warning, error, children }: FieldFrame
       {children}
       {error && (
         <AppText role="alert" aria-live="polite" color="error">
-          {getErrorMessage(error)}
+          {translateFieldError(error)}
         </AppText>
       )}
       {!error && warning ? <Notice tone="warning" message={warning} /> : null}

@@ -14,6 +14,7 @@ import { Columns } from "../../../components/layout/Columns";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { Chip } from "../../../components/ui/Chip";
+import { translateFieldError } from "../../../i18n/fieldErrors";
 
 const GROUP_NAMES = Object.keys(EXPORT_GROUPS) as (keyof typeof EXPORT_GROUPS)[];
 
@@ -35,7 +36,7 @@ export function ExportEntitiesField({ control }: { control: Control<ExportReques
         />
       }
     >
-      {error?.message ? <Notice tone="danger" message={error.message} /> : null}
+      {error && <Notice tone="danger" message={translateFieldError(error)} />}
       <Columns minColumnWidth={210}>
         {GROUP_NAMES.map((group) => (
           <FieldFrame key={group} label={t(`common.navigationGroups.${group}`)}>
@@ -43,7 +44,7 @@ export function ExportEntitiesField({ control }: { control: Control<ExportReques
               <Chip
                 key={entity}
                 label={t(`transfer.entities.${entity}`)}
-                icon={value.includes(entity) ? "check" : undefined}
+                icon={value.includes(entity) ? "checkbox-marked" : "checkbox-blank-outline"}
                 isSelected={value.includes(entity)}
                 onPress={() => onChange(intersection(EXPORT_ENTITIES, xor(value, [entity])))}
               />
