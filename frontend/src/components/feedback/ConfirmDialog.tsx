@@ -1,59 +1,17 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Dialog } from "./Dialog";
-import { ErrorNotice } from "./Notice";
+import { ActionDialog, type ActionDialogProps } from "./ActionDialog";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
 
-interface ConfirmDialogProps {
-  title: string;
-  message?: string;
-  /** A summary of what will happen. */
-  children?: ReactNode;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
+interface ConfirmDialogProps extends Omit<ActionDialogProps, "action"> {
   /** The dialog closes when this resolves, and shows the error when it rejects. */
   onConfirm(): unknown;
-  onClose(): void;
 }
 
-export function ConfirmDialog({
-  title,
-  message,
-  children,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onConfirm,
-  onClose,
-}: ConfirmDialogProps): ReactNode {
-  const { t } = useTranslation();
+export function ConfirmDialog({ onConfirm, ...dialogProps }: ConfirmDialogProps): ReactNode {
   const confirmation = useAsyncAction(async () => {
     await onConfirm();
-    onClose();
+    dialogProps.onClose();
   });
-  return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
-          <Button
-            label={confirmLabel}
-            isDestructive={isDestructive}
-            isLoading={confirmation.isRunning}
-            onPress={confirmation.run}
-          />
-        </>
-      }
-    >
-      {message ? <AppText color="secondaryText">{message}</AppText> : null}
-      {children}
-      <ErrorNotice error={confirmation.error} />
-    </Dialog>
-  );
+  return <ActionDialog {...dialogProps} action={confirmation} />;
 }

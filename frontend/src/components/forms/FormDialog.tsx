@@ -3,9 +3,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useFormSubmission } from "../../hooks/useFormSubmission";
-import { Dialog } from "../feedback/Dialog";
-import { ErrorNotice } from "../feedback/Notice";
-import { Button } from "../ui/Button";
+import { ActionDialog } from "../feedback/ActionDialog";
 
 interface FormDialogProps<Values extends FieldValues> {
   title: string;
@@ -31,22 +29,13 @@ export function FormDialog<Values extends FieldValues>({
     onClose();
   });
   return (
-    <Dialog
+    <ActionDialog
       title={title}
+      action={submission}
+      confirmLabel={submitLabel ?? t("common.save")}
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
-          <Button
-            label={submitLabel ?? t("common.save")}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
-      }
     >
       {children}
-      <ErrorNotice error={submission.error} />
-    </Dialog>
+    </ActionDialog>
   );
 }
