@@ -60,6 +60,24 @@ test("a new photo is resized, stripped of EXIF data and served by URL", async ({
   expect(await readImageSize(page, url)).toEqual([1280, 960]);
 });
 
+test("an image's transparent background becomes white", async ({ page }) => {
+  await signIn(page, (await createTestCompany()).operator);
+  await getButton(page, "Add a part").click();
+  const dataUrl = await page.evaluate(() => document.createElement("canvas").toDataURL());
+  const buffer = Buffer.from(dataUrl.split(",")[1]!, "base64");
+
+  await chooseFromGallery(page, { name: "logo.png", mimeType: "image/png", buffer });
+
+  const thumbnail = getButton(page, "Edit photo 1, Cover").locator("img");
+  const firstPixel = await thumbnail.evaluate(async (image: HTMLImageElement) => {
+    await image.decode();
+    const context = document.createElement("canvas").getContext("2d")!;
+    context.drawImage(image, 0, 0);
+    return [...context.getImageData(0, 0, 1, 1).data];
+  });
+  expect(firstPixel).toEqual([255, 255, 255, 255]);
+});
+
 test("a photo is served only under its own company and id", async () => {
   const yard = await createTestCompany();
   const photoId = await insertPhoto(yard);

@@ -13,12 +13,14 @@ interface PhotoThumbnailProps {
   size?: number;
   /** Shown without a photo, and when the photo cannot be loaded. */
   icon?: IconName;
+  contentFit?: "cover" | "contain";
 }
 
 export function PhotoThumbnail({
   photoId,
   size = 56,
   icon = "image-outline",
+  contentFit = "cover",
 }: PhotoThumbnailProps): ReactNode {
   const palette = usePalette();
   const placeholder = (
@@ -28,7 +30,12 @@ export function PhotoThumbnail({
   return (
     <View aria-hidden style={[styles.thumbnail, frame]}>
       {photoId ? (
-        <PhotoImage photoId={photoId} size="thumbnail" fallback={placeholder} />
+        <PhotoImage
+          photoId={photoId}
+          size="thumbnail"
+          contentFit={contentFit}
+          fallback={placeholder}
+        />
       ) : (
         placeholder
       )}

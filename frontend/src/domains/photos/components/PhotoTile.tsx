@@ -21,7 +21,7 @@ export function PhotoTile({ photoId, size, label, badge, onPress }: PhotoTilePro
       onPress={() => onPress()}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <PhotoThumbnail photoId={photoId} size={size} />
+      <PhotoThumbnail photoId={photoId} size={size} contentFit="contain" />
       {badge ? <View style={styles.badge}>{badge}</View> : null}
     </Pressable>
   );

@@ -9,6 +9,7 @@ import {
   SaveFormat,
 } from "expo-image-manipulator";
 import { Bytes } from "firebase/firestore";
+import { Platform } from "react-native";
 
 /** Tried in order until the file fits its size limit. */
 const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.05];
@@ -50,9 +51,10 @@ async function encodeJpeg(source: ImageRef, area: CropArea, size: PhotoSize): Pr
   const { maxEdge, maxBytes } = PHOTO_SIZES[size];
   const rectangle = getCropRectangle(area, source);
   const outputSize = fitSize(rectangle, { width: maxEdge, height: maxEdge });
-  const image = await renderImage(
-    ImageManipulator.manipulate(source).crop(rectangle).resize(outputSize),
-  );
+  const context = ImageManipulator.manipulate(source).crop(rectangle).resize(outputSize);
+  // A browser encodes transparent pixels, as in a logo, as black. Only the web has `extent`.
+  if (Platform.OS === "web") context.extent({ ...outputSize, backgroundColor: "white" });
+  const image = await renderImage(context);
   try {
     for (const compress of JPEG_QUALITIES) {
       const result = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
