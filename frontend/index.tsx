@@ -6,6 +6,7 @@ import { z } from "zod";
 import { App } from "./src/App";
 import { StartupError } from "./src/components/feedback/StartupError";
 import { createServices } from "./src/services/createServices";
+import { registerServiceWorker } from "./src/services/serviceWorker";
 
 const settingsSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
@@ -24,6 +25,7 @@ try {
     getFunctionsUrl(projectId),
   );
   registerRootComponent(() => <App services={services} />);
+  registerServiceWorker();
 } catch (error) {
   registerRootComponent(() => <StartupError message={(error as Error).message} />);
 }

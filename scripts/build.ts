@@ -7,6 +7,7 @@ import { execa } from "execa";
 import { assembleRules } from "./assembleRules";
 import { bundleFunctions } from "./bundleFunctions";
 import { findDevelopmentSources } from "./findDevelopmentSources";
+import { generateServiceWorker } from "./generateServiceWorker";
 import { PROJECT_ROOT } from "./paths";
 import { runMain } from "./runMain";
 
@@ -47,6 +48,7 @@ async function buildApp(): Promise<string[]> {
   if (!sources.includes(APP_ENTRY_SOURCE)) {
     throw new Error(`No source map in ${exportDirectory} lists ${APP_ENTRY_SOURCE}`);
   }
+  await generateServiceWorker(exportDirectory);
   return sources;
 }
 

@@ -1,24 +1,40 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
-import { ErrorState } from "../../../components/feedback/ErrorState";
 import { StandaloneScreen } from "../../../components/layout/StandaloneScreen";
 import { Button } from "../../../components/ui/Button";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { reloadLatestRelease } from "../../../services/serviceWorker";
 import { useSessionStore } from "../../../store/session";
 import { refreshSession, signOut } from "../../../store/sessionSync";
 
 /** Shown when a signed-in user's company cannot be opened on this device. */
 export function UnreachableScreen(): ReactNode {
   const { t } = useTranslation();
-  const errorCode = useSessionStore((session) =>
-    session.status === "unreachable" && session.isAppOutdated
-      ? "app-outdated"
-      : "connection-required",
+  const isAppOutdated = useSessionStore(
+    (session) => session.status === "unreachable" && session.isAppOutdated,
   );
+  const retry = useAsyncAction(refreshSession);
+  const signOutButton = <Button variant="text" label={t("access.signOut")} onPress={signOut} />;
+
+  if (isAppOutdated) {
+    return (
+      <StandaloneScreen title={t("access.updateApp")} subtitle={t("company.errors.app-outdated")}>
+        {Platform.OS === "web" && (
+          <Button label={t("common.reload")} onPress={reloadLatestRelease} />
+        )}
+        {signOutButton}
+      </StandaloneScreen>
+    );
+  }
   return (
-    <StandaloneScreen title="Bielora">
-      <ErrorState error={{ code: errorCode, params: {} }} onRetry={refreshSession} />
-      <Button variant="text" label={t("access.signOut")} onPress={signOut} />
+    <StandaloneScreen
+      title={t("access.noConnection")}
+      subtitle={t("common.errors.connection-required")}
+    >
+      <Button label={t("common.retry")} isLoading={retry.isRunning} onPress={retry.run} />
+      {signOutButton}
     </StandaloneScreen>
   );
 }
