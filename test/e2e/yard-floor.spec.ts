@@ -155,7 +155,8 @@ test("a bin count posts its reviewed differences as moves", async ({ page }) => 
   await scanWithKeyboard(page, formatLabelPayload({ kind: "bin", location: "A-1" }));
   await scanWithKeyboard(page, "FOUND");
   await scanWithKeyboard(page, "MISPLACED");
-  await expect(getText(page, "A-1: 2 of 2 counted")).toBeVisible();
+  await expect(getText(page, "From another bin")).toBeVisible();
+  await expect(getText(page, "A-1: 1 of 2 counted")).toBeVisible();
   await getButton(page, "Review").click();
   await expect(getText(page, "Quantity changes from 1 to 0.")).toBeVisible();
   await getButton(page, "Post differences").click();

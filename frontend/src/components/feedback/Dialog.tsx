@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   // Unlike a browser, React Native stretches a content-sized parent whose child has `flexGrow`.
   scrollBody: { flexGrow: 0 },

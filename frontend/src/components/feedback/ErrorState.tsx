@@ -1,18 +1,37 @@
 import type { ErrorDetails } from "@bielora/core/common/errors";
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "./EmptyState";
 import { translateError } from "../../i18n/i18n";
+import { Row } from "../layout/Row";
+import { SectionContext } from "../layout/SectionContext";
+import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 
 interface ErrorStateProps {
   error: ErrorDetails;
   onRetry?(): void;
 }
 
+/** Takes one row inside a `Section`, since several sections of a screen fail together offline. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
+  const isInSection = useContext(SectionContext);
+  if (isInSection) {
+    return (
+      <Row>
+        <AppText color="secondaryText" style={styles.message}>
+          {translateError(error)}
+        </AppText>
+        {onRetry && (
+          <IconButton icon="refresh" variant="tonal" label={t("common.retry")} onPress={onRetry} />
+        )}
+      </Row>
+    );
+  }
   const isOffline = error.code === "connection-required";
   return (
     <EmptyState
@@ -24,3 +43,5 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ message: { flex: 1 } });

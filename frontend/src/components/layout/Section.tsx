@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Row } from "./Row";
+import { SectionContext } from "./SectionContext";
 import { SPACING } from "../../theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -26,7 +27,7 @@ export function Section({ title, description, action, children }: SectionProps):
         </Row>
       ) : null}
       {description ? <AppText color="secondaryText">{description}</AppText> : null}
-      {children}
+      <SectionContext value={true}>{children}</SectionContext>
     </Card>
   );
 }

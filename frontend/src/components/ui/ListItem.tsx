@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
   },
   cardContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   texts: { flex: 1, gap: 2 },

@@ -7,6 +7,7 @@ import { Icon, TouchableRipple } from "react-native-paper";
 import { AppText } from "./AppText";
 import type { Option } from "./option";
 import { SearchField } from "./SearchField";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { usePalette } from "../../theme/theme";
 import { MIN_TOUCH_SIZE, SPACING } from "../../theme/tokens";
 import { Dialog } from "../feedback/Dialog";
@@ -39,6 +40,7 @@ export function OptionDialog<Value>({
 }: OptionDialogProps<Value>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isWide = useIsWideLayout();
   const [query, setQuery] = useState("");
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 
@@ -49,7 +51,14 @@ export function OptionDialog<Value>({
 
   return (
     <Dialog title={title} onClose={onClose} body={isSearchable ? "fullHeight" : "static"}>
-      {isSearchable && <SearchField label={t("common.search")} value={query} onChange={setQuery} />}
+      {isSearchable && (
+        <SearchField
+          autoFocus={isWide}
+          label={t("common.search")}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
       <FlatList
         data={options.filter((option) => matchesQuery(option, query))}
         keyExtractor={(option) => String(option.value)}

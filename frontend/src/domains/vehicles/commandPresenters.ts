@@ -1,5 +1,4 @@
 import { VEHICLE_COMMANDS } from "@bielora/core/vehicles/commands";
-import { getVehicleName, type VehicleFields } from "@bielora/core/vehicles/vehicle";
 import { formatWasteCode } from "@bielora/core/waste/wasteCodes";
 import type { WasteEntryFields } from "@bielora/core/waste/wasteEntry";
 import { getWasteTexts } from "@bielora/core/waste/wasteTexts";
@@ -12,13 +11,6 @@ import {
   type Detail,
 } from "./services/describeVehicle";
 import { formatQuantity } from "../waste/services/formatWaste";
-
-function describeFields(fields: VehicleFields, { t, formatters }: PresenterContext): Detail[] {
-  return [
-    { label: t("vehicles.vehicle"), value: getVehicleName(fields) },
-    ...describeVehicle(fields, t, formatters),
-  ];
-}
 
 function describeWaste(
   fields: WasteEntryFields,
@@ -38,14 +30,14 @@ function describeWaste(
 }
 
 export const VEHICLE_COMMAND_PRESENTERS: CommandPresenters<typeof VEHICLE_COMMANDS> = {
-  createVehicle: ({ fields }, context) => ({
-    title: context.t("vehicles.form.newTitle"),
-    values: describeFields(fields, context),
+  createVehicle: ({ fields }, { t, formatters }) => ({
+    title: t("vehicles.form.newTitle"),
+    values: describeVehicle(fields, t, formatters),
     href: "/vehicles/new",
   }),
-  updateVehicle: ({ vehicleId, fields }, context) => ({
-    title: context.t("vehicles.form.editTitle"),
-    values: describeFields(fields, context),
+  updateVehicle: ({ vehicleId, fields }, { t, formatters }) => ({
+    title: t("vehicles.form.editTitle"),
+    values: describeVehicle(fields, t, formatters),
     href: `/vehicles/${vehicleId}/edit`,
   }),
   saveHolder: ({ vehicleId, holder }, { t, language }) => ({

@@ -15,6 +15,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListItem } from "../../../components/ui/ListItem";
 import { RecordList } from "../../../components/ui/RecordList";
 import { SearchField } from "../../../components/ui/SearchField";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { SPACING } from "../../../theme/tokens";
 import { useCustomerSearch } from "../hooks/useCustomerSearch";
 
@@ -25,11 +26,17 @@ interface CustomerSearchDialogProps {
 
 function CustomerSearchDialog({ onSelect, onClose }: CustomerSearchDialogProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const [query, setQuery] = useState("");
   const customers = useCustomerSearch(query, "active");
   return (
     <Dialog title={t("customers.title")} body="fullHeight" onClose={onClose}>
-      <SearchField label={t("customers.search")} value={query} onChange={setQuery} />
+      <SearchField
+        autoFocus={isWide}
+        label={t("customers.search")}
+        value={query}
+        onChange={setQuery}
+      />
       <RecordList
         resetKey={query}
         source={customers}

@@ -53,7 +53,7 @@ export function CustomerListScreen(): ReactNode {
         )}
         emptyState={
           isFiltered ? (
-            <NoMatchState />
+            <NoMatchState isSearching={query !== ""} />
           ) : (
             <EmptyState
               icon="account-box-outline"

@@ -54,6 +54,7 @@ export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const { role } = useSession().member;
   const actions = ACTIONS.filter((action) => hasPermission(role, action.permission));
+  const columnCount = actions.length % 3 === 0 ? 3 : 2;
   return (
     <Section title={t("dashboard.quickActions.title")}>
       <View style={styles.grid}>
@@ -64,7 +65,7 @@ export function QuickActions(): ReactNode {
             role="button"
             aria-label={t(labelKey)}
             onPress={() => router.navigate(href)}
-            style={styles.action}
+            style={[styles.action, { width: `${100 / columnCount}%` }]}
           >
             <View style={styles.content}>
               <IconTile icon={icon} size={MIN_TOUCH_SIZE} />
@@ -81,7 +82,7 @@ export function QuickActions(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
-  action: { width: "33.33%", borderRadius: RADIUS.control },
+  action: { borderRadius: RADIUS.control },
   content: { alignItems: "center", gap: SPACING.sm, paddingVertical: SPACING.sm },
-  label: { paddingHorizontal: SPACING.xs / 2, textAlign: "center" },
+  label: { paddingHorizontal: SPACING.xs, textAlign: "center" },
 });

@@ -8,6 +8,7 @@ import { Select } from "../../../components/forms/SelectField";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useMonthFormatter } from "../../../hooks/useMonthFormatter";
 import { callOperation } from "../../../services/callOperation";
 import { useInvoicingStatus } from "../hooks/useInvoicingStatus";
 import { useToday } from "../hooks/useToday";
@@ -19,6 +20,7 @@ const SELECTABLE_MONTH_COUNT = 120;
 export function SaftSection(): ReactNode {
   const { t } = useTranslation();
   const status = useInvoicingStatus().data;
+  const formatMonth = useMonthFormatter({ month: "long", year: "numeric" });
   const currentMonth = useToday().slice(0, 7);
   const getMonth = (monthsAgo: number): string =>
     getMonthsPeriod(currentMonth, 1, -monthsAgo).from.slice(0, 7);
@@ -33,7 +35,7 @@ export function SaftSection(): ReactNode {
         label={t("invoices.saft.month")}
         options={range(SELECTABLE_MONTH_COUNT)
           .map(getMonth)
-          .map((value) => ({ value, label: value }))}
+          .map((value) => ({ value, label: formatMonth(value) }))}
         value={month}
         onChange={setMonth}
       />

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmButton } from "../../../components/feedback/ConfirmButton";
 import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
-import { Row } from "../../../components/layout/Row";
+import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -29,7 +29,7 @@ export function SubmissionNotice({ invoice }: { invoice: Invoice }): ReactNode {
     failure && external?.nextAttemptAt && t("invoices.failures.willRetry"),
   ]);
   const actions = (
-    <Row>
+    <ButtonRow>
       {invoice.submissionStatus !== "acceptedWithErrors" && (
         <Button
           variant="secondary"
@@ -61,7 +61,7 @@ export function SubmissionNotice({ invoice }: { invoice: Invoice }): ReactNode {
           }}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
   return (
     <Section>

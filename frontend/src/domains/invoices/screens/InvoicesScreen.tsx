@@ -32,7 +32,7 @@ export function InvoicesScreen(): ReactNode {
   );
 
   function renderEmptyState(): ReactElement {
-    if (searchTerm || filter !== "all") return <NoMatchState />;
+    if (searchTerm || filter !== "all") return <NoMatchState isSearching={Boolean(searchTerm)} />;
     return (
       <EmptyState
         icon="file-document-outline"

@@ -28,6 +28,8 @@ import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { SPACING } from "../../../theme/tokens";
 import { CustomerPicker } from "../../customers/components/CustomerPicker";
+import { IssuerNotice } from "../../invoices/components/IssuerNotice";
+import { useInvoicingStatus } from "../../invoices/hooks/useInvoicingStatus";
 import { type OrderEditorValues, useOrderEditor } from "../hooks/useOrderEditor";
 
 interface CounterSaleFormProps {
@@ -45,6 +47,7 @@ export function CounterSaleForm({ initialValues, onCompleted }: CounterSaleFormP
   const { control, handleSubmit } = editor.form;
   const { isDirty, errors } = useFormState({ control });
   const currentFields = useWatch({ control });
+  const invoicingStatus = useInvoicingStatus().data;
   const totals = previewTotals(currentFields);
 
   const footer = (
@@ -67,6 +70,7 @@ export function CounterSaleForm({ initialValues, onCompleted }: CounterSaleFormP
   );
   return (
     <Screen title={t("common.navigation.counterSale")} footer={footer}>
+      {invoicingStatus && <IssuerNotice status={invoicingStatus} />}
       <Columns minColumnWidth={340}>
         <OrderLinesEditor editor={editor} autoFocus={initialValues.fields.lines.length === 0} />
         <Section>

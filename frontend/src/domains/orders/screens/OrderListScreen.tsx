@@ -96,7 +96,7 @@ export function OrderListScreen(): ReactNode {
         )}
         emptyState={
           isSearching || filter !== "all" ? (
-            <NoMatchState />
+            <NoMatchState isSearching={isSearching} />
           ) : (
             <EmptyState
               icon="clipboard-text-outline"

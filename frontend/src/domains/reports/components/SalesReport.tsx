@@ -1,4 +1,3 @@
-import { LOCALES } from "@bielora/core/common/language";
 import type { SalesMonth } from "@bielora/core/reports/revenue";
 import { buildSalesReport, type ReportPeriod } from "@bielora/core/reports/salesReport";
 import { maxBy } from "es-toolkit";
@@ -14,14 +13,9 @@ import { Section } from "../../../components/layout/Section";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { StatTile } from "../../../components/ui/StatTile";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useLanguage } from "../../../hooks/useLanguage";
+import { useMonthFormatter } from "../../../hooks/useMonthFormatter";
 import { useChannelNames } from "../../orders/hooks/useChannelNames";
 import { useSalesMonths } from "../hooks/useSalesMonths";
-
-function useMonthFormatter(options: Intl.DateTimeFormatOptions): (month: string) => string {
-  const format = new Intl.DateTimeFormat(LOCALES[useLanguage()], { ...options, timeZone: "UTC" });
-  return (month) => format.format(new Date(`${month}-01`));
-}
 
 function SalesFigures({
   salesMonths,

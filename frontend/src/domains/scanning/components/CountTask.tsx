@@ -33,12 +33,13 @@ export function CountTask({ taskSwitch }: ScanTaskProps): ReactNode {
     else throw new DomainError("part-label-required");
   }
 
+  const binLines = lines.filter((line) => !line.isMisplaced);
   const header = location ? (
     <AppText variant="titleSmall" aria-live="polite">
       {t("scanning.count.progress", {
         location,
-        counted: sumBy(lines, (line) => line.countedQuantity),
-        expected: sumBy(lines, (line) => (line.isMisplaced ? 0 : line.expectedQuantity)),
+        counted: sumBy(binLines, (line) => line.countedQuantity),
+        expected: sumBy(binLines, (line) => line.expectedQuantity),
       })}
     </AppText>
   ) : (

@@ -59,7 +59,8 @@ function toPriceChange(values: z.infer<typeof repriceSchema>): BulkChange {
 export function RepriceDialog({ parts, onApplied, onClose }: BulkDialogProps): ReactNode {
   const { t } = useTranslation();
   const { applyChange, statusText } = useBulkChange(parts, onApplied);
-  const form = useZodForm(repriceSchema, { mode: "lower" });
+  const hasPrices = parts.some((part) => part.priceCents > 0);
+  const form = useZodForm(repriceSchema, { mode: hasPrices ? "lower" : "set" });
   const { control } = form;
   const mode = useWatch({ control, name: "mode" });
   return (

@@ -70,7 +70,7 @@ export function DismantlingForm({ vehicle, onSaved }: DismantlingFormProps): Rea
     <FormScreen
       width="page"
       title={t("stock.dismantle.title")}
-      subtitle={`${getVehicleName(vehicle)} · ${vehicle.plate}`}
+      subtitle={`${vehicle.plate} · ${getVehicleName(vehicle)}`}
       form={form}
       submitLabel={t("stock.dismantle.submit", { count: items.length })}
       onSubmit={saveParts}

@@ -1,6 +1,7 @@
 import { getAvailableQuantity, type Part } from "@bielora/core/stock/part";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
 
 import { LocationBadge } from "./PartBadges";
 import { PartItem } from "./PartItem";
@@ -31,16 +32,19 @@ function SearchResults({ text, onPick }: { text: string; onPick(part: Part): voi
       {(parts) => (
         <>
           {parts.slice(0, MAX_RESULT_COUNT).map((part) => (
-            <PartItem key={part.id} variant="plain" part={part} onPress={() => onPick(part)}>
-              <Row>
-                <PartPrice priceCents={part.priceCents} variant="labelLarge" />
-                <LocationBadge location={part.location} />
-                <Badge
-                  tone="success"
-                  label={t("stock.availableCount", { quantity: getAvailableQuantity(part) })}
-                />
-              </Row>
-            </PartItem>
+            <Fragment key={part.id}>
+              <PartItem variant="plain" part={part} onPress={() => onPick(part)}>
+                <Row>
+                  <PartPrice priceCents={part.priceCents} variant="labelLarge" />
+                  <LocationBadge location={part.location} />
+                  <Badge
+                    tone="success"
+                    label={t("stock.availableCount", { quantity: getAvailableQuantity(part) })}
+                  />
+                </Row>
+              </PartItem>
+              <Divider />
+            </Fragment>
           ))}
           {parts.length === 0 && <NoMatchState />}
           {search.totalCount > MAX_RESULT_COUNT && (

@@ -73,11 +73,9 @@ function PartDetail({ part }: { part: Part }): ReactNode {
     >
       <SaleRestrictionNotice part={part} />
       <Columns minColumnWidth={340}>
+        <PartSummarySection part={part} />
         <>
-          <PartSummarySection part={part} />
           <PartDetailsSection part={part} />
-        </>
-        <>
           <PartListingsSection part={part} />
           <PartHistorySection partId={part.id} />
           <ButtonRow>

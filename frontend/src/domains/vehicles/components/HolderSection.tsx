@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmButton } from "../../../components/feedback/ConfirmButton";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
-import { Row } from "../../../components/layout/Row";
+import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Section } from "../../../components/layout/Section";
 import { AppText } from "../../../components/ui/AppText";
 import { DetailRow } from "../../../components/ui/DetailRow";
@@ -47,14 +47,14 @@ export function HolderSection({ vehicle }: { vehicle: Vehicle }): ReactNode {
         {({ holder }) => renderHolder(holder ?? certifiedHolder)}
       </RemoteContent>
       {source.data?.holder && (
-        <Row>
+        <ButtonRow>
           <ConfirmButton
             label={t("vehicles.holder.erase")}
             title={t("vehicles.holder.eraseTitle")}
             message={t("vehicles.holder.eraseMessage")}
             onConfirm={() => callOperation("vehicles", "eraseHolder", { vehicleId: vehicle.id })}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Section>
   );

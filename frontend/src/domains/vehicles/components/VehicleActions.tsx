@@ -36,7 +36,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
           label={t("vehicles.actions.dismantlePart")}
           onPress={dismantling.run}
         />
-        {canWrite && !isDepolluted && (
+        {!isDepolluted && (
           <Button
             label={t(
               vehicle.state === "received"

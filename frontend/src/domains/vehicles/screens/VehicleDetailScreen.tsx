@@ -37,6 +37,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { requiresCertificateBeforeDismantling } = getNationalRules(useSession().company.country);
   const [isLabelDialogOpen, setIsLabelDialogOpen] = useState(false);
   const isOpen = vehicle.state !== "closed";
+  const hasActions = canWrite ? isOpen : canTakePart(vehicle);
   const lacksCertificate = isOpen && !vehicle.isImported && !vehicle.certificateDate;
 
   const actions: ScreenHeaderProps["actions"] = [
@@ -59,7 +60,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
       title={vehicle.plate}
       subtitle={getVehicleName(vehicle)}
       actions={actions}
-      footer={isOpen && <VehicleActions vehicle={vehicle} />}
+      footer={hasActions && <VehicleActions vehicle={vehicle} />}
     >
       <DeadlineNotice vehicle={vehicle} />
       {canReadRegister && !isOpen && <RegisterCorrectionsNotice vehicleId={vehicle.id} />}

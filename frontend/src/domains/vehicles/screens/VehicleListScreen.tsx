@@ -79,7 +79,7 @@ export function VehicleListScreen(): ReactNode {
         renderRecord={(vehicle) => <VehicleListItem vehicle={vehicle} />}
         emptyState={
           vehicles.length > 0 ? (
-            <NoMatchState />
+            <NoMatchState isSearching={query !== ""} />
           ) : (
             <EmptyState
               icon="car-outline"

@@ -2,7 +2,7 @@ import type { Formatters } from "@bielora/core/common/formatters";
 import type { Language } from "@bielora/core/common/language";
 import { getCountryName } from "@bielora/core/company/countryNames";
 import type { HolderFields } from "@bielora/core/vehicles/holder";
-import type { Hulk, VehicleFields } from "@bielora/core/vehicles/vehicle";
+import { getVehicleName, type Hulk, type VehicleFields } from "@bielora/core/vehicles/vehicle";
 import type { WasteTexts } from "@bielora/core/waste/wasteTexts";
 import type { TFunction } from "i18next";
 
@@ -22,6 +22,7 @@ export function describeVehicle(
 ): Detail[] {
   const { mileageKm, pricePaidCents, papers } = fields;
   return [
+    { label: t("vehicles.vehicle"), value: getVehicleName(fields) },
     { label: t("vehicles.fields.plate"), value: fields.plate, isMonospace: true },
     { label: t("vehicles.fields.vin"), value: fields.vin, isMonospace: true },
     { label: t("vehicles.fields.fuel"), value: t(`vehicles.fuels.${fields.fuel}`) },

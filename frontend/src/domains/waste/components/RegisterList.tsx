@@ -52,7 +52,7 @@ export function RegisterList(): ReactNode {
         )}
         emptyState={
           direction ? (
-            <NoMatchState />
+            <NoMatchState isSearching={false} />
           ) : (
             <EmptyState
               icon="book-open-outline"
