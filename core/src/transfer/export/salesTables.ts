@@ -55,6 +55,7 @@ export const SALES_TABLES = {
       "trackingNumber",
       "invoiceId",
       "confirmedAt",
+      "reservedUntil",
       "shippedAt",
       "cancelledAt",
       "createdBy",

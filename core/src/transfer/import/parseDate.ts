@@ -59,7 +59,7 @@ export function detectDateOrder(text: string): DateOrder | null {
 }
 
 /** Spreadsheets count days from 1899-12-30. Returns midnight UTC of the day. */
-export function convertSerialToDate(serial: number): Date {
+function convertSerialToDate(serial: number): Date {
   return new Date(Date.UTC(1899, 11, 30 + Math.floor(serial)));
 }
 

@@ -1,43 +1,91 @@
+import { delay, maxBy } from "es-toolkit";
+import { unzipSync } from "fflate";
+import { type Cell as WorkbookCell, formatValue, readXlsx, type Sheet } from "hucre";
+
 import { findHeader, listMissingFields } from "./columnMap";
 import type { ImportEntity } from "./importRow";
-import type { Table } from "./table";
-import { readWorksheet } from "./xlsx/readWorksheet";
-import { openWorkbook, type Workbook } from "./xlsx/workbook";
+import {
+  assertByteCount,
+  type Cell,
+  createRowCollector,
+  MAX_EXACT_NUMBER,
+  type Table,
+} from "./table";
+import { forEachInSlices } from "./timeSlice";
 import { DomainError } from "../../common/errors";
 
-type Worksheet = Pick<Table, "rows" | "sheetName">;
+const FORMAT_LITERALS = /"[^"]*"|\\.|[\s-]/g;
 
-/** Without a `selectedName`, returns the first sheet with the required columns, or else the longest. */
-async function findDataSheet(
-  entity: ImportEntity,
-  workbook: Workbook,
-  selectedName?: string,
-): Promise<Worksheet> {
-  let longestSheet: Worksheet = { sheetName: null, rows: [] };
-  for (const [sheetName, path] of workbook.sheetPathsByName) {
-    if (selectedName && sheetName !== selectedName) continue;
-    const sheet = { sheetName, rows: await readWorksheet(workbook, path) };
-    const { suggestedMap } = findHeader(entity, sheet.rows);
-    if (listMissingFields(entity, suggestedMap).length === 0) return sheet;
-    if (sheet.rows.length > longestSheet.rows.length) longestSheet = sheet;
-  }
-  return longestSheet;
+/** Checks the sizes that the ZIP entries declare, before anything is inflated. */
+function assertUnpackedByteCount(bytes: Uint8Array): void {
+  let unpackedByteCount = 0;
+  unzipSync(bytes, {
+    filter(entry) {
+      unpackedByteCount += entry.originalSize;
+      return false;
+    },
+  });
+  assertByteCount(unpackedByteCount);
 }
 
-/**
- * Streams an xlsx file through a ZIP and an XML parser. Workbook libraries parse the shared strings
- * in one step, which blocks the screen for seconds, and Hermes has no workers to run them in.
- */
+function convertCell({ value, formula, style }: WorkbookCell): Cell {
+  // A program without a formula engine stores no result, which is not the same as an empty cell.
+  if (formula !== undefined && value === null) return "#N/A";
+  // The number 731 with the format "00000" is shown, and meant, as 00731.
+  const formatCode = style?.numFmt ?? "";
+  const isZeroPadded = /^0[0#]+$/.test(formatCode.replace(FORMAT_LITERALS, ""));
+  const isExactInteger = Number.isInteger(value) && Number(value) <= MAX_EXACT_NUMBER;
+  return isZeroPadded && isExactInteger ? formatValue(value, formatCode) : value;
+}
+
+async function convertRows(sheet: Sheet): Promise<Cell[][]> {
+  const { rows, addRow } = createRowCollector();
+  await forEachInSlices(sheet.rows, (values, rowIndex) => {
+    const cells = values.map((value, columnIndex) => {
+      // `sheet.cells` has only the cells with a formula or a style.
+      const cell = sheet.cells?.get(`${rowIndex},${columnIndex}`);
+      return cell ? convertCell(cell) : value;
+    });
+    addRow(rowIndex, cells);
+  });
+  return rows;
+}
+
+/** Returns the first sheet that has the required columns of `entity`, or else the longest sheet. */
+function findDataSheet(entity: ImportEntity, sheets: Sheet[]): Sheet | undefined {
+  const matchingSheet = sheets.find(
+    ({ rows }) => listMissingFields(entity, findHeader(entity, rows).suggestedMap).length === 0,
+  );
+  return matchingSheet ?? maxBy(sheets, ({ rows }) => rows.length);
+}
+
+async function readVisibleSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    assertUnpackedByteCount(bytes);
+    // `readXlsx` blocks the event loop, so the screen must draw its busy state first.
+    await delay(0);
+    const { sheets } = await readXlsx(bytes, {
+      sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
+      readStyles: true,
+    });
+    return sheets;
+  } catch (error) {
+    throw error instanceof DomainError ? error : new DomainError("import-workbook-unreadable");
+  }
+}
+
 export async function readWorkbook(
   entity: ImportEntity,
   bytes: Uint8Array,
   sheetName?: string,
 ): Promise<Table> {
-  try {
-    const workbook = await openWorkbook(bytes);
-    const sheet = await findDataSheet(entity, workbook, sheetName);
-    return { ...sheet, format: "xlsx", sheetNames: [...workbook.sheetPathsByName.keys()] };
-  } catch (error) {
-    throw error instanceof DomainError ? error : new DomainError("import-workbook-unreadable");
-  }
+  const sheets = await readVisibleSheets(bytes);
+  const sheet = sheets.find(({ name }) => name === sheetName) ?? findDataSheet(entity, sheets);
+  if (!sheet) throw new DomainError("import-workbook-unreadable");
+  return {
+    format: "xlsx",
+    rows: await convertRows(sheet),
+    sheetName: sheet.name,
+    sheetNames: sheets.map(({ name }) => name),
+  };
 }

@@ -38,7 +38,7 @@ export function assertRowCount(rowCount: number): void {
   }
 }
 
-export function assertColumnCount(columnCount: number): void {
+function assertColumnCount(columnCount: number): void {
   if (columnCount > MAX_COLUMN_COUNT) {
     throw new DomainError("import-too-many-columns", { maximum: MAX_COLUMN_COUNT });
   }

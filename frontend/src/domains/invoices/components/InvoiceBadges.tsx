@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Row } from "../../../components/layout/Row";
 import { Badge } from "../../../components/ui/Badge";
+import { useToday } from "../../../hooks/useToday";
 import { type Tone } from "../../../theme/tokens";
-import { useToday } from "../hooks/useToday";
 
 const TONE_BY_STATUS = {
   draft: "neutral",

@@ -10,10 +10,10 @@ import { FormDialog } from "../../../components/forms/FormDialog";
 import { TextField } from "../../../components/forms/TextField";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { showToast } from "../../../store/toast";
-import { useToday } from "../hooks/useToday";
 
 interface InvoiceDialogProps {
   invoice: Invoice;

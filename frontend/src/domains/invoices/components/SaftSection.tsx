@@ -9,9 +9,9 @@ import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useMonthFormatter } from "../../../hooks/useMonthFormatter";
+import { useToday } from "../../../hooks/useToday";
 import { callOperation } from "../../../services/callOperation";
 import { useInvoicingStatus } from "../hooks/useInvoicingStatus";
-import { useToday } from "../hooks/useToday";
 import { shareInvoiceFile } from "../services/shareInvoice";
 
 const SELECTABLE_MONTH_COUNT = 120;

@@ -16,9 +16,9 @@ import { Button } from "../../../components/ui/Button";
 import { DetailRow } from "../../../components/ui/DetailRow";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
-import { useToday } from "../hooks/useToday";
 import { type CertificateFile, pickCertificateFile } from "../services/pickCertificateFile";
 
 interface VerifactuSectionProps {

@@ -22,11 +22,11 @@ import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
 import { useDocument } from "../../../hooks/useDocument";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { IssueScreen } from "../components/IssueScreen";
 import { TotalsSummary } from "../components/TotalsSummary";
-import { useToday } from "../hooks/useToday";
 
 const COLUMN_MIN_WIDTH = 340;
 

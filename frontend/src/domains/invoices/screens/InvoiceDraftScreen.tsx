@@ -17,6 +17,7 @@ import { Section } from "../../../components/layout/Section";
 import { useDocument } from "../../../hooks/useDocument";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRequest } from "../../../hooks/useRequest";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { CustomerPicker } from "../../customers/components/CustomerPicker";
@@ -25,7 +26,6 @@ import { IssueScreen } from "../components/IssueScreen";
 import { LinesSection } from "../components/LinesSection";
 import { PartiesSection } from "../components/PartiesSection";
 import { PaymentMethodField } from "../components/PaymentMethodField";
-import { useToday } from "../hooks/useToday";
 
 const COLUMN_MIN_WIDTH = 340;
 

@@ -12,8 +12,8 @@ import { RecordList } from "../../../components/ui/RecordList";
 import { SearchField } from "../../../components/ui/SearchField";
 import { usePagedQuery } from "../../../hooks/usePagedQuery";
 import { useQueryCount } from "../../../hooks/useQueryCount";
+import { useToday } from "../../../hooks/useToday";
 import { InvoiceListItem } from "../components/InvoiceListItem";
-import { useToday } from "../hooks/useToday";
 import { buildFilterQuery, buildSearchQuery, INVOICE_FILTERS } from "../services/invoiceQueries";
 
 export function InvoicesScreen(): ReactNode {

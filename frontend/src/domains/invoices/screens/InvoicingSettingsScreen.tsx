@@ -14,6 +14,7 @@ import { TextField } from "../../../components/forms/TextField";
 import { RecordScreen } from "../../../components/layout/RecordScreen";
 import { Section } from "../../../components/layout/Section";
 import { useSession } from "../../../hooks/useSession";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { showToast } from "../../../store/toast";
@@ -21,7 +22,6 @@ import { IssuerNotice } from "../components/IssuerNotice";
 import { VerifactuSection } from "../components/VerifactuSection";
 import { useInvoicingSettings } from "../hooks/useInvoicingSettings";
 import { useInvoicingStatus } from "../hooks/useInvoicingStatus";
-import { useToday } from "../hooks/useToday";
 
 export function InvoicingSettingsScreen(): ReactNode {
   const { t } = useTranslation();

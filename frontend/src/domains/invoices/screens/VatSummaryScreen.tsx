@@ -17,11 +17,11 @@ import { Section } from "../../../components/layout/Section";
 import { ChipGroup } from "../../../components/ui/ChipGroup";
 import { useRequest } from "../../../hooks/useRequest";
 import { useSession } from "../../../hooks/useSession";
+import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 import { SaftSection } from "../components/SaftSection";
 import { VatSummaryTable } from "../components/VatSummaryTable";
-import { useToday } from "../hooks/useToday";
 
 const COLUMN_MIN_WIDTH = 340;
 const MONTHS_PER_QUARTER = 3;
