@@ -9,6 +9,7 @@ import {
   getInvoiceReference,
   stampChanges,
 } from "@bielora/backend/domains/invoices/records";
+import { refreshOrderRevenue } from "@bielora/backend/domains/reports/refreshOrderRevenue";
 import { createRecordConverter } from "@bielora/core/common/collection";
 import { type Customer, CUSTOMERS } from "@bielora/core/customers/customer";
 import { type Invoice, INVOICES } from "@bielora/core/invoices/invoice";
@@ -22,6 +23,7 @@ import { assertSourceIsNewer, type Repair } from "./repair";
 const STATUS_FIELDS = [
   "orderId",
   "createdAt",
+  "updatedAt",
   "number",
   "legalNumber",
   "searchTerms",
@@ -40,11 +42,6 @@ const STATUS_FIELDS = [
 
 type InvoiceStatus = Pick<Invoice, "id" | (typeof STATUS_FIELDS)[number]>;
 
-const COUNTER_FIELDS = [
-  "invoicePrefix" as const,
-  ...Object.values(SERIES_COUNTERS).flatMap((series) => [series.sequenceField, series.yearField]),
-];
-
 async function readStatuses(scope: CompanyScope): Promise<InvoiceStatus[]> {
   const snapshot = await getCollection(scope, INVOICES)
     .select(...STATUS_FIELDS)
@@ -53,18 +50,39 @@ async function readStatuses(scope: CompanyScope): Promise<InvoiceStatus[]> {
   return snapshot.docs.map((document) => document.data());
 }
 
+/** A target that changed after the source did is already repaired, and may be in use again. */
+function isOutdated(targetStatus: InvoiceStatus | undefined, status: InvoiceStatus): boolean {
+  if (!targetStatus) return true;
+  return targetStatus.updatedAt <= status.updatedAt && !isEqual(targetStatus, status);
+}
+
+/** It never lowers a counter, which `planCounterAdvance` may have raised past the source's. */
 async function planCounterCopy(source: CompanyScope, target: CompanyScope): Promise<Repair[]> {
-  const counters = pick(await readRequired(getCompanyReference(source)), COUNTER_FIELDS);
-  const targetCounters = pick(await readRequired(getCompanyReference(target)), COUNTER_FIELDS);
-  if (isEqual(counters, targetCounters)) return [];
-  const chains = (await getChainsReference(source).get()).data();
+  const company = await readRequired(getCompanyReference(source));
+  const targetCompany = await readRequired(getCompanyReference(target));
+  const outdatedFields = Object.values(SERIES_COUNTERS).flatMap(({ sequenceField, yearField }) => {
+    const yearDifference = (company[yearField] ?? 0) - (targetCompany[yearField] ?? 0);
+    const sequenceDifference = (company[sequenceField] ?? 1) - (targetCompany[sequenceField] ?? 1);
+    return (yearDifference || sequenceDifference) > 0 ? [sequenceField, yearField] : [];
+  });
+  if (outdatedFields.length === 0) return [];
+  const counters = pick(company, ["invoicePrefix", ...outdatedFields]);
   return [
     {
-      description: "Copy the invoice counters and fiscal chains",
-      addWrites(batch) {
-        batch.update(getCompanyReference(target), stampChanges(counters));
-        if (chains) batch.set(getChainsReference(target), chains);
-      },
+      description: "Copy the invoice counters",
+      addWrites: (batch) => batch.update(getCompanyReference(target), stampChanges(counters)),
+    },
+  ];
+}
+
+async function planChainCopy(source: CompanyScope, target: CompanyScope): Promise<Repair[]> {
+  const chains = (await getChainsReference(source).get()).data();
+  const targetChains = (await getChainsReference(target).get()).data();
+  if (!chains || isEqual(chains, targetChains)) return [];
+  return [
+    {
+      description: "Copy the fiscal chains",
+      addWrites: (batch) => batch.set(getChainsReference(target), chains),
     },
   ];
 }
@@ -104,11 +122,14 @@ export async function planInvoiceCopy(
   ]);
   assertSourceIsNewer(statuses, targetStatuses);
   const targetStatusesById = keyBy(targetStatuses, (status) => status.id);
-  const changedStatuses = statuses.filter(
-    (status) => !isEqual(status, targetStatusesById[status.id]),
+  const changedStatuses = statuses.filter((status) =>
+    isOutdated(targetStatusesById[status.id], status),
   );
 
-  const repairs = await planCounterCopy(source, target);
+  const repairs = [
+    ...(await planCounterCopy(source, target)),
+    ...(await planChainCopy(source, target)),
+  ];
   for (const [orderId, orderStatuses] of Object.entries(
     groupBy(changedStatuses, (status) => status.orderId),
   )) {
@@ -133,6 +154,7 @@ export async function planInvoiceCopy(
         if (customer)
           batch.set(getCollection(target, CUSTOMERS).doc(customer.id), stampChanges(customer));
       },
+      runAfterCommit: () => refreshOrderRevenue(target, orderId),
     });
   }
   return repairs;

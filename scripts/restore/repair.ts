@@ -5,6 +5,8 @@ import type { Firestore, WriteBatch } from "firebase-admin/firestore";
 export interface Repair {
   description: string;
   addWrites(batch: WriteBatch): void;
+  /** Does the work of the triggers, which are not deployed during a restore. */
+  runAfterCommit?(): Promise<void>;
 }
 
 interface NumberedRecord {
@@ -32,5 +34,6 @@ export async function applyRepairs(firestore: Firestore, repairs: Repair[]): Pro
     const batch = firestore.batch();
     repair.addWrites(batch);
     await batch.commit();
+    await repair.runAfterCommit?.();
   }
 }

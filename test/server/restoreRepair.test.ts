@@ -1,8 +1,11 @@
 import { getCollection, getCompanyReference, readRequired } from "@bielora/backend/db/references";
-import { getInvoiceReference } from "@bielora/backend/domains/invoices/records";
+import { getInvoiceReference, stampChanges } from "@bielora/backend/domains/invoices/records";
+import { refreshOrderRevenue } from "@bielora/backend/domains/reports/refreshOrderRevenue";
 import { ORDERS } from "@bielora/core/orders/order";
+import { SALES_MONTHS } from "@bielora/core/reports/revenue";
 import { PARTS } from "@bielora/core/stock/part";
 import { REGISTER_TOTALS, REGISTER_TOTALS_ID } from "@bielora/core/waste/register";
+import { sum } from "es-toolkit";
 import { execa } from "execa";
 import { getApp } from "firebase-admin/app";
 import { type Firestore, getFirestore } from "firebase-admin/firestore";
@@ -131,6 +134,33 @@ describe("with a source database", () => {
       await issueCertificate(yard, (await insertVehicle(yard)).id);
     });
     expect(await planCopy(yard)).toEqual([]);
+  });
+
+  test("a second run keeps a counter that was advanced since the first", async () => {
+    const yard = await createTestCompany();
+    const { series } = await restoreAndRepairAfter(yard, () => issueNewInvoice(yard));
+    const lastNumbers = { invoices: [`${series}-00412`] };
+    await applyRepairs(yard.firestore, await planCounterAdvance(yard, lastNumbers));
+    await applyRepairs(yard.firestore, await planCopy(yard));
+    expect((await issueNewInvoice(yard)).sequence).toBe(413);
+  });
+
+  test("a second run keeps a payment that was recorded since the first", async () => {
+    const yard = await createTestCompany();
+    const invoice = await restoreAndRepairAfter(yard, () => issueNewInvoice(yard));
+    await getInvoiceReference(yard, invoice.id).update(stampChanges({ state: "paid" }));
+    await applyRepairs(yard.firestore, await planCopy(yard));
+    expect(await readInvoice(yard, invoice.id)).toMatchObject({ state: "paid" });
+  });
+
+  test("a lost credit note lowers the sales report", async () => {
+    const yard = await createTestCompany();
+    const invoice = await issueNewInvoice(yard);
+    await refreshOrderRevenue(yard, invoice.orderId);
+    await restoreAndRepairAfter(yard, () => creditInvoice(yard, invoice));
+    const { docs } = await getCollection(yard, SALES_MONTHS).get();
+    const amounts = docs.flatMap((month) => Object.values(month.data().netCentsByChannel));
+    expect(sum(amounts)).toBe(0);
   });
 
   test("a company that has issued an invoice since the restore is refused", async () => {
