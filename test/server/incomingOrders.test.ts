@@ -177,6 +177,24 @@ describe("VAT treatment", () => {
     const order = await sendOrder({ customer: { name: customer.name, email: customer.email } });
     expect(order.lines).toMatchObject([{ treatment: "standard", vatRateBps: 2300 }]);
   });
+
+  test.each([
+    ["38001", "export"],
+    ["28001", "standard"],
+  ])("a Canary Islands buyer's delivery to postcode %s is %s", async (postcode, treatment) => {
+    const buildContact = (contactPostcode: string) => ({
+      name: "Talleres Atlántico",
+      email: "",
+      country: "ES",
+      address: { street: "Calle Mayor 1", postcode: contactPostcode, city: "" },
+    });
+    const { order } = await receiveOrder(
+      await createTestCompany({ country: "ES" }),
+      SOURCE,
+      buildIncomingOrder({ customer: buildContact("35001"), recipient: buildContact(postcode) }),
+    );
+    expect(order.lines).toMatchObject([{ treatment }]);
+  });
 });
 
 describe("cancellation", () => {

@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { pick, uniq } from "es-toolkit";
+import { isEqual, pick, uniq } from "es-toolkit";
 
 import { API_CHANNEL, buildDraftOrder, type Order, orderFieldsSchema } from "./order";
 import { buildLine, type LineSeller } from "./orderLines";
@@ -12,6 +12,7 @@ import {
   customerFieldsSchema,
   type IdentifiedCustomer,
 } from "../customers/customer";
+import { listTreatments, type TaxCustomer } from "../invoices/taxTreatment";
 import { getAvailableQuantity, getPartId, type Part } from "../stock/part";
 import { SYSTEM_ACTOR_ID } from "../stock/stockMove";
 
@@ -83,6 +84,20 @@ function getRecipient(order: IncomingOrder, defaultCountry: string): Order["reci
   return fields.address.street ? pick(fields, ["name", "phone", "country", "address"]) : null;
 }
 
+/** An exemption requires delivery to the customer's VAT territory, which can depend on the postcode. */
+function getTaxCustomer(
+  sellerCountry: string,
+  customer: IdentifiedCustomer,
+  recipient: Order["recipient"],
+): TaxCustomer {
+  if (recipient?.country !== customer.country) return null;
+  const deliveryTreatments = listTreatments(sellerCountry, {
+    ...customer,
+    address: recipient.address,
+  });
+  return isEqual(deliveryTreatments, listTreatments(sellerCountry, customer)) ? customer : null;
+}
+
 /** Returns the flag that keeps `lines` from being reserved, or null if all of them can be. */
 function findStockProblem(
   lines: IncomingOrder["lines"],
@@ -120,12 +135,9 @@ export function buildIncomingDraft(
   { orderId, source, company, customer, partsById, now }: IncomingDraftSources,
 ): Order {
   const recipient = getRecipient(incoming, company.country);
-  // A VAT exemption requires that the goods are delivered to the customer's country.
-  const taxCustomer = recipient?.country === customer.country ? customer : null;
-
   const terms = {
     seller: company,
-    customer: taxCustomer,
+    customer: getTaxCustomer(company.country, customer, recipient),
     pricesIncludeVat: incoming.pricesIncludeVat,
   };
   const lines = incoming.lines.map(({ sku, title, qty, unitPriceCents }) => {
