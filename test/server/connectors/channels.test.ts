@@ -90,3 +90,19 @@ describe("an eBay order that reserved no stock relists its part", () => {
     expect(ebay.getActiveListings()).toHaveLength(1);
   });
 });
+
+test("a cancellation does not relist a unit that a flagged draft has bought", async () => {
+  const fixture = await createSyncFixture();
+  const ebay = createFakeEbay();
+  await connectChannel(fixture, ebay);
+  await fixture.addPart({ quantity: 2, brand: "Valeo", photos: ["photo-1"] });
+  await fixture.runSweep();
+  const { lineItems } = ebay.orders[ebay.sellUnit()];
+  lineItems.push({ ...lineItems[0], sku: "UNKNOWN" });
+  await fixture.runSweep();
+
+  ebay.cancelOrder(ebay.sellUnit());
+  await fixture.runSweep();
+
+  expect(ebay.getActiveListings()).toEqual([]);
+});

@@ -11,6 +11,8 @@ import {
   SYNC_JOBS,
   type SyncJob,
 } from "@bielora/core/channels/syncJob";
+import { isProviderOrder } from "@bielora/core/orders/incomingOrder";
+import { ORDERS } from "@bielora/core/orders/order";
 import { getAvailableQuantity, PARTS } from "@bielora/core/stock/part";
 import { addSeconds } from "date-fns/addSeconds";
 import { attemptAsync, once } from "es-toolkit";
@@ -65,12 +67,22 @@ async function importPossibleSales(session: JobSession, job: SyncJob): Promise<v
   if (wasAttempted) await session.importOrdersOnce();
 }
 
+/** True if the channel has sold units of the part in an order that could not reserve them. */
+async function hasUnreservedSale(session: ChannelSession, job: SyncJob): Promise<boolean> {
+  const drafts = await getCollection(session, ORDERS)
+    .where("partIds", "array-contains", job.partId)
+    .where("channel", "==", job.channelId)
+    .where("state", "==", "draft")
+    .get();
+  return drafts.docs.some((draft) => isProviderOrder(draft.data()));
+}
+
 async function sendListing(session: JobSession, { job, listing }: Claim): Promise<void> {
   const { connector, connection } = session;
   if (!listing) return connector.withdrawListing(connection, job.sku);
   assertListingComplete(listing, connector.requirements);
   await importPossibleSales(session, job);
-  const { restoresSoldUnits } = job;
+  const restoresSoldUnits = job.restoresSoldUnits && !(await hasUnreservedSale(session, job));
   return connector.publishListing(connection, listing, { restoresSoldUnits });
 }
 
