@@ -133,6 +133,15 @@ describe("eBay", () => {
     expect(fake.getActiveListings()).toEqual([]);
   });
 
+  test("withdraws a listing of release 1.0 from both sites after the site has changed", async () => {
+    const { fake, connector, connection } = await connectAndPublish(createFakeEbay());
+    await connection.setRemoteState(`listing:${LISTING.sku}`, { quantity: "1" });
+    connection.settings.marketplaceId = "EBAY_DE";
+    await connector.publishListing(connection, LISTING);
+    await connector.withdrawListing(connection, LISTING.sku);
+    expect(fake.getActiveListings()).toEqual([]);
+  });
+
   test("resumes from a cursor that was stored by release 1.0", async () => {
     const { server, connector, connection } = await connectProvider(createFakeEbay());
     await connector.pullOrders(connection, '{"modifiedSinceMs":0,"pageIndex":0}');

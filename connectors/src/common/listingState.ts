@@ -7,11 +7,16 @@ function getStateKey(sku: string): string {
 
 /** The stored state of one listing. */
 export class ListingState {
+  /** True if nothing was stored when this state was loaded. */
+  readonly isNew: boolean;
+
   private constructor(
     private readonly connection: ChannelConnection,
     readonly sku: string,
     public values: RemoteState,
-  ) {}
+  ) {
+    this.isNew = Object.keys(values).length === 0;
+  }
 
   static async load(connection: ChannelConnection, sku: string): Promise<ListingState> {
     return new ListingState(connection, sku, await connection.getRemoteState(getStateKey(sku)));

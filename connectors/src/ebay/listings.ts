@@ -104,17 +104,28 @@ async function withdrawOffers(
   }
 }
 
+/** Stores the connection's site, and withdraws the listing from the site that was stored before. */
+async function saveSite(context: ListingContext<ApiClient>, offers: Offer[]): Promise<void> {
+  const { connection, state } = context;
+  const siteId = getSite(connection).id;
+  const storedSiteId = state.values.siteId;
+  const isLiveElsewhere = offers.some((offer) => isLive(offer) && offer.marketplaceId !== siteId);
+  // Such an offer may be this channel's, so the state must keep covering every site.
+  if (!storedSiteId && !state.isNew && isLiveElsewhere) return;
+  if (storedSiteId && storedSiteId !== siteId) await withdrawOffers(context, offers);
+  await state.save({ siteId });
+}
+
 async function publishOffer(
   context: ListingContext<ApiClient>,
   offers: Offer[],
   listing: Listing,
 ): Promise<void> {
-  const { client, connection, state } = context;
+  const { client, connection } = context;
   const { sku } = listing;
   const site = getSite(connection);
+  await saveSite(context, offers);
   const offerFields = buildOffer(connection, listing, await ensureLocation(client, connection));
-  if (state.values.siteId && state.values.siteId !== site.id) await withdrawOffers(context, offers);
-  await state.save({ siteId: site.id });
 
   await client.send({
     method: "PUT",
