@@ -90,7 +90,7 @@ export function ChannelConnectionSection({ channel }: { channel: Channel }): Rea
             onPress={() => setOpenDialog("resend")}
           />
         )}
-        {!channel.enabled && !channel.backfill && (
+        {!channel.enabled && (
           <Button
             isDestructive
             variant="secondary"
