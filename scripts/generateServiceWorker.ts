@@ -17,6 +17,8 @@ export async function generateServiceWorker(exportDirectory: string): Promise<vo
     globIgnores: ["_expo/static/js/{android,ios}/**"],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     navigateFallback: "/index.html",
+    // Firebase Hosting serves the password reset page under this reserved path.
+    navigateFallbackDenylist: [/^\/__\//],
     // Otherwise a new release waits until every tab of the old one has closed.
     skipWaiting: true,
     clientsClaim: true,

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { mkdir, writeFile } from "node:fs/promises";
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 
@@ -47,21 +48,39 @@ test("a browser with no network loads the app and shows its stock", async ({ pag
   await expect(getText(page, "Alternator")).toBeVisible();
 });
 
-test("a new release replaces the cached one while its tab stays open", async ({ page }) => {
-  const exportDirectory = test.info().outputPath("dist");
-  await writeRelease(exportDirectory, "Release 1");
-  const server = express().use(express.static(exportDirectory)).listen(0, LOOPBACK_HOST);
-  await once(server, "listening");
-  try {
-    await page.goto(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);
-    await installServiceWorker(page);
+test.describe("with a cached release", () => {
+  let exportDirectory: string;
+  let server: Server;
+  let origin: string;
 
+  test.beforeEach(async ({ page }) => {
+    exportDirectory = test.info().outputPath("dist");
+    await writeRelease(exportDirectory, "Release 1");
+    server = express()
+      .get("/__/auth/action", (_request, response) => response.send("<title>Reset</title>"))
+      .use(express.static(exportDirectory))
+      .listen(0, LOOPBACK_HOST);
+    await once(server, "listening");
+    origin = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+    await page.goto(origin);
+    await installServiceWorker(page);
+  });
+
+  test.afterEach(() => {
+    server.close();
+  });
+
+  test("a new release replaces it while its tab stays open", async ({ page }) => {
     await writeRelease(exportDirectory, "Release 2");
     await installServiceWorker(page);
     await page.reload();
 
     await expect(page).toHaveTitle("Release 2");
-  } finally {
-    server.close();
-  }
+  });
+
+  test("Firebase Hosting's password reset page still loads", async ({ page }) => {
+    await page.goto(`${origin}/__/auth/action?mode=resetPassword`);
+
+    expect(await page.title()).toBe("Reset");
+  });
 });
