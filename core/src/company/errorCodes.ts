@@ -1,5 +1,1 @@
-export const COMPANY_ERROR_CODES = [
-  "app-outdated",
-  "invalid-invoice-prefix",
-  "invoice-series-in-use",
-] as const;
+export const COMPANY_ERROR_CODES = ["invalid-invoice-prefix", "invoice-series-in-use"] as const;

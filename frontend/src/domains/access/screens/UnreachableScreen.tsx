@@ -20,7 +20,7 @@ export function UnreachableScreen(): ReactNode {
 
   if (isAppOutdated) {
     return (
-      <StandaloneScreen title={t("access.updateApp")} subtitle={t("company.errors.app-outdated")}>
+      <StandaloneScreen title={t("access.updateApp")} subtitle={t("access.appOutdated")}>
         {Platform.OS === "web" && (
           <Button label={t("common.reload")} onPress={reloadLatestRelease} />
         )}
