@@ -95,7 +95,7 @@ export interface Order extends CompanyRecord, OrderFields, Shipment {
   createdAt: Date;
   confirmedAt: Date | null;
   /** The deadline that a store buyer was told. Other orders have none, and never expire. */
-  reservedUntil?: Date;
+  reservedUntil?: Date | null;
   shippedAt: Date | null;
   cancelledAt: Date | null;
   updatedAt: Date;

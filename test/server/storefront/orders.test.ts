@@ -14,6 +14,7 @@ import { describe, expect, test, vi } from "vitest";
 import { startStore } from "./support";
 import { insertOrder } from "../../../dev/seed/records/orders";
 import { insertPart } from "../../../dev/seed/records/parts";
+import { creditInvoice, readInvoice } from "../../support/invoices";
 import { listRecords } from "../../support/transfer";
 
 const SHIPPING = {
@@ -196,6 +197,15 @@ describe("the reservation deadline", () => {
     const store = await placeOrder();
     const [{ id: orderId }] = await listRecords(store.yard, ORDERS);
     await store.yard.sales.call("invoices", "issueInvoice", { orderId });
+    await sweepAfterDays(store, 14);
+    expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
+  });
+
+  test("does not return when the invoice is credited for a correction", async () => {
+    const store = await placeOrder();
+    const [{ id: orderId }] = await listRecords(store.yard, ORDERS);
+    const { invoiceId } = await store.yard.sales.call("invoices", "issueInvoice", { orderId });
+    await creditInvoice(store.yard, await readInvoice(store.yard, invoiceId));
     await sweepAfterDays(store, 14);
     expect(await listRecords(store.yard, ORDERS)).toMatchObject([{ state: "confirmed" }]);
   });
