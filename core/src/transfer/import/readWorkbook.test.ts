@@ -130,6 +130,13 @@ test("skips a hidden sheet", async () => {
   expect(rows).toMatchObject([{ values: { title: "Door" } }]);
 });
 
+test("reads a sheet with a formatted empty cell in its last possible row", async () => {
+  const bytes = buildWorkbook(
+    '<c r="A1"><v>1</v></c></row><row r="1048576"><c r="Z1048576" s="1"/>',
+  );
+  expect((await readWorkbook("parts", bytes)).rows).toEqual([[1]]);
+});
+
 test("rejects a file that is not a workbook", async () => {
   const file = { name: "file.xls", bytes: new Uint8Array([0xd0, 0xcf, 0x11, 0xe0]) };
   await expect(checkFile("parts", file)).rejects.toMatchObject({

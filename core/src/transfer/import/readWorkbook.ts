@@ -1,6 +1,12 @@
-import { delay, maxBy } from "es-toolkit";
-import { unzipSync } from "fflate";
-import { type Cell as WorkbookCell, formatValue, readXlsx, type Sheet } from "hucre";
+import { delay, mapValues, maxBy } from "es-toolkit";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import {
+  type Cell as WorkbookCell,
+  formatValue,
+  type ReadOptions,
+  readXlsx,
+  type Sheet,
+} from "hucre";
 
 import { findHeader, listMissingFields } from "./columnMap";
 import type { ImportEntity } from "./importRow";
@@ -16,6 +22,14 @@ import { DomainError } from "../../common/errors";
 
 const FORMAT_LITERALS = /"[^"]*"|\\.|[\s-]/g;
 
+/** The lookahead keeps a cell from which the next one, having no address, takes its column. */
+const EMPTY_CELL_XML = /<c r="[^<>]*\/>(?=<c r="|<\/row>)/g;
+
+const READ_OPTIONS: ReadOptions = {
+  sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
+  readStyles: true,
+};
+
 /** Checks the sizes that the ZIP entries declare, before anything is inflated. */
 function assertUnpackedByteCount(bytes: Uint8Array): void {
   let unpackedByteCount = 0;
@@ -26,6 +40,15 @@ function assertUnpackedByteCount(bytes: Uint8Array): void {
     },
   });
   assertByteCount(unpackedByteCount);
+}
+
+function removeEmptyCells(bytes: Uint8Array): Uint8Array {
+  const entries = mapValues(unzipSync(bytes), (content, name) =>
+    String(name).endsWith(".xml")
+      ? strToU8(strFromU8(content).replace(EMPTY_CELL_XML, ""))
+      : content,
+  );
+  return zipSync(entries, { level: 0 });
 }
 
 function convertCell({ value, formula, style }: WorkbookCell): Cell {
@@ -64,10 +87,10 @@ async function readVisibleSheets(bytes: Uint8Array): Promise<Sheet[]> {
     assertUnpackedByteCount(bytes);
     // `readXlsx` blocks the event loop, so the screen must draw its busy state first.
     await delay(0);
-    const { sheets } = await readXlsx(bytes, {
-      sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
-      readStyles: true,
-    });
+    // hucre refuses a sheet that spans over 20 million cells, and counts formatted empty ones.
+    const { sheets } = await readXlsx(bytes, READ_OPTIONS).catch(() =>
+      readXlsx(removeEmptyCells(bytes), READ_OPTIONS),
+    );
     return sheets;
   } catch (error) {
     throw error instanceof DomainError ? error : new DomainError("import-workbook-unreadable");
