@@ -23,7 +23,7 @@ function pickOnlineDevice(context: SoakContext, random: Random): Device {
 
 /**
  * Picks one of the newest records in `state`, or throws `not-found`. It uses the Admin SDK, because
- * a client query opens a Listen target; see `connectListener`.
+ * a client query opens a Listen target; see `EMPTY_MESSAGE_ASSERTION` in ../listener.ts.
  */
 async function pickRecord(
   { yard }: SoakContext,
