@@ -55,10 +55,10 @@ export const SALES_TABLES = {
       "trackingNumber",
       "invoiceId",
       "confirmedAt",
-      "reservedUntil",
       "shippedAt",
       "cancelledAt",
       "createdBy",
+      "reservedUntil",
     ],
   }),
   orderLines: defineDerivedTable(
