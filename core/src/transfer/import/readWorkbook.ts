@@ -1,100 +1,95 @@
-import { delay, mapValues, maxBy } from "es-toolkit";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
-import {
-  type Cell as WorkbookCell,
-  formatValue,
-  type ReadOptions,
-  readXlsx,
-  type Sheet,
-} from "hucre";
+import { delay, sortBy } from "es-toolkit";
+import { type Unzipped, unzipSync, zipSync } from "fflate";
+import { readXlsx, streamXlsxRows } from "hucre/xlsx";
 
+import { needsCellDetails, readDisplayedTexts } from "./cellDetails";
 import { findHeader, listMissingFields } from "./columnMap";
 import type { ImportEntity } from "./importRow";
-import {
-  assertByteCount,
-  type Cell,
-  createRowCollector,
-  MAX_EXACT_NUMBER,
-  type Table,
-} from "./table";
-import { forEachInSlices } from "./timeSlice";
+import { assertByteCount, type Cell, createRowCollector, type Table } from "./table";
 import { DomainError } from "../../common/errors";
 
-const FORMAT_LITERALS = /"[^"]*"|\\.|[\s-]/g;
+const CHUNK_BYTE_COUNT = 512 * 1024;
 
-/** The lookahead keeps a cell from which the next one, having no address, takes its column. */
-const EMPTY_CELL_XML = /<c r="[^<>]*\/>(?=<c r="|<\/row>)/g;
+interface Archive {
+  bytes: Uint8Array;
+  hasCellDetails: boolean;
+}
 
-const READ_OPTIONS: ReadOptions = {
-  sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
-  readStyles: true,
-};
-
-/** Checks the sizes that the ZIP entries declare, before anything is inflated. */
-function assertUnpackedByteCount(bytes: Uint8Array): void {
+/** Checks the declared sizes before inflating. fflate never writes more than an entry declares. */
+function unpackWorkbook(bytes: Uint8Array): Unzipped {
   let unpackedByteCount = 0;
-  unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter(entry) {
       unpackedByteCount += entry.originalSize;
+      assertByteCount(unpackedByteCount);
+      return /\.(xml|rels)$/.test(entry.name);
+    },
+  });
+}
+
+/**
+ * Hermes has no DecompressionStream. Without it, hucre parses a worksheet in chunks only if the
+ * worksheet is uncompressed and comes after the workbook's other entries.
+ */
+function packForStreaming(entries: Unzipped): Uint8Array {
+  const worksheetsLast = sortBy(Object.entries(entries), [
+    ([name]) => Number(name.startsWith("xl/worksheets/sheet")),
+  ]);
+  return zipSync(Object.fromEntries(worksheetsLast), { level: 0 });
+}
+
+/** Lets the event loop draw the screen before each chunk. */
+function createChunkStream(bytes: Uint8Array): ReadableStream<Uint8Array> {
+  let offset = 0;
+  return new ReadableStream({
+    async pull(controller) {
+      await delay(0);
+      controller.enqueue(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
+      offset += CHUNK_BYTE_COUNT;
+      if (offset >= bytes.length) controller.close();
+    },
+  });
+}
+
+async function listVisibleSheetNames(entries: Unzipped): Promise<string[]> {
+  const outline = Object.entries(entries).filter(
+    ([name]) => !/worksheets|sharedStrings/.test(name),
+  );
+  const sheetNames: string[] = [];
+  await readXlsx(zipSync(Object.fromEntries(outline), { level: 0 }), {
+    sheets(sheet) {
+      if (!sheet.hidden && !sheet.veryHidden) sheetNames.push(sheet.name);
       return false;
     },
   });
-  assertByteCount(unpackedByteCount);
+  return sheetNames;
 }
 
-function removeEmptyCells(bytes: Uint8Array): Uint8Array {
-  const entries = mapValues(unzipSync(bytes), (content, name) =>
-    String(name).endsWith(".xml")
-      ? strToU8(strFromU8(content).replace(EMPTY_CELL_XML, ""))
-      : content,
-  );
-  return zipSync(entries, { level: 0 });
-}
-
-function convertCell({ value, formula, style }: WorkbookCell): Cell {
-  // A program without a formula engine stores no result, which is not the same as an empty cell.
-  if (formula !== undefined && value === null) return "#N/A";
-  // The number 731 with the format "00000" is shown, and meant, as 00731.
-  const formatCode = style?.numFmt ?? "";
-  const isZeroPadded = /^0[0#]+$/.test(formatCode.replace(FORMAT_LITERALS, ""));
-  const isExactInteger = Number.isInteger(value) && Number(value) <= MAX_EXACT_NUMBER;
-  return isZeroPadded && isExactInteger ? formatValue(value, formatCode) : value;
-}
-
-async function convertRows(sheet: Sheet): Promise<Cell[][]> {
+async function readSheetRows(archive: Archive, sheetName: string): Promise<Cell[][]> {
+  const { bytes, hasCellDetails } = archive;
+  const texts = hasCellDetails ? await readDisplayedTexts(bytes, sheetName) : null;
   const { rows, addRow } = createRowCollector();
-  await forEachInSlices(sheet.rows, (values, rowIndex) => {
-    const cells = values.map((value, columnIndex) => {
-      // `sheet.cells` has only the cells with a formula or a style.
-      const cell = sheet.cells?.get(`${rowIndex},${columnIndex}`);
-      return cell ? convertCell(cell) : value;
-    });
-    addRow(rowIndex, cells);
-  });
+  for await (const row of streamXlsxRows(createChunkStream(bytes), { sheet: sheetName })) {
+    const cells = row.values.map((value, column) => texts?.get(`${row.index},${column}`) ?? value);
+    addRow(row.index, cells);
+  }
   return rows;
 }
 
 /** Returns the first sheet that has the required columns of `entity`, or else the longest sheet. */
-function findDataSheet(entity: ImportEntity, sheets: Sheet[]): Sheet | undefined {
-  const matchingSheet = sheets.find(
-    ({ rows }) => listMissingFields(entity, findHeader(entity, rows).suggestedMap).length === 0,
-  );
-  return matchingSheet ?? maxBy(sheets, ({ rows }) => rows.length);
-}
-
-async function readVisibleSheets(bytes: Uint8Array): Promise<Sheet[]> {
-  try {
-    assertUnpackedByteCount(bytes);
-    // `readXlsx` blocks the event loop, so the screen must draw its busy state first.
-    await delay(0);
-    // hucre refuses a sheet that spans over 20 million cells, and counts formatted empty ones.
-    const { sheets } = await readXlsx(bytes, READ_OPTIONS).catch(() =>
-      readXlsx(removeEmptyCells(bytes), READ_OPTIONS),
-    );
-    return sheets;
-  } catch (error) {
-    throw error instanceof DomainError ? error : new DomainError("import-workbook-unreadable");
+async function findDataSheet(
+  entity: ImportEntity,
+  archive: Archive,
+  sheetNames: string[],
+): Promise<Pick<Table, "rows" | "sheetName">> {
+  let longestSheet: Pick<Table, "rows" | "sheetName"> = { sheetName: null, rows: [] };
+  for (const sheetName of sheetNames) {
+    const sheet = { sheetName, rows: await readSheetRows(archive, sheetName) };
+    const { suggestedMap } = findHeader(entity, sheet.rows);
+    if (listMissingFields(entity, suggestedMap).length === 0) return sheet;
+    if (sheet.rows.length > longestSheet.rows.length) longestSheet = sheet;
   }
+  return longestSheet;
 }
 
 export async function readWorkbook(
@@ -102,13 +97,16 @@ export async function readWorkbook(
   bytes: Uint8Array,
   sheetName?: string,
 ): Promise<Table> {
-  const sheets = await readVisibleSheets(bytes);
-  const sheet = sheets.find(({ name }) => name === sheetName) ?? findDataSheet(entity, sheets);
-  if (!sheet) throw new DomainError("import-workbook-unreadable");
-  return {
-    format: "xlsx",
-    rows: await convertRows(sheet),
-    sheetName: sheet.name,
-    sheetNames: sheets.map(({ name }) => name),
-  };
+  try {
+    // Unpacking blocks the event loop, so the screen must draw its busy state first.
+    await delay(0);
+    const entries = unpackWorkbook(bytes);
+    const sheetNames = await listVisibleSheetNames(entries);
+    await delay(0);
+    const archive = { bytes: packForStreaming(entries), hasCellDetails: needsCellDetails(entries) };
+    const sheet = await findDataSheet(entity, archive, sheetName ? [sheetName] : sheetNames);
+    return { ...sheet, format: "xlsx", sheetNames };
+  } catch (error) {
+    throw error instanceof DomainError ? error : new DomainError("import-workbook-unreadable");
+  }
 }
