@@ -1,7 +1,8 @@
 import { once } from "node:events";
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
 import path from "node:path";
 
 import type { Page } from "@playwright/test";
@@ -18,20 +19,8 @@ import { createTestCompany } from "../support/backend";
 
 /** Only the production entry registers the worker, so the tests do that themselves. */
 async function installServiceWorker(page: Page): Promise<void> {
-  await page.evaluate(async () => {
-    const controllerChange = new Promise((resolve) =>
-      navigator.serviceWorker.addEventListener("controllerchange", resolve),
-    );
-    const registration = await navigator.serviceWorker.register("/sw.js");
-    await registration.update();
-    await controllerChange;
-  });
-}
-
-async function writeRelease(exportDirectory: string, title: string): Promise<void> {
-  await mkdir(exportDirectory, { recursive: true });
-  await writeFile(path.join(exportDirectory, "index.html"), `<title>${title}</title>`);
-  await generateServiceWorker(exportDirectory);
+  await page.evaluate(() => navigator.serviceWorker.register("/sw.js"));
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
 test("a browser with no network loads the app and shows its stock", async ({ page }) => {
@@ -49,33 +38,51 @@ test("a browser with no network loads the app and shows its stock", async ({ pag
 });
 
 test.describe("with a cached release", () => {
+  const CACHED_PAGE = "<title>Release 1</title>";
   let exportDirectory: string;
   let server: Server;
   let origin: string;
+  /** Null leaves the request unanswered. */
+  let servedPage: string | null;
 
-  test.beforeEach(async ({ page }) => {
-    exportDirectory = test.info().outputPath("dist");
-    await writeRelease(exportDirectory, "Release 1");
+  test.beforeAll(async () => {
+    exportDirectory = await mkdtemp(path.join(tmpdir(), "bielora-release-"));
+    await writeFile(path.join(exportDirectory, "index.html"), CACHED_PAGE);
+    await generateServiceWorker(exportDirectory);
     server = express()
+      .get("/", (_request, response) => servedPage && response.send(servedPage))
       .get("/__/auth/action", (_request, response) => response.send("<title>Reset</title>"))
       .use(express.static(exportDirectory))
       .listen(0, LOOPBACK_HOST);
     await once(server, "listening");
     origin = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  });
+
+  test.afterAll(async () => {
+    server.close();
+    await rm(exportDirectory, { recursive: true });
+  });
+
+  test.beforeEach(async ({ page }) => {
+    servedPage = CACHED_PAGE;
     await page.goto(origin);
     await installServiceWorker(page);
   });
 
-  test.afterEach(() => {
-    server.close();
-  });
+  test("one reload runs a new release", async ({ page }) => {
+    servedPage = "<title>Release 2</title>";
 
-  test("a new release replaces it while its tab stays open", async ({ page }) => {
-    await writeRelease(exportDirectory, "Release 2");
-    await installServiceWorker(page);
     await page.reload();
 
     await expect(page).toHaveTitle("Release 2");
+  });
+
+  test("a stalled connection falls back to the cached release", async ({ page }) => {
+    servedPage = null;
+
+    await page.reload();
+
+    await expect(page).toHaveTitle("Release 1");
   });
 
   test("Firebase Hosting's password reset page still loads", async ({ page }) => {

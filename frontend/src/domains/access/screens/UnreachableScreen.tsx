@@ -5,7 +5,6 @@ import { Platform } from "react-native";
 import { StandaloneScreen } from "../../../components/layout/StandaloneScreen";
 import { Button } from "../../../components/ui/Button";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { reloadLatestRelease } from "../../../services/serviceWorker";
 import { useSessionStore } from "../../../store/session";
 import { refreshSession, signOut } from "../../../store/sessionSync";
 
@@ -22,7 +21,7 @@ export function UnreachableScreen(): ReactNode {
     return (
       <StandaloneScreen title={t("access.updateApp")} subtitle={t("access.appOutdated")}>
         {Platform.OS === "web" && (
-          <Button label={t("common.reload")} onPress={reloadLatestRelease} />
+          <Button label={t("common.reload")} onPress={() => window.location.reload()} />
         )}
         {signOutButton}
       </StandaloneScreen>
