@@ -1,4 +1,7 @@
 import { getCollection, readRequired } from "@bielora/backend/db/references";
+import { authenticateApiKey } from "@bielora/backend/domains/channels/api/authenticateApiKey";
+import { listStock } from "@bielora/backend/domains/channels/api/listStock";
+import { LOAD_TIMEOUT_MS } from "@bielora/backend/domains/channels/api/readCachedPartPage";
 import { getPartId, PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { range } from "es-toolkit";
@@ -169,6 +172,14 @@ describe("reading from the cache", () => {
     await writeItems({ sku: "A", title: "Starter", price: "5", quantity: 1 });
     await writeItems({ sku: "C", quantity: 0 });
     expect(await listSkus(reader, "limit=1000")).toEqual(["A", "B"]);
+  });
+
+  test("a page is queried if the cache does not load in time", async () => {
+    await insertPart(yard, { sku: "A" });
+    let nowMs = Date.now();
+    const getNow = () => new Date((nowMs += LOAD_TIMEOUT_MS + 1));
+    const context = await authenticateApiKey({ ...yard, getNow }, reader.key);
+    expect((await listStock(context, { limit: 1000 })).items).toMatchObject([{ sku: "A" }]);
   });
 
   test("a key reads only its own company's parts", async () => {

@@ -1,6 +1,6 @@
 import { type Part, PARTS } from "@bielora/core/stock/part";
 import { type Vehicle, VEHICLES } from "@bielora/core/vehicles/vehicle";
-import { clamp } from "es-toolkit";
+import { clamp, TimeoutError } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 
 import type { CompanyContext } from "../../auth/context";
@@ -18,6 +18,8 @@ interface ViewBuilder<Context, View> {
   setPart(view: View, part: Part): void;
   setVehicle(view: View, vehicle: Vehicle): void;
   countParts(view: View): number;
+  /** A longer load rejects with `TimeoutError`. The pages that it stored speed up the next one. */
+  timeoutMs?: number;
 }
 
 interface CacheEntry<View> {
@@ -38,11 +40,15 @@ export function createStockCache<Context extends CompanyContext, View>(
     view: View,
     sinceMs: number,
   ): Promise<CacheEntry<View>> {
+    const deadlineMs = context.getNow().getTime() + (builder.timeoutMs ?? Infinity);
     // Vehicles come first, so that a part is indexed with its donor in one pass.
     const cursorMs = await visitChanges(context, VEHICLES, sinceMs, (vehicle) =>
       builder.setVehicle(view, vehicle),
     );
-    await visitChanges(context, PARTS, sinceMs, (part) => builder.setPart(view, part));
+    await visitChanges(context, PARTS, sinceMs, (part) => {
+      if (context.getNow().getTime() > deadlineMs) throw new TimeoutError();
+      builder.setPart(view, part);
+    });
     return { view, cursorMs, refreshedAtMs: context.getNow().getTime() };
   }
 

@@ -11,6 +11,9 @@ import { createStockCache } from "../../stock/stockCache";
 /** The first page of a pass is always current. */
 const MAX_LATER_PAGE_AGE_MS = 10_000;
 
+/** Under the 30 s after which many HTTP clients give up. */
+export const LOAD_TIMEOUT_MS = 20_000;
+
 interface Stock {
   partsById: Map<string, Part>;
   vehiclesById: Map<string, Vehicle>;
@@ -27,6 +30,7 @@ const readStock = createStockCache<ApiContext, Stock>({
   },
   setVehicle: (stock, vehicle) => stock.vehiclesById.set(vehicle.id, vehicle),
   countParts: (stock) => stock.partsById.size,
+  timeoutMs: LOAD_TIMEOUT_MS,
 });
 
 /** Returns the same page as `queryPartPage` does for a request without filters. */
