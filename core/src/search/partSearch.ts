@@ -96,7 +96,6 @@ export class PartSearch {
       isUnpriced: part.priceCents === 0,
       isUnlisted: part.isUnlisted,
     });
-    tags.push(part.status);
     const donorTags = donor?.tags ?? getTags({ vehicleId: part.vehicleId });
     this.index.setItem(part.id, part, {
       text: part.title,
@@ -108,7 +107,7 @@ export class PartSearch {
         donor?.text ?? "",
       ],
       references: [part.sku, part.oeRef, part.location, donor?.plate ?? "", ...part.iamRefs],
-      tags: [...tags, ...location.tags, ...getPartTypeTags(part.partType), ...donorTags],
+      tags: tags.concat(part.status, location.tags, getPartTypeTags(part.partType), donorTags),
       sortKey: part.createdAt.getTime(),
     });
   }

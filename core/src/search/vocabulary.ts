@@ -1,5 +1,3 @@
-import { memoize } from "es-toolkit";
-
 import { getIndexedWords } from "./normalizeText";
 import { PostingList } from "./postingList";
 
@@ -28,6 +26,7 @@ function generateEdits(word: string): string[] {
 export class Vocabulary {
   /** The first list is the word's own; the others belong to shared texts that contain the word. */
   private readonly listsByWord = new Map<string, [PostingList, ...PostingList[]]>();
+  private readonly listsBySegment = new Map<string, PostingList[]>();
   private readonly listBySharedText = new Map<string, PostingList>();
   /** For each prefix shorter than `MIN_INFIX_LENGTH`, the lists of the words that have it. */
   private readonly listsByPrefix = new Map<string, Set<PostingList>>();
@@ -35,9 +34,13 @@ export class Vocabulary {
   private joinedWords = " ";
 
   /** Returns the lists of the words in `segment`, a run of text without spaces. */
-  readonly getSegmentLists = memoize((segment: string) =>
-    getIndexedWords(segment).map((word) => this.registerWord(word)[0]),
-  );
+  getSegmentLists(segment: string): PostingList[] {
+    const existingLists = this.listsBySegment.get(segment);
+    if (existingLists) return existingLists;
+    const lists = getIndexedWords(segment).map((word) => this.registerWord(word)[0]);
+    this.listsBySegment.set(segment, lists);
+    return lists;
+  }
 
   /** A shared text is tokenized once, however many rows contain it. */
   getSharedTextList(text: string): PostingList {
