@@ -107,6 +107,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   cli.all?.pipe(log);
   cli.all?.on("data", (chunk) => (isReady ||= String(chunk).includes("All emulators ready")));
   const exited = cli.then(async (result) => {
+    process.off("exit", interrupt);
     failure =
       "code" in result && result.code === "ENOENT"
         ? "The Firebase CLI was not found on PATH. Install it with: npm install -g firebase-tools@14"

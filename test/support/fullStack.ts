@@ -28,11 +28,15 @@ async function startAppServer(): Promise<Server> {
 }
 
 /** Starts the web app, the three emulators and the fakes. Scheduled tasks do not run. */
-export default async function startFullStack(): Promise<() => Promise<void>> {
+export default async function startFullStack({
+  dataDirectory,
+}: {
+  dataDirectory?: string;
+}): Promise<() => Promise<void>> {
   const [appServer, fakesServer, emulators] = await Promise.all([
     startAppServer(),
     startFakesServer(BASE_PORT),
-    startEmulators({ basePort: BASE_PORT, includeFunctions: true }),
+    startEmulators({ basePort: BASE_PORT, includeFunctions: true, dataDirectory }),
   ]);
   return async () => {
     appServer.close();

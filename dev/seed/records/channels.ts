@@ -24,6 +24,8 @@ interface FakeChannelOptions {
   provider?: ProviderDescriptor;
   seller?: string;
   settings?: Partial<ChannelSettings>;
+  /** False leaves the existing stock to the next sweep. */
+  sendsStock?: boolean;
 }
 
 export interface FakeChannel extends Channel {
@@ -47,7 +49,12 @@ async function authorizeAuctions(
 /** Connects and enables a channel on the fake marketplace, and lists the existing stock there. */
 export async function connectFakeChannel(
   context: CompanyContext,
-  { provider = DEMO_MARKET, seller = context.companyId, settings }: FakeChannelOptions = {},
+  {
+    provider = DEMO_MARKET,
+    seller = context.companyId,
+    settings,
+    sendsStock = true,
+  }: FakeChannelOptions = {},
 ): Promise<FakeChannel> {
   const channelId = randomUUID();
   await createChannel(context, { channelId, providerId: provider.id });
@@ -56,7 +63,7 @@ export async function connectFakeChannel(
   await saveConnection(context, { connectionId: channelId, values });
   await updateChannel(context, channelId, () => ({ changes: settings, resend: "none" }));
   await enableChannel(context, { channelId });
-  await sendDueJobs(context, channelId, new AbortController().signal);
+  if (sendsStock) await sendDueJobs(context, channelId, new AbortController().signal);
 
   const store = createMarketplaceStore(context.firestore);
   const listings = store.getListings(getSellerAccountId(provider.id, seller));
