@@ -13,6 +13,12 @@ interface Block {
   rowByOffset: Uint8Array;
 }
 
+export interface ReferenceMatches {
+  rows: Bitset;
+  /** A subset of `rows` that includes each one in which the match ends a reference. */
+  exactCandidates: Bitset;
+}
+
 /** Returns the needle that matches references that start with `prefix`. */
 export function getPrefixNeedle(prefix: string): string {
   return `\n${prefix}`;
@@ -30,36 +36,48 @@ export class ReferenceIndex {
     this.blocks[Math.floor(row / ROWS_PER_BLOCK)] = undefined;
   }
 
-  /** Returns the `candidates` with a reference equal to `reference`. */
+  /** Returns the `candidates` with a reference equal to `reference`. It tests each candidate. */
   findExactMatches(reference: string, candidates: Bitset): Bitset {
-    // `indexOf` stops at each occurrence of a needle's first character, and "\n" is the commonest.
-    const suffixMatches = this.findPartialMatches(`${reference}\n`, candidates);
-    return suffixMatches.filter((row) => this.rowTexts[row]!.includes(`\n${reference}\n`));
+    return this.filterRows(`\n${reference}\n`, candidates);
   }
 
-  /** Returns the `candidates` with a reference that contains `needle`. */
-  findPartialMatches(needle: string, candidates: Bitset): Bitset {
-    const { rowTexts } = this;
+  /** Finds the `candidates` with a reference that contains `needle`. */
+  findPartialMatches(needle: string, candidates: Bitset): ReferenceMatches {
     if (candidates.getSize(MAX_TESTED_CANDIDATES) <= MAX_TESTED_CANDIDATES) {
-      return candidates.filter((row) => rowTexts[row]!.includes(needle));
+      const rows = this.filterRows(needle, candidates);
+      return { rows, exactCandidates: rows };
     }
-    const matches = new Bitset(rowTexts.length);
-    for (let blockIndex = 0; blockIndex * ROWS_PER_BLOCK < rowTexts.length; blockIndex++) {
-      matches.addAll(this.scanBlock(blockIndex, needle));
-    }
-    return matches.getIntersection(candidates);
+    const { rows, exactCandidates } = this.scanBlocks(needle);
+    return {
+      rows: rows.getIntersection(candidates),
+      exactCandidates: exactCandidates.getIntersection(candidates),
+    };
   }
 
-  private scanBlock(blockIndex: number, needle: string): number[] {
-    const firstRow = blockIndex * ROWS_PER_BLOCK;
-    const { text, rowByOffset } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
+  private filterRows(needle: string, candidates: Bitset): Bitset {
+    const { rowTexts } = this;
+    return candidates.filter((row) => rowTexts[row]!.includes(needle));
+  }
+
+  private scanBlocks(needle: string): ReferenceMatches {
+    const rowCount = this.rowTexts.length;
     const rows: number[] = [];
-    let offset = text.indexOf(needle);
-    while (offset !== -1) {
-      rows.push(firstRow + rowByOffset[offset]!);
-      offset = text.indexOf(needle, offset + 1);
+    const suffixRows: number[] = [];
+    for (let firstRow = 0; firstRow < rowCount; firstRow += ROWS_PER_BLOCK) {
+      const blockIndex = firstRow / ROWS_PER_BLOCK;
+      const { text, rowByOffset } = (this.blocks[blockIndex] ??= this.buildBlock(firstRow));
+      let offset = text.indexOf(needle);
+      while (offset !== -1) {
+        const row = firstRow + rowByOffset[offset]!;
+        rows.push(row);
+        if (text[offset + needle.length] === "\n") suffixRows.push(row);
+        offset = text.indexOf(needle, offset + 1);
+      }
     }
-    return rows;
+    return {
+      rows: new Bitset(rowCount).addAll(rows),
+      exactCandidates: new Bitset(rowCount).addAll(suffixRows),
+    };
   }
 
   private buildBlock(firstRow: number): Block {

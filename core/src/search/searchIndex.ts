@@ -4,7 +4,7 @@ import { Bitset } from "./bitset";
 import { tokenizeKeepingCodes, tokenizeText } from "./normalizeText";
 import { countPostings, mergePostingLists, PostingList } from "./postingList";
 import { buildQueryTerms, isNeedle, type QueryTerm } from "./queryTerms";
-import { ReferenceIndex } from "./referenceIndex";
+import { ReferenceIndex, type ReferenceMatches } from "./referenceIndex";
 import { RowOrder } from "./rowOrder";
 import { Vocabulary } from "./vocabulary";
 
@@ -116,7 +116,7 @@ export class SearchIndex<T> {
 
     const exactReferenceRows = this.references.findExactMatches(
       compactQuery,
-      matches.referenceRows,
+      matches.exactCandidates,
     );
     const otherRows = matches.rows.getDifference(exactReferenceRows);
     let exactWordRows = otherRows;
@@ -126,7 +126,7 @@ export class SearchIndex<T> {
       ];
       // The rows with a reference equal to `compactQuery` are already in `exactReferenceRows`.
       if (token !== compactQuery) {
-        const referenceRows = matches.referenceRows.getIntersection(exactWordRows);
+        const referenceRows = matches.exactCandidates.getIntersection(exactWordRows);
         tokenMatches.push(this.references.findExactMatches(token, referenceRows));
       }
       exactWordRows = this.uniteRows(tokenMatches);
@@ -134,20 +134,18 @@ export class SearchIndex<T> {
     return [exactReferenceRows, exactWordRows, otherRows.getDifference(exactWordRows)];
   }
 
-  /** `referenceRows` are the matching rows in which some term was found in a reference. */
-  private matchTerms(
-    terms: QueryTerm[],
-    candidates: Bitset,
-  ): { rows: Bitset; referenceRows: Bitset } {
-    const needleMatches: Bitset[] = [];
+  private matchTerms(terms: QueryTerm[], candidates: Bitset): ReferenceMatches {
+    const exactCandidates: Bitset[] = [];
     let rows = candidates;
     for (const { lists, needles } of terms) {
-      const termMatches = needles.map((needle) => this.references.findPartialMatches(needle, rows));
-      needleMatches.push(...termMatches);
-      rows = this.uniteRows([this.filterByLists(rows, lists), ...termMatches]);
+      const matches = needles.map((needle) => this.references.findPartialMatches(needle, rows));
+      exactCandidates.push(...matches.map((match) => match.exactCandidates));
+      rows = this.uniteRows([
+        this.filterByLists(rows, lists),
+        ...matches.map((match) => match.rows),
+      ]);
     }
-    const referenceRows = this.uniteRows(needleMatches).getIntersection(rows);
-    return { rows, referenceRows };
+    return { rows, exactCandidates: this.uniteRows(exactCandidates).getIntersection(rows) };
   }
 
   /** Returns the `candidates` that are in any of `lists`, by whichever method is cheaper. */
