@@ -11,10 +11,16 @@ import { startFakesServer } from "../../dev/fakes/server";
 import { startEmulators } from "../../dev/runtime/emulators";
 import { PROJECT_ROOT } from "../../scripts/paths";
 
+interface FullStackOptions {
+  dataDirectory?: string;
+  /** Minifying, as a release does, makes a cold export much slower. */
+  isMinified?: boolean;
+}
+
 /** Exports the dev entry's web bundle and serves it as a single-page app. */
-async function startAppServer(): Promise<Server> {
+async function startAppServer(isMinified: boolean): Promise<Server> {
   const devDirectory = path.join(PROJECT_ROOT, "dev");
-  await execa("expo", ["export", "--platform", "web", "--no-minify"], {
+  await execa("expo", ["export", "--platform", "web", ...(isMinified ? [] : ["--no-minify"])], {
     cwd: devDirectory,
     preferLocal: true,
   });
@@ -30,11 +36,10 @@ async function startAppServer(): Promise<Server> {
 /** Starts the web app, the three emulators and the fakes. Scheduled tasks do not run. */
 export default async function startFullStack({
   dataDirectory,
-}: {
-  dataDirectory?: string;
-}): Promise<() => Promise<void>> {
+  isMinified = false,
+}: FullStackOptions): Promise<() => Promise<void>> {
   const [appServer, fakesServer, emulators] = await Promise.all([
-    startAppServer(),
+    startAppServer(isMinified),
     startFakesServer(BASE_PORT),
     startEmulators({ basePort: BASE_PORT, includeFunctions: true, dataDirectory }),
   ]);
