@@ -27,9 +27,10 @@ async function buildBackend(): Promise<string[]> {
 async function buildApp(): Promise<string[]> {
   const appDirectory = path.join(PROJECT_ROOT, "frontend");
   // --clear: Metro's cache key omits the EXPO_PUBLIC_ settings that it inlines.
+  // --max-workers: Metro caps it at the core count, and by default uses only one of two cores.
   await execa(
     "expo",
-    ["export", "--platform", "all", "--no-bytecode", "--source-maps", "--clear"],
+    ["export", "--platform", "all", "--no-bytecode", "--source-maps", "--clear", "--max-workers=4"],
     {
       cwd: appDirectory,
       preferLocal: true,
