@@ -37,6 +37,7 @@ interface Claim {
   leaseWriteTime: Timestamp;
   /** Null withdraws the listing. */
   listing: Listing | null;
+  contentHash: string;
 }
 
 export interface JobSession extends ChannelSession {
@@ -57,8 +58,8 @@ function computeContentHash({ connection }: ChannelSession, listing: Listing | n
   return hash("sha256", JSON.stringify(listing && [listing, settings]));
 }
 
-function isAlreadySent(session: ChannelSession, job: SyncJob, listing: Listing | null): boolean {
-  return !job.restoresSoldUnits && job.contentHash === computeContentHash(session, listing);
+function isAlreadySent(job: SyncJob, contentHash: string): boolean {
+  return !job.restoresSoldUnits && job.contentHash === contentHash;
 }
 
 /** Any earlier attempt may have listed the part, and a buyer may have bought it since the last poll. */
@@ -104,9 +105,9 @@ async function releaseJob(
 }
 
 async function sendClaimedJob(session: JobSession, claim: Claim): Promise<AttemptResult> {
-  const { job, listing } = claim;
+  const { job, listing, contentHash } = claim;
   try {
-    if (!isAlreadySent(session, job, listing)) await sendListing(session, claim);
+    if (!isAlreadySent(job, contentHash)) await sendListing(session, claim);
   } catch (error) {
     const status = getStatusAfterError(job.attempts, error, session.getNow());
     const result = await releaseJob(session, claim, status);
@@ -114,7 +115,6 @@ async function sendClaimedJob(session: JobSession, claim: Claim): Promise<Attemp
     return result;
   }
   const status = { ...getSentStatus(session.getNow()), restoresSoldUnits: false };
-  const contentHash = computeContentHash(session, listing);
   return releaseJob(session, claim, status, { contentHash, isListed: listing !== null });
 }
 
@@ -134,8 +134,9 @@ async function attemptJob(session: JobSession, jobId: string): Promise<AttemptRe
     part !== undefined && isOnOffer(part, channel, session.connection.company.country);
   const listing =
     isOffered && getAvailableQuantity(part) > 0 ? await buildListing(session, channel, part) : null;
+  const contentHash = computeContentHash(session, listing);
 
-  if (listing && !isAlreadySent(session, job, listing)) {
+  if (listing && !isAlreadySent(job, contentHash)) {
     // An imported sale queues the job again, so the lease below fails. `sendListing` rethrows an
     // import error, so that it counts as a failed attempt.
     await attemptAsync(() => importPossibleSales(session, job));
@@ -149,7 +150,9 @@ async function attemptJob(session: JobSession, jobId: string): Promise<AttemptRe
       { lastUpdateTime: snapshot.updateTime },
     ),
   );
-  return leaseWriteTime ? sendClaimedJob(session, { job, leaseWriteTime, listing }) : "superseded";
+  return leaseWriteTime
+    ? sendClaimedJob(session, { job, leaseWriteTime, listing, contentHash })
+    : "superseded";
 }
 
 /**
