@@ -1,6 +1,5 @@
 import type { CompanyRecord } from "@bielora/core/common/collection";
 import type { QuerySpec } from "@bielora/core/common/query";
-import { noop } from "es-toolkit";
 import { limit, onSnapshot, query } from "firebase/firestore";
 import { useState } from "react";
 
@@ -29,9 +28,8 @@ export function usePagedQuery<T extends CompanyRecord>(
 
   const result = useSubscription<T[]>(
     key,
-    (onData, onError) => {
-      if (!isActive) return noop;
-      return onSnapshot(
+    (onData, onError) =>
+      onSnapshot(
         query(buildQuery(company.id, spec), limit(rowLimit)),
         { includeMetadataChanges: true },
         (snapshot) => {
@@ -39,9 +37,9 @@ export function usePagedQuery<T extends CompanyRecord>(
             onData(snapshot.docs.map((document) => document.data()));
         },
         onError,
-      );
-    },
-    isActive && rowLimit,
+      ),
+    rowLimit,
+    isActive,
   );
 
   const hasMore = (result.data?.length ?? 0) >= rowLimit;

@@ -1,4 +1,5 @@
 import type { ErrorDetails } from "@bielora/core/common/errors";
+import { noop } from "es-toolkit";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useIsOnline } from "./useIsOnline";
@@ -26,29 +27,33 @@ const OFFLINE_ERROR: ErrorDetails = { code: "connection-required", params: {} };
 /**
  * Subscribes to server data and shows the last cached value until the server answers.
  * A null `key` disables it. A change of `revision` resubscribes and keeps the current data.
+ * While `isActive` is false, it keeps the last value and reads nothing from the server.
  */
 export function useSubscription<T>(
   key: string | null,
   subscribe: Subscribe<T>,
   revision: unknown = null,
+  isActive = true,
 ): RemoteData<T> {
   const { userId, company } = useSession();
   const isOnline = useIsOnline();
   const cacheKey = key && `${userId}/${company.id}/${key}`;
   const [state, setState] = useState<SubscriptionState<T>>({ cacheKey: null });
   const [retryCount, setRetryCount] = useState(0);
-  const startSubscription = useEffectEvent(subscribe);
+  const startSubscription = useEffectEvent<Subscribe<T>>((onData, onError) =>
+    isActive ? subscribe(onData, onError) : noop,
+  );
 
   useEffect(() => {
     if (!cacheKey) return;
-    let isActive = true;
+    let isCurrent = true;
     void readSnapshot<T>(cacheKey).then((data) => {
-      if (isActive)
+      if (isCurrent)
         setState((current) => (current.cacheKey === cacheKey ? current : { cacheKey, data }));
     });
     const unsubscribe = startSubscription(
       (data) => {
-        if (!isActive) return;
+        if (!isCurrent) return;
         setState({ cacheKey, data });
         void writeSnapshot(cacheKey, data);
       },
@@ -56,14 +61,14 @@ export function useSubscription<T>(
         const error = toDomainError(thrown);
         const data =
           error.code === "connection-required" ? await readSnapshot<T>(cacheKey) : undefined;
-        if (isActive) setState(data === undefined ? { cacheKey, error } : { cacheKey, data });
+        if (isCurrent) setState(data === undefined ? { cacheKey, error } : { cacheKey, data });
       },
     );
     return () => {
-      isActive = false;
+      isCurrent = false;
       unsubscribe();
     };
-  }, [cacheKey, revision, retryCount]);
+  }, [cacheKey, revision, isActive, retryCount]);
 
   const { data, error } =
     state.cacheKey === cacheKey ? state : { data: undefined, error: undefined };

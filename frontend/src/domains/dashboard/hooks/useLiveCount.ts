@@ -1,6 +1,6 @@
 import type { CompanyRecord } from "@bielora/core/common/collection";
 import type { QuerySpec } from "@bielora/core/common/query";
-import { noop, throttle } from "es-toolkit";
+import { throttle } from "es-toolkit";
 import { useIsFocused } from "expo-router";
 import { getCountFromServer, limit, onSnapshot, query } from "firebase/firestore";
 
@@ -48,7 +48,8 @@ export function useLiveCount<T extends TimestampedRecord>(spec: QuerySpec<T>): R
   const isActive = isFocused && isOnline;
   return useSubscription<number>(
     `liveCount/${JSON.stringify(spec)}`,
-    (onCount, onError) => (isActive ? subscribeToCount(company.id, spec, onCount, onError) : noop),
+    (onCount, onError) => subscribeToCount(company.id, spec, onCount, onError),
+    null,
     isActive,
   );
 }
