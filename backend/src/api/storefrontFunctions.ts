@@ -3,10 +3,10 @@ import { onRequest } from "firebase-functions/https";
 import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
 import { createStoreApp } from "./storefront/storeApp";
-import { cancelExpiredOrders } from "../domains/storefront/cancelExpiredOrders";
+import { flagExpiredOrders } from "../domains/storefront/flagExpiredOrders";
 
 export const STOREFRONT_TASKS: ScheduledTask[] = [
-  { name: "cancelExpiredOrders", intervalMinutes: 60, run: cancelExpiredOrders },
+  { name: "flagExpiredOrders", intervalMinutes: 60, run: flagExpiredOrders },
 ];
 
 export function createStorefrontFunctions(

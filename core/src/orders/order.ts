@@ -23,7 +23,12 @@ export const MANUAL_CHANNELS = ["counter", "phone", "email"] as const;
 /** `Order.channel` of an order placed with an e-commerce API key. */
 export const API_CHANNEL = "api";
 
-export const ORDER_FLAGS = ["unknown-sku", "insufficient-stock", "cancellation-requested"] as const;
+export const ORDER_FLAGS = [
+  "unknown-sku",
+  "insufficient-stock",
+  "cancellation-requested",
+  "reservation-expired",
+] as const;
 type OrderFlag = (typeof ORDER_FLAGS)[number];
 
 export const MAX_ORDER_LINES = 100;
@@ -94,7 +99,7 @@ export interface Order extends CompanyRecord, OrderFields, Shipment {
   createdBy: string;
   createdAt: Date;
   confirmedAt: Date | null;
-  /** The deadline that a store buyer was told. Other orders have none, and never expire. */
+  /** The payment deadline of a store order. Cleared when it sets the `reservation-expired` flag. */
   reservedUntil?: Date | null;
   shippedAt: Date | null;
   cancelledAt: Date | null;

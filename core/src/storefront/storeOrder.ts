@@ -49,7 +49,7 @@ export function getRequestTotalCents(request: OrderRequest): number {
   return request.form.quantity * request.unitPriceCents + request.shippingCents;
 }
 
-/** Returns when a buyer's store order is cancelled unless it is shipped or invoiced, or else null. */
+/** Returns when a store order is flagged unless it is shipped or invoiced, or else null. */
 export function getReservationDeadline(order: Order): Date | null {
   const isWaiting = order.state === "confirmed" && order.invoiceId === null;
   return isWaiting ? (order.reservedUntil ?? null) : null;

@@ -72,8 +72,7 @@ export function applyCreditNote(
   );
   // An order whose goods came back stays linked, or they could be invoiced and restocked again.
   if (isFullyCredited && !isRestocked) {
-    // A store order may be paid, so it must not expire before it is invoiced again.
-    writeOrderChanges(context, transaction, order, { invoiceId: null, reservedUntil: null });
+    writeOrderChanges(context, transaction, order, { invoiceId: null });
   }
   if (creditNote.isRestocked) writeRestock(context, transaction, creditNote, partsById);
 }

@@ -6,18 +6,26 @@ import type { CompanyContext } from "../../auth/context";
 import { createSystemContext } from "../../auth/systemContext";
 import { getCollection, readRequired } from "../../db/references";
 import type { Dependencies } from "../../dependencies";
-import { cancelInTransaction } from "../orders/orderActions";
+import { writeOrderChanges } from "../orders/writeTransition";
 
-function cancelExpiredOrder(context: CompanyContext, orderId: string): Promise<void> {
+function flagExpiredOrder(context: CompanyContext, orderId: string): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
     const order = await readRequired(getCollection(context, ORDERS).doc(orderId), transaction);
-    // Staff may have shipped or invoiced the order since the query.
-    if (getReservationDeadline(order)) await cancelInTransaction(context, transaction, order);
+    // Staff may have shipped, invoiced or cancelled the order since the query.
+    if (!getReservationDeadline(order)) return;
+    // Clearing `reservedUntil` keeps the next run from restoring a dismissed flag.
+    writeOrderChanges(context, transaction, order, {
+      flag: "reservation-expired",
+      reservedUntil: null,
+    });
   });
 }
 
-/** Cancels the store orders of every company whose `getReservationDeadline` has passed. */
-export async function cancelExpiredOrders(dependencies: Dependencies): Promise<void> {
+/**
+ * Flags the store orders of every company whose `getReservationDeadline` has passed. They keep
+ * their reservation, because a bank transfer is not recorded and the order may be paid.
+ */
+export async function flagExpiredOrders(dependencies: Dependencies): Promise<void> {
   const expiredOrders = await dependencies.firestore
     .collectionGroup(ORDERS.name)
     .where("invoiceId", "==", null)
@@ -26,8 +34,8 @@ export async function cancelExpiredOrders(dependencies: Dependencies): Promise<v
     .get();
   for (const snapshot of expiredOrders.docs) {
     const context = createSystemContext(dependencies, snapshot.get("companyId"));
-    await cancelExpiredOrder(context, snapshot.id).catch((error) =>
-      logError(`Cancellation of ${snapshot.ref.path} failed`, error),
+    await flagExpiredOrder(context, snapshot.id).catch((error) =>
+      logError(`Flagging ${snapshot.ref.path} failed`, error),
     );
   }
 }
