@@ -11,13 +11,16 @@ export interface Checkpoint {
 
 const INITIAL_CHECKPOINT: Checkpoint = { cursorMs: 0, isComplete: false };
 
+/** About 45 kB of typical parts, and under Android's 2 MB per stored value with the largest. */
+export const RECORDS_PER_CHUNK = 100;
+
 /** The device's in-memory copy of one collection, as the server last reported it. */
 export class Replica {
   readonly collectionName: string;
   /** A record keeps its index, so a change rewrites only one stored chunk. */
   readonly records: ReplicatedRecord[] = [];
-  /** Indexes of the records changed since the last save. */
-  readonly dirtyIndexes = new Set<number>();
+  /** Indexes of the chunks that changed since the last save. */
+  readonly dirtyChunkIndexes = new Set<number>();
   checkpoint = INITIAL_CHECKPOINT;
   private readonly indexById = new Map<string, number>();
   private readonly onRecordsChange: (ids: string[]) => void;
@@ -42,7 +45,7 @@ export class Replica {
         continue;
       this.records[index] = record;
       this.indexById.set(record.id, index);
-      this.dirtyIndexes.add(index);
+      this.dirtyChunkIndexes.add(Math.floor(index / RECORDS_PER_CHUNK));
       changedIds.push(record.id);
     }
     if (changedIds.length > 0) this.onRecordsChange(changedIds);

@@ -1,8 +1,8 @@
-import { chunk, noop, range, uniq } from "es-toolkit";
+import { chunk, noop, range } from "es-toolkit";
 
 import type { KeyValueStorage } from "./ports";
 import type { DeviceScope } from "./queuedCommand";
-import type { Checkpoint, Replica } from "./replica";
+import { type Checkpoint, RECORDS_PER_CHUNK, type Replica } from "./replica";
 import type { ReplicatedRecord } from "./replicatedCollections";
 import { decodeRecords, encodeRecords } from "./serialization";
 
@@ -10,8 +10,6 @@ import { decodeRecords, encodeRecords } from "./serialization";
 export const REPLICA_FORMAT_VERSION = 1;
 const KEY_PREFIX = "replica/";
 
-/** About 45 kB of typical parts, and under Android's 2 MB per value with the largest. */
-const RECORDS_PER_CHUNK = 100;
 const CHUNKS_PER_BATCH = 20;
 
 /** Written after the chunks, so it never claims more than they hold. */
@@ -75,7 +73,7 @@ export class ReplicaStorage {
         });
       }
       if (!isContiguous || !this.storedManifest) return;
-      this.replica.dirtyIndexes.clear();
+      this.replica.dirtyChunkIndexes.clear();
       const manifest: Manifest = JSON.parse(this.storedManifest);
       if (this.replica.records.length >= manifest.recordCount) {
         this.replica.advanceCheckpoint(manifest);
@@ -107,11 +105,11 @@ export class ReplicaStorage {
   }
 
   private async writeChanges(shouldWriteAll: boolean, signal: AbortSignal): Promise<void> {
-    const { records, dirtyIndexes, checkpoint } = this.replica;
+    const { records, dirtyChunkIndexes, checkpoint } = this.replica;
     const manifest = JSON.stringify({ ...checkpoint, recordCount: records.length });
-    const recordIndexes = shouldWriteAll ? range(records.length) : [...dirtyIndexes];
-    const chunkIndexes = uniq(recordIndexes.map((index) => Math.floor(index / RECORDS_PER_CHUNK)));
-    dirtyIndexes.clear();
+    const chunkCount = Math.ceil(records.length / RECORDS_PER_CHUNK);
+    const chunkIndexes = shouldWriteAll ? range(chunkCount) : [...dirtyChunkIndexes];
+    dirtyChunkIndexes.clear();
 
     for (const batch of chunk(chunkIndexes, CHUNKS_PER_BATCH)) {
       if (signal.aborted || this.isFull) return;

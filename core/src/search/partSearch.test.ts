@@ -159,6 +159,22 @@ test("editing a donor updates its parts", () => {
   expect(findIds(search, "clio")).toEqual([]);
 });
 
+test("a title that names its donor is still found by those words after the donor is renamed", () => {
+  const part = buildPart("door", { title: "Door Renault Clio 2014 red", vehicleId: "clio" });
+  const search = createSearch([part]);
+  expect(search.search("door clio red").getItems()).toEqual([part]);
+  search.setVehicle({ ...CLIO, model: "Twingo" });
+  expect(search.search("door clio red").getItems()).toEqual([part]);
+});
+
+test("a part that arrives before its donor gets the donor's filters", () => {
+  const part = buildPart("door", { vehicleId: "clio" });
+  const search = new PartSearch();
+  search.setPart(part);
+  search.setVehicle(CLIO);
+  expect(search.search("", { make: "Renault", vehicleId: "clio" }).getItems()).toEqual([part]);
+});
+
 test("facets list the values in use in natural order", () => {
   expect(createSearch().getFacets("Renault")).toEqual({
     locations: ["A-2", "A-12-3", "Armazém 2"],

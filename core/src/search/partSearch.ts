@@ -1,10 +1,9 @@
 import { isEqual, memoize, sortBy, uniqBy } from "es-toolkit";
 
 import { compactText, tokenizeText } from "./normalizeText";
-import { SearchIndex, type SearchResult } from "./searchIndex";
-import { LANGUAGES } from "../common/language";
-import { getAvailableQuantity, type Part, type PartCondition, type PartSide } from "../stock/part";
-import { getPartTypeName, getSideName } from "../stock/partNames";
+import { createPartGrouper } from "./partGroups";
+import { type ItemGroup, SearchIndex, type SearchResult } from "./searchIndex";
+import { getAvailableQuantity, type Part, type PartCondition } from "../stock/part";
 import type { Vehicle } from "../vehicles/vehicle";
 
 /** An empty or false value does not filter. */
@@ -31,17 +30,11 @@ export interface PartFacets {
 
 interface Donor extends Pick<Vehicle, "plate" | "make" | "model"> {
   text: string;
+  /** The donor's name in a part's title, between spaces. */
+  titleText: string;
   tags: string[];
+  group: ItemGroup;
 }
-
-/** Returns the part type's name in every language, as one searchable text. */
-export const getPartTypeText = memoize((partType: string | null) =>
-  LANGUAGES.map((language) => getPartTypeName(partType, language)).join(" "),
-);
-
-export const getSideText = memoize((side: PartSide | null) =>
-  side ? LANGUAGES.map((language) => getSideName(side, language)).join(" ") : "",
-);
 
 const LOCATION_TAG_PREFIX = "location:";
 
@@ -60,8 +53,6 @@ function getTags(filters: PartFilters): string[] {
   return tags;
 }
 
-const getPartTypeTags = memoize((partType: string | null) => getTags({ partType }));
-
 function getVehicleTag(vehicleId: string): string {
   return `vehicle:${vehicleId}`;
 }
@@ -79,35 +70,32 @@ function sortNames(names: string[]): string[] {
 export class PartSearch {
   private readonly index = new SearchIndex<Part>();
   private readonly donorById = new Map<string | null, Donor>();
-  /** Memoized, like donors and part types, because building each part's tags slows the start. */
-  private readonly getLocation = memoize((text: string) => ({
-    text,
-    tags: getTags({ location: text }),
-  }));
+  private readonly getGroups = createPartGrouper(this.index, (partType) => getTags({ partType }));
+  private readonly getLocationGroup = memoize((location: string) =>
+    this.index.createGroup(location, getTags({ location })),
+  );
   /** Facets depend only on the donors and the tags in use, which most changes leave alone. */
   private facetCache: { tags: string[]; getFacets(make: string): PartFacets } | null = null;
 
   setPart(part: Part): void {
     const donor = this.donorById.get(part.vehicleId);
-    const location = this.getLocation(part.location);
     const tags = getTags({
       condition: part.condition,
+      // A known donor's group has this tag.
+      vehicleId: donor ? null : part.vehicleId,
       isAvailable: getAvailableQuantity(part) > 0,
       isUnpriced: part.priceCents === 0,
       isUnlisted: part.isUnlisted,
     });
-    const donorTags = donor?.tags ?? getTags({ vehicleId: part.vehicleId });
+    tags.push(part.status);
+    const groups = this.getGroups(part, tags);
+    groups.push(this.getLocationGroup(part.location));
+    if (donor) groups.push(donor.group);
     this.index.setItem(part.id, part, {
-      text: part.title,
-      sharedTexts: [
-        getPartTypeText(part.partType),
-        getSideText(part.side),
-        part.brand,
-        location.text,
-        donor?.text ?? "",
-      ],
+      // Titles usually name the donor, whose group already has those words.
+      text: donor ? `${part.title} `.replace(donor.titleText, " ") : part.title,
+      groups,
       references: [part.sku, part.oeRef, part.location, donor?.plate ?? "", ...part.iamRefs],
-      tags: tags.concat(part.status, location.tags, getPartTypeTags(part.partType), donorTags),
       sortKey: part.createdAt.getTime(),
     });
   }
@@ -117,15 +105,12 @@ export class PartSearch {
   }
 
   setVehicle({ id, plate, make, model, year }: Vehicle): void {
-    const text = `${make} ${model} ${year} ${plate}`;
+    const titleText = ` ${make} ${model} ${year} `;
+    const text = titleText + plate;
     if (this.donorById.get(id)?.text === text) return;
-    this.donorById.set(id, {
-      plate,
-      make,
-      model,
-      text,
-      tags: getTags({ vehicleId: id, make, model }),
-    });
+    const tags = getTags({ vehicleId: id, make, model });
+    const group = this.index.createGroup(text, tags);
+    this.donorById.set(id, { plate, make, model, text, titleText, tags, group });
     this.facetCache = null;
     for (const part of this.index.getTaggedItems(getVehicleTag(id))) this.setPart(part);
   }

@@ -2,7 +2,7 @@ import { difference, partition, sumBy } from "es-toolkit";
 
 import { Bitset } from "./bitset";
 import { tokenizeKeepingCodes, tokenizeText } from "./normalizeText";
-import { countPostings, mergePostingLists, PostingList } from "./postingList";
+import { appendList, countPostings, mergePostingLists, PostingList } from "./postingList";
 import { buildQueryTerms, isNeedle, type QueryTerm } from "./queryTerms";
 import { ReferenceIndex, type ReferenceMatches } from "./referenceIndex";
 import { RowOrder } from "./rowOrder";
@@ -13,15 +13,16 @@ const MAX_QUERY_LENGTH = 200;
 /** Testing one row against a set of lists takes about as long as merging this many postings. */
 const ROW_TEST_COST = 15;
 
+/** The items that share a text and tags, such as the parts of one donor. */
+export type ItemGroup = PostingList;
+
 export interface SearchDocument {
   /** Matched by word, with one typo tolerated. */
   text: string;
-  /** Like `text`, but cheaper for texts that many items repeat, such as a donor's description. */
-  sharedTexts?: string[];
+  /** From `createGroup` of the same index. */
+  groups?: ItemGroup[];
   /** Matched by substring, ignoring spaces and punctuation. An exact match ranks first. */
   references?: string[];
-  /** Exact values that a search can be restricted to. */
-  tags?: string[];
   /** Among equally ranked items, higher keys come first. Ties keep their insertion order. */
   sortKey?: number;
 }
@@ -40,12 +41,23 @@ export class SearchIndex<T> {
   private readonly rowById = new Map<string, number>();
   private readonly items: T[] = [];
   private readonly listsByRow: PostingList[][] = [];
-  private readonly listByTag = new Map<string, PostingList>();
+  private readonly groupsByTag = new Map<string, ItemGroup[]>();
   /** The rows that are not deleted. */
   private readonly activeList = new PostingList();
   private readonly vocabulary = new Vocabulary();
   private readonly references = new ReferenceIndex();
   private readonly order = new RowOrder();
+
+  /**
+   * Indexes `text` and `tags` once for all of the group's items. `text` is matched like an item's
+   * own, and `tags` are exact values that a search can be restricted to.
+   */
+  createGroup(text: string, tags: string[] = []): ItemGroup {
+    const group = new PostingList();
+    this.vocabulary.registerText(text, group);
+    for (const tag of tags) appendList(this.groupsByTag, tag, group);
+    return group;
+  }
 
   setItem(id: string, item: T, document: SearchDocument): void {
     const row = this.rowById.get(id) ?? this.items.length;
@@ -63,19 +75,19 @@ export class SearchIndex<T> {
 
   /** Returns the tags that at least one item has. */
   getTags(): string[] {
-    return [...this.listByTag].filter(([, list]) => list.rows.length > 0).map(([tag]) => tag);
+    return [...this.groupsByTag.keys()].filter((tag) => countPostings(this.getGroups(tag)) > 0);
   }
 
   /** Returns the items that have `tag`, in no particular order. */
   getTaggedItems(tag: string): T[] {
-    return (this.listByTag.get(tag)?.rows ?? []).map((row) => this.items[row]!);
+    return this.getGroups(tag).flatMap(({ rows }) => rows.map((row) => this.items[row]!));
   }
 
   /** Searches the items that have all `tags`. An empty `query` matches each of them. */
   search(query: string, tags: string[] = []): SearchResult<T> {
-    const tagLists = tags.map((tag) => this.listByTag.get(tag) ?? new PostingList());
-    const candidates = (tags.length > 0 ? tagLists : [this.activeList])
-      .map((list) => list.getBitset(this.items.length))
+    const tagGroups = tags.map((tag) => this.getGroups(tag));
+    const candidates = (tags.length > 0 ? tagGroups : [[this.activeList]])
+      .map((lists) => mergePostingLists(lists, this.items.length))
       .reduce((intersection, rows) => intersection.getIntersection(rows));
     const ranks = this.findRanks(query.slice(0, MAX_QUERY_LENGTH), candidates);
     return {
@@ -164,26 +176,16 @@ export class SearchIndex<T> {
     return nonEmptySets.reduce((union, rows) => union.addSet(rows), new Bitset(this.items.length));
   }
 
-  private getDocumentLists({
-    text,
-    sharedTexts = [],
-    references = [],
-    tags = [],
-  }: SearchDocument): PostingList[] {
-    const { vocabulary } = this;
-    const lists = [this.activeList];
+  private getDocumentLists({ text, groups = [], references = [] }: SearchDocument): PostingList[] {
     const segments = text.split(" ");
     for (const reference of references) {
       if (!isNeedle(reference)) segments.push(reference);
     }
+    const lists = [this.activeList];
     for (const segment of segments) {
-      for (const list of vocabulary.getSegmentLists(segment)) lists.push(list);
+      for (const list of this.vocabulary.getSegmentLists(segment)) lists.push(list);
     }
-    for (const sharedText of sharedTexts) {
-      if (sharedText) lists.push(vocabulary.getSharedTextList(sharedText));
-    }
-    for (const tag of tags) lists.push(this.getTagList(tag));
-    return lists;
+    return lists.concat(groups);
   }
 
   private setRowLists(row: number, lists: PostingList[]): void {
@@ -201,12 +203,7 @@ export class SearchIndex<T> {
     this.listsByRow[row] = kept.concat(added);
   }
 
-  private getTagList(tag: string): PostingList {
-    let list = this.listByTag.get(tag);
-    if (!list) {
-      list = new PostingList();
-      this.listByTag.set(tag, list);
-    }
-    return list;
+  private getGroups(tag: string): ItemGroup[] {
+    return this.groupsByTag.get(tag) ?? [];
   }
 }

@@ -1,5 +1,5 @@
 import { getIndexedWords } from "./normalizeText";
-import { PostingList } from "./postingList";
+import { appendList, PostingList } from "./postingList";
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 
@@ -24,12 +24,11 @@ function generateEdits(word: string): string[] {
 
 /** Maps words to the posting lists of the rows that contain them. */
 export class Vocabulary {
-  /** The first list is the word's own; the others belong to shared texts that contain the word. */
+  /** The first list is the word's own; the others belong to groups whose text contains it. */
   private readonly listsByWord = new Map<string, [PostingList, ...PostingList[]]>();
   private readonly listsBySegment = new Map<string, PostingList[]>();
-  private readonly listBySharedText = new Map<string, PostingList>();
   /** For each prefix shorter than `MIN_INFIX_LENGTH`, the lists of the words that have it. */
-  private readonly listsByPrefix = new Map<string, Set<PostingList>>();
+  private readonly listsByPrefix = new Map<string, PostingList[]>();
   /** Every word between spaces, so that the engine's native `indexOf` does the scanning. */
   private joinedWords = " ";
 
@@ -42,17 +41,12 @@ export class Vocabulary {
     return lists;
   }
 
-  /** A shared text is tokenized once, however many rows contain it. */
-  getSharedTextList(text: string): PostingList {
-    const existingList = this.listBySharedText.get(text);
-    if (existingList) return existingList;
-    const list = new PostingList();
-    this.listBySharedText.set(text, list);
+  /** Makes each word of `text` match the rows of `list`. */
+  registerText(text: string, list: PostingList): void {
     for (const word of getIndexedWords(text)) {
       this.registerWord(word).push(list);
       this.registerPrefixes(word, list);
     }
-    return list;
   }
 
   findExactMatches(token: string): PostingList[] {
@@ -61,7 +55,7 @@ export class Vocabulary {
 
   /** Includes the exact matches. */
   findPartialMatches(token: string): PostingList[] {
-    if (token.length < MIN_INFIX_LENGTH) return [...(this.listsByPrefix.get(token) ?? [])];
+    if (token.length < MIN_INFIX_LENGTH) return this.listsByPrefix.get(token) ?? [];
     const { joinedWords } = this;
     const lists = new Set<PostingList>();
     let offset = joinedWords.indexOf(token);
@@ -95,10 +89,7 @@ export class Vocabulary {
 
   private registerPrefixes(word: string, list: PostingList): void {
     for (let length = 1; length < MIN_INFIX_LENGTH; length++) {
-      const prefix = word.slice(0, length);
-      const lists = this.listsByPrefix.get(prefix);
-      if (lists) lists.add(list);
-      else this.listsByPrefix.set(prefix, new Set([list]));
+      appendList(this.listsByPrefix, word.slice(0, length), list);
     }
   }
 }

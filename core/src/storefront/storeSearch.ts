@@ -1,10 +1,10 @@
-import { compact, groupBy, sortBy, sumBy } from "es-toolkit";
+import { compact, groupBy, isEqual, sortBy, sumBy } from "es-toolkit";
 
 import { isOnOffer, type OfferTerms } from "../channels/offer";
 import type { ChannelPart, PublicVehicle } from "../channels/publicPart";
 import { compactText } from "../search/normalizeText";
-import { getPartTypeText, getSideText } from "../search/partSearch";
-import { SearchIndex, type SearchResult } from "../search/searchIndex";
+import { createPartGrouper } from "../search/partGroups";
+import { type ItemGroup, SearchIndex, type SearchResult } from "../search/searchIndex";
 import { getAvailableQuantity } from "../stock/part";
 import { findPartType } from "../stock/partTypes";
 
@@ -62,6 +62,10 @@ function countParts(donors: Donor[], field: "make" | "model"): Facet[] {
 export class StoreSearch {
   private readonly index = new SearchIndex<StorePart>();
   private readonly vehiclesById = new Map<string, PublicVehicle>();
+  private readonly groupByVehicleId = new Map<string | null, ItemGroup>();
+  private readonly getGroups = createPartGrouper(this.index, (partType) =>
+    getTags({ group: findPartType(partType)?.group }),
+  );
   private readonly terms: OfferTerms;
   private readonly country: string;
   /** Null after a change, until the next facet request. */
@@ -78,29 +82,26 @@ export class StoreSearch {
       this.index.deleteItem(part.id);
       return;
     }
-    const vehicle = this.findVehicle(part.vehicleId);
+    const donorGroup = this.groupByVehicleId.get(part.vehicleId);
+    // A known donor's group has the vehicle tag.
+    const vehicleId = donorGroup ? null : part.vehicleId;
+    const groups = this.getGroups(part, getTags({ condition: part.condition, vehicleId }));
+    if (donorGroup) groups.push(donorGroup);
     this.index.setItem(part.id, part, {
       text: part.title,
-      sharedTexts: compact([
-        getPartTypeText(part.partType),
-        getSideText(part.side),
-        part.brand,
-        vehicle && `${vehicle.make} ${vehicle.model} ${vehicle.year} ${vehicle.engineCode}`,
-      ]),
+      groups,
       references: [part.sku, part.oeRef, ...part.iamRefs],
-      tags: getTags({
-        make: vehicle?.make,
-        model: vehicle?.model,
-        group: findPartType(part.partType)?.group,
-        condition: part.condition,
-        vehicleId: part.vehicleId,
-      }),
       sortKey: part.createdAtMs,
     });
   }
 
   setVehicle(vehicleId: string, vehicle: PublicVehicle): void {
+    if (isEqual(vehicle, this.vehiclesById.get(vehicleId))) return;
+    const { make, model, year, engineCode } = vehicle;
+    const text = `${make} ${model} ${year} ${engineCode}`;
+    const group = this.index.createGroup(text, getTags({ make, model, vehicleId }));
     this.vehiclesById.set(vehicleId, vehicle);
+    this.groupByVehicleId.set(vehicleId, group);
     for (const part of this.index.getTaggedItems(getVehicleTag(vehicleId))) this.setPart(part);
   }
 
