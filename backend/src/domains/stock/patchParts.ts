@@ -1,7 +1,7 @@
 import { isChangedBy, type PartPatch } from "@bielora/core/stock/bulkChange";
 import { PARTS } from "@bielora/core/stock/part";
-import { FieldValue } from "firebase-admin/firestore";
 
+import { writePartChanges } from "./writePartChanges";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection } from "../../db/references";
 
@@ -13,14 +13,10 @@ export async function patchParts(
   const parts = getCollection(context, PARTS);
   await context.firestore.runTransaction(async (transaction) => {
     const snapshots = await transaction.getAll(...patches.map(({ partId }) => parts.doc(partId)));
-    for (const [index, { partId, changes }] of patches.entries()) {
+    for (const [index, { changes }] of patches.entries()) {
       const part = snapshots[index]?.data();
       if (!part || part.status === "deleted" || !isChangedBy(part, changes)) continue;
-      transaction.update(parts.doc(partId), {
-        ...changes,
-        version: part.version + 1,
-        updatedAt: FieldValue.serverTimestamp(),
-      });
+      writePartChanges(context, transaction, part, changes);
     }
   });
 }

@@ -1,6 +1,5 @@
 import { DomainError } from "@bielora/core/common/errors";
 import { getPartId, type Part, type PartFields, PARTS } from "@bielora/core/stock/part";
-import { getReferenceKeys } from "@bielora/core/stock/references";
 import type { ImportBatch } from "@bielora/core/transfer/contract";
 import type { ImportResult, RowOutcome } from "@bielora/core/transfer/import/importBatch";
 import {
@@ -9,13 +8,14 @@ import {
 } from "@bielora/core/transfer/import/importRow";
 import type { Vehicle } from "@bielora/core/vehicles/vehicle";
 import { omit } from "es-toolkit";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import type { Transaction } from "firebase-admin/firestore";
 
 import { findDonorCandidates, lockDonorCandidates, selectDonor, writePartTaken } from "./donors";
 import { getChangedFields, readRowRecords, writeRows } from "./writeRows";
 import type { CompanyContext } from "../../auth/context";
 import { getCollection } from "../../db/references";
 import { writeNewPart } from "../stock/writeNewPart";
+import { writePartChanges } from "../stock/writePartChanges";
 import { writeStockMove } from "../stock/writeStockMove";
 
 type PartBatch = Extract<ImportBatch, { entity: "parts" }>;
@@ -64,14 +64,7 @@ function updatePart(
   if (donor && donor.id !== part.vehicleId) writePartTaken(context, transaction, donor);
 
   const changes = getChangedFields(part, getPartFields(values, donor));
-  if (changes) {
-    transaction.update(getCollection(context, PARTS).doc(part.id), {
-      ...changes,
-      referenceKeys: getReferenceKeys({ ...part, ...changes }),
-      version: part.version + 1,
-      updatedAt: FieldValue.serverTimestamp(),
-    });
-  }
+  if (changes) writePartChanges(context, transaction, part, changes);
   const delta = quantity - part.quantity;
   if (delta !== 0) {
     const move = { delta, reservedDelta: 0, reason: "adjust", refId: null } as const;

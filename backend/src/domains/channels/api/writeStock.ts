@@ -1,14 +1,13 @@
 import type { StockChange, StockResult } from "@bielora/core/channels/stockApi";
-import { getPartId, type Part, type PartFields, PARTS } from "@bielora/core/stock/part";
-import { getReferenceKeys } from "@bielora/core/stock/references";
+import { getPartId, type Part, type PartFields } from "@bielora/core/stock/part";
 import { chunk, isEqual, isUndefined, omitBy, pickBy } from "es-toolkit";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import type { Transaction } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 
 import type { CompanyContext } from "../../../auth/context";
-import { getCollection } from "../../../db/references";
 import { readPartsById } from "../../orders/writeTransition";
 import { writeNewPart } from "../../stock/writeNewPart";
+import { writePartChanges } from "../../stock/writePartChanges";
 import { writeStockMove } from "../../stock/writeStockMove";
 
 const TRANSACTION_SIZE = 100;
@@ -56,14 +55,7 @@ function updatePart(
 
   const changedFields = pickBy(getPartFields(change), (value, name) => !isEqual(part[name], value));
   const hasChangedFields = Object.keys(changedFields).length > 0;
-  if (hasChangedFields) {
-    transaction.update(getCollection(context, PARTS).doc(part.id), {
-      ...changedFields,
-      referenceKeys: getReferenceKeys({ ...part, ...changedFields }),
-      version: part.version + 1,
-      updatedAt: FieldValue.serverTimestamp(),
-    });
-  }
+  if (hasChangedFields) writePartChanges(context, transaction, part, changedFields);
   const delta = quantity - part.quantity;
   if (delta !== 0) {
     writeStockMove(context, transaction, part, {
