@@ -2,16 +2,16 @@ import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { execa } from "execa";
-
 import { assembleRules } from "./assembleRules";
 import { bundleFunctions } from "./bundleFunctions";
 import { findDevelopmentSources } from "./findDevelopmentSources";
 import { generateServiceWorker } from "./generateServiceWorker";
 import { PROJECT_ROOT } from "./paths";
+import { runExpoExport } from "./runExpoExport";
 import { runMain } from "./runMain";
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "dist");
+const APP_DIRECTORY = path.join(PROJECT_ROOT, "frontend");
 const APP_ENTRY_SOURCE = "/frontend/index.tsx";
 
 async function buildBackend(): Promise<string[]> {
@@ -23,21 +23,16 @@ async function buildBackend(): Promise<string[]> {
   return sources;
 }
 
-/** Exports the web, Android and iOS bundles and returns the source paths in their source maps. */
-async function buildApp(): Promise<string[]> {
-  const appDirectory = path.join(PROJECT_ROOT, "frontend");
+/** Runs `expo export` with `options` and returns the source paths in the bundles' source maps. */
+async function exportApp(exportDirectory: string, options: string[]): Promise<string[]> {
+  console.log(`Building ${path.relative(PROJECT_ROOT, exportDirectory)}`);
   // --clear: Metro's cache key omits the EXPO_PUBLIC_ settings that it inlines.
-  // --max-workers: Metro caps it at the core count, and by default uses only one of two cores.
-  await execa(
-    "expo",
-    ["export", "--platform", "all", "--no-bytecode", "--source-maps", "--clear", "--max-workers=4"],
-    {
-      cwd: appDirectory,
-      preferLocal: true,
-      stdio: "inherit",
-    },
-  );
-  const exportDirectory = path.join(appDirectory, "dist");
+  await runExpoExport(APP_DIRECTORY, [
+    ...options,
+    `--output-dir=${exportDirectory}`,
+    "--source-maps",
+    "--clear",
+  ]);
   const sources: string[] = [];
   for (const fileName of await readdir(exportDirectory, { recursive: true })) {
     if (!fileName.endsWith(".js.map")) continue;
@@ -49,8 +44,21 @@ async function buildApp(): Promise<string[]> {
   if (!sources.includes(APP_ENTRY_SOURCE)) {
     throw new Error(`No source map in ${exportDirectory} lists ${APP_ENTRY_SOURCE}`);
   }
-  await generateServiceWorker(exportDirectory);
   return sources;
+}
+
+async function buildApp(): Promise<string[]> {
+  const webDirectory = path.join(APP_DIRECTORY, "dist");
+  const webSources = await exportApp(webDirectory, ["--platform=web"]);
+  await generateServiceWorker(webDirectory);
+  // A native build does not minify either, because Hermes compiles the bundle.
+  const phoneSources = await exportApp(path.join(OUTPUT_DIRECTORY, "phone"), [
+    "--platform=android",
+    "--platform=ios",
+    "--no-bytecode",
+    "--no-minify",
+  ]);
+  return [...webSources, ...phoneSources];
 }
 
 runMain(async () => {

@@ -37,7 +37,7 @@ export async function generateServiceWorker(exportDirectory: string): Promise<vo
     swDest: path.join(exportDirectory, "sw.js"),
     globDirectory: exportDirectory,
     globPatterns: ["**/*.{css,html,ico,js,png,ttf,wasm}"],
-    globIgnores: ["index.html", "_expo/static/js/{android,ios}/**"],
+    globIgnores: ["index.html"],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     runtimeCaching: [NAVIGATION_ROUTE],
     // Otherwise the cached copy stays outdated until every tab has closed.

@@ -29,6 +29,17 @@ async function reconnectDevice(device: Device): Promise<void> {
   await waitUntilIdle();
 }
 
+/** Returns a new device that was restarted after it stored the first page of its download. */
+async function interruptFirstDownload(): Promise<Device> {
+  const device = new Device(server);
+  await device.setOnline(true);
+  while (!getStatus(device)?.progress) await vi.advanceTimersToNextTimerAsync();
+  await device.setOnline(false);
+  await waitUntilIdle();
+  await device.restartApp();
+  return device;
+}
+
 beforeEach(async () => {
   vi.useFakeTimers();
   server = new FakeServer();
@@ -48,6 +59,36 @@ test("the first download reports progress and is usable as it arrives", async ()
     progress: { receivedCount: 250, totalCount: PART_COUNT },
   });
   expect(device.getPart("P0")).not.toBeNull();
+});
+
+test("an interrupted first download continues as a full download after its last page", async () => {
+  const device = await interruptFirstDownload();
+  const listSpy = vi.spyOn(server, "listChanges");
+  await reconnectDevice(device);
+
+  expect(listSpy.mock.calls.map(([request]) => request)).toMatchObject([
+    { sinceMs: 0, pageToken: { id: expect.any(String) } },
+    { sinceMs: 0, pageToken: { id: expect.any(String) } },
+  ]);
+});
+
+test("a record that changes while the first download is interrupted arrives", async () => {
+  const device = await interruptFirstDownload();
+  server.putRecords(PARTS, buildParts(100, 9));
+  await waitUntilIdle();
+  await reconnectDevice(device);
+
+  expectEqualToServer(device);
+});
+
+test("a late commit before the last page of an interrupted first download arrives", async () => {
+  const earlierTimestamp = new Date(Date.now() - CURSOR_OVERLAP_MS / 2);
+  server.putRecords(PARTS, buildParts(PART_COUNT, 9));
+  const device = await interruptFirstDownload();
+  server.putRecords(PARTS, [buildPart("LATE")], earlierTimestamp);
+  await reconnectDevice(device);
+
+  expectEqualToServer(device);
 });
 
 test("an offline restart loads every record from storage", async () => {

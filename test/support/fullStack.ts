@@ -2,7 +2,6 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import path from "node:path";
 
-import { execa } from "execa";
 import express from "express";
 
 import { BASE_PORT } from "./stack";
@@ -10,6 +9,7 @@ import { LOOPBACK_HOST } from "../../dev/endpoints";
 import { startFakesServer } from "../../dev/fakes/server";
 import { startEmulators } from "../../dev/runtime/emulators";
 import { PROJECT_ROOT } from "../../scripts/paths";
+import { runExpoExport } from "../../scripts/runExpoExport";
 
 interface FullStackOptions {
   dataDirectory?: string;
@@ -20,10 +20,7 @@ interface FullStackOptions {
 /** Exports the dev entry's web bundle and serves it as a single-page app. */
 async function startAppServer(isMinified: boolean): Promise<Server> {
   const devDirectory = path.join(PROJECT_ROOT, "dev");
-  await execa("expo", ["export", "--platform", "web", ...(isMinified ? [] : ["--no-minify"])], {
-    cwd: devDirectory,
-    preferLocal: true,
-  });
+  await runExpoExport(devDirectory, ["--platform=web", ...(isMinified ? [] : ["--no-minify"])]);
   const root = path.join(devDirectory, "dist");
   const server = express()
     .use(express.static(root))

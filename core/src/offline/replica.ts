@@ -1,5 +1,6 @@
 import { isEqual } from "es-toolkit";
 
+import type { ChangesRequest } from "./contract";
 import type { ReplicatedRecord } from "./replicatedCollections";
 
 export interface Checkpoint {
@@ -7,6 +8,8 @@ export interface Checkpoint {
   cursorMs: number;
   /** False until the first download has reached the end of the collection. */
   isComplete: boolean;
+  /** Where an interrupted first download continues. Unlike `cursorMs`, it names a stored page. */
+  resumePoint?: { pageToken: ChangesRequest["pageToken"]; totalCount: number };
 }
 
 const INITIAL_CHECKPOINT: Checkpoint = { cursorMs: 0, isComplete: false };
@@ -51,10 +54,13 @@ export class Replica {
     if (changedIds.length > 0) this.onRecordsChange(changedIds);
   }
 
-  advanceCheckpoint({ cursorMs, isComplete }: Checkpoint): void {
+  advanceCheckpoint(next: Checkpoint): void {
+    const previous = this.checkpoint;
+    const isComplete = next.isComplete || previous.isComplete;
     this.checkpoint = {
-      cursorMs: Math.max(cursorMs, this.checkpoint.cursorMs),
-      isComplete: isComplete || this.checkpoint.isComplete,
+      cursorMs: Math.max(next.cursorMs, previous.cursorMs),
+      isComplete,
+      resumePoint: isComplete ? undefined : (next.resumePoint ?? previous.resumePoint),
     };
   }
 }

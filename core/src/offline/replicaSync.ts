@@ -89,14 +89,16 @@ export class ReplicaSync {
     if (delayMs > 0) await delay(delayMs);
     if (signal.aborted) return;
     const { replica, server } = this;
-    const request = {
-      collectionName: replica.collectionName,
-      sinceMs: replica.checkpoint.cursorMs,
-    };
-    let page: ChangesPage | null = await server.listChanges({ ...request, pageToken: null });
+    const { cursorMs, isComplete, resumePoint } = replica.checkpoint;
+    // The server answers from its stored pages only when `sinceMs` is 0.
+    const request = { collectionName: replica.collectionName, sinceMs: isComplete ? cursorMs : 0 };
+    let page: ChangesPage | null = await server.listChanges({
+      ...request,
+      pageToken: resumePoint?.pageToken ?? null,
+    });
     const finalCursorMs = page.readTimeMs - CURSOR_OVERLAP_MS;
-    const totalCount = page.totalCount ?? 0;
-    let receivedCount = 0;
+    const totalCount = page.totalCount ?? resumePoint?.totalCount ?? 0;
+    let receivedCount = resumePoint ? replica.records.length : 0;
 
     while (page && !signal.aborted) {
       const pageToken: ChangesPage["nextPageToken"] = page.nextPageToken;
@@ -108,9 +110,12 @@ export class ReplicaSync {
       // Pages can hold several versions of one record.
       receivedCount = Math.min(receivedCount + records.length, totalCount);
       const pageCursorMs = pageToken ? pageToken.seconds * 1000 - 1 : finalCursorMs;
+      // A write that has yet to commit can still appear before a more recent `pageToken`.
+      const isResumable = pageToken && (pageToken.seconds + 1) * 1000 <= finalCursorMs;
       replica.advanceCheckpoint({
         cursorMs: Math.min(pageCursorMs, finalCursorMs),
         isComplete: !pageToken,
+        resumePoint: isResumable ? { pageToken, totalCount } : undefined,
       });
       this.progress = pageToken && { receivedCount, totalCount };
       this.onUpdate();

@@ -102,11 +102,7 @@ export class FakeServer {
     return () => clearInterval(interval);
   }
 
-  private async listChanges({
-    collectionName,
-    sinceMs,
-    pageToken,
-  }: ChangesRequest): Promise<ChangesPage> {
+  async listChanges({ collectionName, sinceMs, pageToken }: ChangesRequest): Promise<ChangesPage> {
     await delay(LATENCY_MS);
     const afterMs = pageToken ? pageToken.seconds * 1000 + pageToken.nanoseconds / 1e6 : 0;
     const remaining = this.getChanges(collectionName, sinceMs).filter(
