@@ -3,7 +3,13 @@ import { DEFAULT_PART_FIELDS, PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
-import { buildPart, Device, startSyncedDevice, waitUntilIdle } from "./support/device";
+import {
+  buildPart,
+  Device,
+  reconnectDevice,
+  startSyncedDevice,
+  waitUntilIdle,
+} from "./support/device";
 import { FakeServer } from "./support/fakeServer";
 
 let server: FakeServer;
@@ -18,11 +24,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => vi.useRealTimers());
-
-async function reconnectDevice(): Promise<void> {
-  await device.setOnline(true);
-  await waitUntilIdle();
-}
 
 function buildAdjustment(delta: number) {
   return { type: "adjustQuantity" as const, input: { partId: "P1", delta, reason: "adjust" } };
@@ -72,7 +73,7 @@ test("a submission past the queue limit is refused", async () => {
 test("a command that is resent after a lost reply is applied once", async () => {
   await device.adjustQuantity("P1", -1);
   device.faults.push("dropReply");
-  await reconnectDevice();
+  await reconnectDevice(device);
 
   expect(server.receivedCommandIds).toHaveLength(2);
   expect(server.getRecords(PARTS)).toMatchObject([{ quantity: 4 }]);
@@ -100,7 +101,7 @@ test("a device's successive edits of one record do not conflict", async () => {
   await device.renamePart("P1", "First");
   await device.submitCommand("patchPart", { partId: "P1", changes: { location: "B-2" } });
   await device.renamePart("P1", "Second");
-  await reconnectDevice();
+  await reconnectDevice(device);
 
   expect(device.getCommands("rejected")).toEqual([]);
   expect(server.getRecords(PARTS)).toMatchObject([
@@ -112,7 +113,7 @@ test("an edit built on a rejected edit does not overwrite a colleague's", async 
   await device.renamePart("P1", "First");
   await device.renamePart("P1", "Second");
   server.putRecords(PARTS, [{ ...buildPart("P1"), title: "Colleague's", version: 2 }]);
-  await reconnectDevice();
+  await reconnectDevice(device);
 
   expect(device.getPart("P1")?.title).toBe("Colleague's");
   expect(device.getCommands("rejected")).toMatchObject([
@@ -125,7 +126,7 @@ test("a rejected edit does not hold back an independent one", async () => {
   await device.renamePart("P1", "First");
   await device.adjustQuantity("P1", 2);
   server.putRecords(PARTS, [{ ...buildPart("P1", 5), version: 2 }]);
-  await reconnectDevice();
+  await reconnectDevice(device);
 
   expect(server.getRecords(PARTS)).toMatchObject([{ title: "Alternator", quantity: 7 }]);
 });
@@ -133,7 +134,7 @@ test("a rejected edit does not hold back an independent one", async () => {
 test("a replacement removes the rejected command", async () => {
   await device.adjustQuantity("P1", -5);
   server.putRecords(PARTS, [buildPart("P1", 2)]);
-  await reconnectDevice();
+  await reconnectDevice(device);
   const [rejected] = device.getCommands("rejected");
 
   await device.database.submitCommands([buildAdjustment(-2)], rejected!.id);
@@ -148,7 +149,7 @@ test.each(["{", '{"type":"futureCommand"}'])(
     await device.adjustQuantity("P1", -1);
     device.disk.queue.set("v1/user/company/unreadable", value);
     await device.restartApp();
-    await reconnectDevice();
+    await reconnectDevice(device);
 
     expect(server.getRecords(PARTS)).toMatchObject([{ quantity: 4 }]);
     expect([...device.disk.queue.values()]).toEqual([value]);
@@ -160,7 +161,7 @@ test("two tabs send each command once", async () => {
   const otherTab = new Device(server, device.disk);
   await otherTab.adjustQuantity("P1", -2);
   await otherTab.setOnline(true);
-  await reconnectDevice();
+  await reconnectDevice(device);
 
   expect(server.receivedCommandIds).toEqual([
     ...device.acceptedCommandIds,

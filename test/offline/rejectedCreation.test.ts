@@ -8,7 +8,13 @@ import {
 } from "@bielora/core/vehicles/vehicle";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 
-import { buildPart, type Device, startSyncedDevice, waitUntilIdle } from "./support/device";
+import {
+  buildPart,
+  type Device,
+  reconnectDevice,
+  startSyncedDevice,
+  waitUntilIdle,
+} from "./support/device";
 import { FakeServer } from "./support/fakeServer";
 
 const SKU = "AB1";
@@ -20,11 +26,6 @@ let device: Device;
 function putDonor(state: Vehicle["state"]): void {
   const origin = { id: "donor", companyId: "company", createdBy: "seed", createdAt: new Date() };
   server.putRecords(VEHICLES, [{ ...buildVehicle(origin, EMPTY_INTAKE_FIELDS), state }]);
-}
-
-async function reconnectDevice(): Promise<void> {
-  await device.setOnline(true);
-  await waitUntilIdle();
 }
 
 function findRejected(type: QueuedCommand["type"]): QueuedCommand {
@@ -54,7 +55,7 @@ afterEach(() => vi.useRealTimers());
 describe("when another phone has used the stock number", () => {
   beforeEach(async () => {
     server.putRecords(PARTS, [buildPart(SKU, 5)]);
-    await reconnectDevice();
+    await reconnectDevice(device);
   });
 
   test("the queued quantity change and bin move leave the other part unchanged", () => {
@@ -87,7 +88,7 @@ describe("when another phone has used the stock number", () => {
 
 test("retrying a rejected creation allows its edits to be retried", async () => {
   putDonor("closed");
-  await reconnectDevice();
+  await reconnectDevice(device);
   putDonor("dismantling");
   await waitUntilIdle();
 

@@ -3,7 +3,13 @@ import { PARTS } from "@bielora/core/stock/part";
 import { range, sortBy } from "es-toolkit";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
-import { buildPart, Device, startSyncedDevice, waitUntilIdle } from "./support/device";
+import {
+  buildPart,
+  Device,
+  reconnectDevice,
+  startSyncedDevice,
+  waitUntilIdle,
+} from "./support/device";
 import { FakeServer } from "./support/fakeServer";
 
 const PART_COUNT = 3 * LISTENER_LIMIT;
@@ -22,11 +28,6 @@ function expectEqualToServer(device: Device): void {
   expect(sortBy(device.database.view.getRecords(PARTS), ["id"])).toEqual(
     sortBy(server.getRecords(PARTS), ["id"]),
   );
-}
-
-async function reconnectDevice(device: Device): Promise<void> {
-  await device.setOnline(true);
-  await waitUntilIdle();
 }
 
 /** Returns a new device that was restarted after it stored the first page of its download. */

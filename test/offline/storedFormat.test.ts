@@ -2,7 +2,7 @@ import { PARTS } from "@bielora/core/stock/part";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
 import sample from "./samples/deviceStorageV1.json";
-import { buildPart, createDisk, Device, waitUntilIdle } from "./support/device";
+import { buildPart, createDisk, Device, reconnectDevice } from "./support/device";
 import { FakeServer } from "./support/fakeServer";
 
 // The sample is what release 1.0 stored on a device. Never regenerate it; add a newer one beside it.
@@ -36,8 +36,7 @@ test("a version 1 rejected command keeps its values and reason", () => {
 
 test("version 1 pending commands replay", async () => {
   server.putRecords(PARTS, [{ ...buildPart("P1", 5), version: 2 }]);
-  await device.setOnline(true);
-  await waitUntilIdle();
+  await reconnectDevice(device);
 
   expect(server.appliedCommandIds).toHaveLength(5);
 });

@@ -6,18 +6,16 @@ import { CUSTOMERS } from "@bielora/core/customers/customer";
 import { computeTotals } from "@bielora/core/invoices/totals";
 import type { IncomingOrder } from "@bielora/core/orders/incomingOrder";
 import { ORDERS } from "@bielora/core/orders/order";
-import { type Part, PARTS } from "@bielora/core/stock/part";
 import { describe, expect, test } from "vitest";
 
 import { insertCustomer } from "../../dev/seed/records/customers";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany, createUniqueEmail } from "../support/backend";
+import { readPart } from "../support/records";
 
 const yard = await createTestCompany();
 const bulb = await insertPart(yard, { title: "Bulb", quantity: 1000 });
 const SOURCE = { channel: "marketplace-a" };
-
-const readPart = ({ id }: Part) => readRequired(getCollection(yard, PARTS).doc(id));
 
 function buildLine(sku: string, qty = 1) {
   return { sku, qty, title: "Listing title", unitPriceCents: 4500 };
@@ -64,7 +62,7 @@ test("an external id identifies one order per channel", async () => {
 
   expect(otherChannel.id).not.toBe(first.id);
   expect(repeated.id).toBe(first.id);
-  expect(await readPart(part)).toMatchObject({ reserved: 2 });
+  expect(await readPart(yard, part)).toMatchObject({ reserved: 2 });
 });
 
 test("an order in another currency is rejected", async () => {
@@ -99,7 +97,7 @@ describe("flags", () => {
       flag: "insufficient-stock",
       flaggedSkus: [gearbox.sku],
     });
-    expect(await readPart(wheel)).toMatchObject({ reserved: 0 });
+    expect(await readPart(yard, wheel)).toMatchObject({ reserved: 0 });
   });
 
   test.each(["NO-SUCH-SKU", "", "a/b", "x".repeat(2000)])(
@@ -204,7 +202,7 @@ describe("cancellation", () => {
     const { externalId } = await sendOrder({ lines: [buildLine(part.sku)] });
     await cancelIncomingOrder(yard, SOURCE, externalId);
     await cancelIncomingOrder(yard, SOURCE, externalId);
-    expect(await readPart(part)).toMatchObject({ reserved: 1 });
+    expect(await readPart(yard, part)).toMatchObject({ reserved: 1 });
   });
 
   test("is not undone by a late repeat of the order", async () => {

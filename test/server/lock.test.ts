@@ -13,12 +13,25 @@ async function readExpiryMs(yard: SeededCompany): Promise<number> {
   return (await readLock(yard)).data().expiresAt.getTime();
 }
 
+/** Overwriting a held lock makes it count as another process's, so it is not released. */
+function leaveForeignLock(yard: SeededCompany, name: string, expiresAt: Date): Promise<void> {
+  return runWithLock(yard, name, async () => {
+    await (await readLock(yard)).ref.update({ expiresAt });
+  });
+}
+
 afterEach(() => void vi.useRealTimers());
 
-test("the lock of a crashed process is free after 15 seconds", async () => {
+test("a lease expires within 15 seconds", async () => {
   const yard = await createTestCompany();
   const expiryMs = await runWithLock(yard, "task", () => readExpiryMs(yard));
   expect(expiryMs - Date.now()).toBeLessThanOrEqual(15_000);
+});
+
+test("the expired lock of a crashed process is taken over", async () => {
+  const yard = await createTestCompany();
+  await leaveForeignLock(yard, "task", new Date(0));
+  expect(await runWithLock(yard, "task", async () => "result")).toBe("result");
 });
 
 test("a long task renews its lock and then releases it", async () => {
@@ -32,10 +45,7 @@ test("a long task renews its lock and then releases it", async () => {
 
 test("an operation that times out waiting for a lock fails with server-busy", async () => {
   const yard = await createTestCompany();
-  // After this write the lock counts as another process's, so it is not released.
-  await runWithLock(yard, "invoiceCounter", async () => {
-    await (await readLock(yard)).ref.update({ expiresAt: new Date("2999-01-01") });
-  });
+  await leaveForeignLock(yard, "invoiceCounter", new Date("2999-01-01"));
   vi.useFakeTimers({ toFake: ["Date"] });
   const clock = setInterval(() => vi.advanceTimersByTime(5000), 100);
   const request = yard.sales.call("invoices", "issueInvoice", { orderId: "a" });

@@ -12,9 +12,9 @@ import { range } from "es-toolkit";
 import { Timestamp } from "firebase-admin/firestore";
 import { expect, test } from "vitest";
 
-import type { SeededCompany } from "../../dev/seed/accounts";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
+import { readPart } from "../support/records";
 import { connectAs } from "../support/rules";
 
 const ALL_PARTS = { collectionName: PARTS.name, sinceMs: 0, pageToken: null };
@@ -34,10 +34,6 @@ function buildDecrement(partId: string): QueuedCommand {
   };
 }
 
-async function readPart(company: SeededCompany, partId: string): Promise<Part> {
-  return (await getCollection(company, PARTS).doc(partId).get()).data()!;
-}
-
 test("a command sent again after its commit changes nothing and is no conflict", async () => {
   const part = await insertPart(yard, { quantity: 5 });
   const command = buildDecrement(part.id);
@@ -45,7 +41,7 @@ test("a command sent again after its commit changes nothing and is no conflict",
 
   const result = await runCommandTransaction(connectAs(yard.operator), scope, command);
 
-  const { quantity, updatedAt } = await readPart(yard, part.id);
+  const { quantity, updatedAt } = await readPart(yard, part);
   const moves = getCollection(yard, STOCK_MOVES)
     .where("partId", "==", part.id)
     .where("delta", "==", -1);
@@ -66,14 +62,14 @@ test("a command denied for an outdated role commits after the token refresh", as
     },
   );
 
-  expect((await readPart(yard, part.id)).quantity).toBe(4);
+  expect((await readPart(yard, part)).quantity).toBe(4);
 });
 
 test("listChanges returns the caller's company's whole records after the cursor", async () => {
   const company = await createTestCompany();
-  const earlier = await readPart(company, (await insertPart(company)).id);
+  const earlier = await readPart(company, await insertPart(company));
   await insertPart(yard);
-  const later = await readPart(company, (await insertPart(company)).id);
+  const later = await readPart(company, await insertPart(company));
 
   const sinceMs = earlier.updatedAt.getTime() + 1;
   const page = await company.sales.call("offline", "listChanges", { ...ALL_PARTS, sinceMs });
@@ -84,7 +80,7 @@ test("listChanges returns the caller's company's whole records after the cursor"
 test("listChanges pages through records that share one timestamp", async () => {
   const company = await createTestCompany();
   const ids = range(CHANGES_PAGE_SIZE + 1).map((index) => `P${index}`);
-  const updatedAt = new Timestamp(1_800_000_000, 123_456_000);
+  const updatedAt = new Timestamp(Date.parse("2026-03-15") / 1000, 123_456_000);
   const batch = company.firestore.batch();
   for (const id of ids)
     batch.set(getCollection(company, PARTS).doc(id), { updatedAt }, { merge: true });

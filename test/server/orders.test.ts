@@ -1,18 +1,16 @@
-import { randomUUID } from "node:crypto";
-
 import { getCollection, readRequired } from "@bielora/backend/db/references";
 import { type Order, ORDERS } from "@bielora/core/orders/order";
-import { type Part, PARTS } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { describe, expect, test } from "vitest";
 
 import { buildOrderLine, insertOrder } from "../../dev/seed/records/orders";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
+import { creditInvoice, readInvoice } from "../support/invoices";
+import { readPart } from "../support/records";
 
 const yard = await createTestCompany();
 
-const readPart = ({ id }: Part) => readRequired(getCollection(yard, PARTS).doc(id));
 const readOrder = ({ id }: Order) => readRequired(getCollection(yard, ORDERS).doc(id));
 
 async function readMoves(order: Order) {
@@ -46,7 +44,7 @@ describe("confirm", () => {
   test("reserves the ordered quantity with a move", async () => {
     const { wheel, order } = await insertWheelOrder();
     await confirmOrder(order);
-    expect(await readPart(wheel)).toMatchObject({ quantity: 5, reserved: 2 });
+    expect(await readPart(yard, wheel)).toMatchObject({ quantity: 5, reserved: 2 });
     expect(await readMoves(order)).toMatchObject([
       { reason: "reserve", delta: 0, reservedDelta: 2, by: yard.sales.userId },
     ]);
@@ -60,7 +58,7 @@ describe("confirm", () => {
       code: "insufficient-stock",
       params: { title: "Mirror", available: 2 },
     });
-    expect(await readPart(wheel)).toMatchObject({ reserved: 0 });
+    expect(await readPart(yard, wheel)).toMatchObject({ reserved: 0 });
   });
 
   test("adds up the lines of one part", async () => {
@@ -81,7 +79,7 @@ describe("confirm", () => {
     expect(results.filter((result) => result.status === "rejected")).toMatchObject([
       { reason: { code: "insufficient-stock", params: { title: "Gearbox", available: 0 } } },
     ]);
-    expect(await readPart(gearbox)).toMatchObject({ reserved: 1 });
+    expect(await readPart(yard, gearbox)).toMatchObject({ reserved: 1 });
   });
 
   test("moves no stock for a free-text line", async () => {
@@ -146,7 +144,7 @@ describe("ship", () => {
   test("lowers the quantity and the reservation with a sale move", async () => {
     const { wheel, order } = await insertWheelOrder({ state: "confirmed" });
     await shipOrder(order);
-    expect(await readPart(wheel)).toMatchObject({ quantity: 3, reserved: 0 });
+    expect(await readPart(yard, wheel)).toMatchObject({ quantity: 3, reserved: 0 });
     expect((await readMoves(order)).at(-1)).toMatchObject({
       reason: "sale",
       delta: -2,
@@ -172,7 +170,7 @@ describe("cancel", () => {
   test("releases the reservation with a move", async () => {
     const { wheel, order } = await insertWheelOrder({ state: "confirmed" });
     await cancelOrder(order);
-    expect(await readPart(wheel)).toMatchObject({ quantity: 5, reserved: 0 });
+    expect(await readPart(yard, wheel)).toMatchObject({ quantity: 5, reserved: 0 });
     expect((await readMoves(order)).at(-1)).toMatchObject({
       reason: "cancel",
       delta: 0,
@@ -191,14 +189,8 @@ describe("cancel", () => {
     const lines = [buildOrderLine(null, { qty: 2 })];
     const order = await insertOrder(yard, { state: "confirmed", lines });
     const { invoiceId } = await yard.sales.call("invoices", "issueInvoice", { orderId: order.id });
-    const creditOneUnit = () =>
-      yard.sales.call("invoices", "issueCreditNote", {
-        invoiceId,
-        creditNoteId: randomUUID(),
-        quantities: [1],
-        reason: "Cancelled",
-        shouldRestock: false,
-      });
+    const invoice = await readInvoice(yard, invoiceId);
+    const creditOneUnit = () => creditInvoice(yard, invoice, { quantities: [1] });
 
     await creditOneUnit();
     await expect(cancelOrder(order)).rejects.toMatchObject({ code: "order-has-invoice" });

@@ -11,7 +11,6 @@ import { insertPhoto } from "../../dev/seed/records/photos";
 import { insertVehicle } from "../../dev/seed/records/vehicles";
 import { createTestCompany } from "../support/backend";
 
-// In the past, so that these sweeps leave the photos of other tests alone.
 const UPLOAD_TIME = new Date("2020-01-01");
 
 const yard = await createTestCompany({ dependencies: { getNow: () => UPLOAD_TIME } });

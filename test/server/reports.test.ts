@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { getCollection } from "@bielora/backend/db/references";
 import { refreshOrderRevenue } from "@bielora/backend/domains/reports/refreshOrderRevenue";
 import type { Order, OrderLine } from "@bielora/core/orders/order";
@@ -9,6 +7,7 @@ import { expect, test } from "vitest";
 import { buildOrderLine, insertOrder } from "../../dev/seed/records/orders";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
+import { creditInvoice, readInvoice } from "../support/invoices";
 
 /** In March, ships two injectors of the vehicle `clio` at 100.00 each, with 10.00 for shipping. */
 async function createSale(overrides: Partial<Order> = {}, lineOverrides: Partial<OrderLine> = {}) {
@@ -26,14 +25,8 @@ async function createSale(overrides: Partial<Order> = {}, lineOverrides: Partial
     yard,
     clock,
     issueInvoice: () => yard.sales.call("invoices", "issueInvoice", { orderId }),
-    issueCreditNote: (invoiceId: string, quantity: number) =>
-      yard.sales.call("invoices", "issueCreditNote", {
-        invoiceId,
-        creditNoteId: randomUUID(),
-        quantities: [quantity],
-        reason: "Returned",
-        shouldRestock: false,
-      }),
+    issueCreditNote: async (invoiceId: string, quantity: number) =>
+      creditInvoice(yard, await readInvoice(yard, invoiceId), { quantities: [quantity] }),
     /** Does what the triggers do, then returns each month's channel and vehicle totals. */
     async refreshTotals() {
       await refreshOrderRevenue(yard, orderId);

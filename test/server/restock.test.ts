@@ -1,16 +1,15 @@
-import { getCollection, readRequired } from "@bielora/backend/db/references";
-import { type Part, PARTS } from "@bielora/core/stock/part";
+import { type Part } from "@bielora/core/stock/part";
 import { expect, test } from "vitest";
 
 import { buildOrderLine, insertOrder } from "../../dev/seed/records/orders";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
 import { creditInvoice, issueNewInvoice } from "../support/invoices";
+import { readPart } from "../support/records";
 import { commitCommand } from "../support/vehicleCommands";
 
 const yard = await createTestCompany();
 
-const readPart = ({ id }: Part) => readRequired(getCollection(yard, PARTS).doc(id));
 const removePart = ({ id }: Part) => yard.admin.call("stock", "removePart", { partId: id });
 
 test("a credit note puts a part that was archived after its sale back on sale", async () => {
@@ -18,7 +17,11 @@ test("a credit note puts a part that was archived after its sale back on sale", 
   const invoice = await issueNewInvoice(yard, { state: "shipped", lines: [buildOrderLine(part)] });
   await removePart(part);
   await creditInvoice(yard, invoice, { shouldRestock: true });
-  expect(await readPart(part)).toMatchObject({ status: "active", isUnlisted: false, quantity: 1 });
+  expect(await readPart(yard, part)).toMatchObject({
+    status: "active",
+    isUnlisted: false,
+    quantity: 1,
+  });
 });
 
 test("a cancellation restores a part that was archived with stock, but holds it back", async () => {
@@ -26,7 +29,7 @@ test("a cancellation restores a part that was archived with stock, but holds it 
   const order = await insertOrder(yard, { state: "confirmed", lines: [buildOrderLine(part)] });
   await removePart(part);
   await yard.sales.call("orders", "cancelOrder", { orderId: order.id });
-  expect(await readPart(part)).toMatchObject({ status: "active", isUnlisted: true });
+  expect(await readPart(yard, part)).toMatchObject({ status: "active", isUnlisted: true });
 });
 
 test.each([
@@ -38,5 +41,5 @@ test.each([
     type: "adjustQuantity",
     input: { partId: part.id, delta: 1, reason },
   });
-  expect(await readPart(part)).toMatchObject({ status, quantity: 1 });
+  expect(await readPart(yard, part)).toMatchObject({ status, quantity: 1 });
 });

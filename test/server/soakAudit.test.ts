@@ -10,8 +10,8 @@ import { auditYard, INVARIANTS } from "../soak/audit/auditYard";
 import { plantFault } from "../soak/audit/plantFault";
 import { createTestCompany } from "../support/backend";
 import { issueNewInvoice } from "../support/invoices";
+import { listRecords } from "../support/records";
 import { connectAs } from "../support/rules";
-import { listRecords } from "../support/transfer";
 
 /** Creates a company with a committed command, an invoiced sale and a listing. */
 async function createConsistentYard() {

@@ -1,5 +1,5 @@
-import { getCollection, readRequired } from "@bielora/backend/db/references";
-import { type Part, PARTS } from "@bielora/core/stock/part";
+import { getCollection } from "@bielora/backend/db/references";
+import { type Part } from "@bielora/core/stock/part";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
 import { sumBy } from "es-toolkit";
 import { describe, expect, test } from "vitest";
@@ -7,12 +7,9 @@ import { describe, expect, test } from "vitest";
 import { buildOrderLine, insertOrder } from "../../dev/seed/records/orders";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
+import { readPart } from "../support/records";
 
 const yard = await createTestCompany();
-
-function readPart(part: Part) {
-  return readRequired(getCollection(yard, PARTS).doc(part.id));
-}
 
 async function readMoves(part: Part) {
   const snapshot = await getCollection(yard, STOCK_MOVES).where("partId", "==", part.id).get();
@@ -48,7 +45,7 @@ describe("patchParts", () => {
   test("changes only the given fields and the version", async () => {
     const part = await insertPart(yard, { isUnlisted: true });
     await listPart(part);
-    expect(await readPart(part)).toEqual({
+    expect(await readPart(yard, part)).toEqual({
       ...part,
       isUnlisted: false,
       version: 2,
@@ -59,9 +56,9 @@ describe("patchParts", () => {
   test("writes nothing when repeated", async () => {
     const part = await insertPart(yard, { isUnlisted: true });
     await listPart(part);
-    const expected = await readPart(part);
+    const expected = await readPart(yard, part);
     await listPart(part);
-    expect(await readPart(part)).toEqual(expected);
+    expect(await readPart(yard, part)).toEqual(expected);
   });
 
   test("does not restore a deleted part", async () => {
@@ -69,14 +66,14 @@ describe("patchParts", () => {
     await yard.sales.call("stock", "patchParts", {
       patches: [{ partId: part.id, changes: { status: "active" } }],
     });
-    expect((await readPart(part)).status).toBe("deleted");
+    expect((await readPart(yard, part)).status).toBe("deleted");
   });
 
   test("ignores a field that is not patchable", async () => {
     const part = await insertPart(yard);
     const changes = { location: "B-1", quantity: 9 };
     await yard.sales.call("stock", "patchParts", { patches: [{ partId: part.id, changes }] });
-    expect(await readPart(part)).toMatchObject({ location: "B-1", quantity: 1 });
+    expect(await readPart(yard, part)).toMatchObject({ location: "B-1", quantity: 1 });
   });
 });
 
@@ -88,7 +85,7 @@ describe("removePart", () => {
   test("leaves a tombstone whose ledger sums to zero", async () => {
     const part = await insertPart(yard, { quantity: 3 });
     expect(await removePart(part)).toEqual({ status: "deleted" });
-    expect(await readPart(part)).toMatchObject({ status: "deleted", quantity: 0 });
+    expect(await readPart(yard, part)).toMatchObject({ status: "deleted", quantity: 0 });
     expect(sumBy(await readMoves(part), (move) => move.delta)).toBe(0);
   });
 
@@ -103,6 +100,6 @@ describe("removePart", () => {
     const part = await insertPart(yard, { quantity: 3 });
     await insertOrder(yard, { lines: [buildOrderLine(part)] });
     expect(await removePart(part)).toEqual({ status: "archived" });
-    expect(await readPart(part)).toMatchObject({ status: "archived", quantity: 3 });
+    expect(await readPart(yard, part)).toMatchObject({ status: "archived", quantity: 3 });
   });
 });

@@ -13,8 +13,9 @@ import sample from "./samples/firestoreV1.json";
 import { createOperationCaller } from "../../dev/seed/accounts";
 import { createTestCompany, createTestDependencies } from "../support/backend";
 import { readInvoice } from "../support/invoices";
+import { listRecords } from "../support/records";
 import { connectAs } from "../support/rules";
-import { exportCsv, listRecords } from "../support/transfer";
+import { exportCsv } from "../support/transfer";
 import { buildCloseRequest, commitCommand } from "../support/vehicleCommands";
 
 // The sample is a Spanish company as release 1.0 stored it. Never regenerate it; add a newer one

@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import type { TokenClaims } from "@bielora/backend/auth/context";
 import { hasPermission, type Permission, ROLES } from "@bielora/core/access/permissions";
-import { deleteApp, initializeApp } from "firebase/app";
+import { memoize } from "es-toolkit";
+import { deleteApp, getApps, initializeApp } from "firebase/app";
 import {
   connectFirestoreEmulator,
   type Firestore,
   getFirestore,
   setLogLevel,
 } from "firebase/firestore";
-import { expect, onTestFinished } from "vitest";
+import { afterAll, expect } from "vitest";
 
 import { createTestCompany } from "./backend";
 import { BASE_PORT, FIRESTORE_PROJECT_ID } from "./stack";
@@ -18,11 +19,8 @@ import type { SeededCompany } from "../../dev/seed/accounts";
 
 setLogLevel("silent");
 
-/** Returns a client SDK instance that is subject to the rules. Call it inside a test. */
-export function connectAs(account: { token: TokenClaims } | null): Firestore {
-  const app = initializeApp({ projectId: FIRESTORE_PROJECT_ID }, randomUUID());
-  const firestore = getFirestore(app);
-  const token = account?.token;
+function createClient(token: TokenClaims | undefined): Firestore {
+  const firestore = getFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, randomUUID()));
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts(BASE_PORT).firestore, {
     mockUserToken: token && {
       sub: token.userId,
@@ -31,8 +29,16 @@ export function connectAs(account: { token: TokenClaims } | null): Firestore {
       role: token.role,
     },
   });
-  onTestFinished(() => deleteApp(app));
   return firestore;
+}
+
+const getClient = memoize(createClient, { getCacheKey: (token) => JSON.stringify(token) });
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+/** Returns a client SDK instance that is subject to the rules. Equal tokens share one connection. */
+export function connectAs(account: { token: TokenClaims } | null): Firestore {
+  return getClient(account?.token);
 }
 
 async function getOutcome(request: Promise<unknown>): Promise<"allowed" | "denied"> {

@@ -1,4 +1,3 @@
-import { getCollection } from "@bielora/backend/db/references";
 import type { OperationCaller } from "@bielora/core/contracts";
 import { checkFile } from "@bielora/core/transfer/import/checkFile";
 import {
@@ -33,8 +32,4 @@ export async function importCsv(call: OperationCaller, entity, csv: string, sett
     result = mergeResults(result, await call("transfer", "importRows", batch));
   }
   return result;
-}
-
-export async function listRecords(yard, collection) {
-  return (await getCollection(yard, collection).get()).docs.map((document) => document.data());
 }

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import { getCollection } from "@bielora/backend/db/references";
 import { getCollectionPath } from "@bielora/core/common/collection";
@@ -27,11 +27,13 @@ export const SAMPLE_SHIPMENT: Shipment = {
   transportDocument: "WB-1",
 };
 
+let nextSerialNumber = 100_000;
+
 export function buildCreateRequest(overrides: Partial<VehicleFields> = {}) {
   const fields: VehicleFields = {
     ...EMPTY_INTAKE_FIELDS,
     plate: "12-D-3456",
-    vin: `WVWZZZ1KZAW${randomInt(100_000, 999_999)}`,
+    vin: `WVWZZZ1KZAW${nextSerialNumber++}`,
     make: "Volkswagen",
     model: "Golf",
     year: 2012,

@@ -119,3 +119,8 @@ export async function startSyncedDevice(server: FakeServer, disk = createDisk())
   await vi.advanceTimersByTimeAsync(2000);
   return device;
 }
+
+export async function reconnectDevice(device: Device): Promise<void> {
+  await device.setOnline(true);
+  await waitUntilIdle();
+}

@@ -80,6 +80,17 @@ test("an oversized body gets 413", async () => {
   expect((await client.post("/v1/stock", { items: "x".repeat(1_000_000) })).status).toBe(413);
 });
 
+test("malformed JSON sent as text/plain gets a JSON 400", async () => {
+  const { key } = await createApiClient(yard, { allowsChanges: true });
+  const response = await fetch(`${API_URL}/v1/stock`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${key}`, "Content-Type": "text/plain" },
+    body: '{"items": [',
+  });
+  expect(response.status).toBe(400);
+  expect(await response.json()).toMatchObject({ error: { code: "invalid-input", field: "body" } });
+});
+
 test("an unknown route gets a JSON 404", async () => {
   expect(await sendApiRequest("", "GET", "/v2/stock")).toMatchObject({
     status: 404,

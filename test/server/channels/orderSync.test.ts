@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 
 import { createWebhookApp } from "@bielora/backend/api/channels/webhookApp";
-import { getCollection } from "@bielora/backend/db/references";
 import { ProviderError } from "@bielora/core/channels/providerError";
 import { ORDER_SYNC_JOBS } from "@bielora/core/channels/syncJob";
 import { ORDERS } from "@bielora/core/orders/order";
 import { beforeEach, expect, test, vi } from "vitest";
 
-import { startHttpFunction } from "./support/httpServer";
 import { createMemoryConnector } from "./support/memoryConnector";
 import { createSyncFixture } from "./support/syncFixture";
+import { startHttpFunction } from "../../support/httpFunction";
+import { listRecords } from "../../support/records";
 
 const CANCELLATION = { externalId: "1001", skus: [] };
 
@@ -42,14 +42,10 @@ function queuePage(page, { connector } = channel) {
   connector.pullOrders.mockResolvedValueOnce({ ...emptyPage, ...page });
 }
 
-async function listRecords(collection) {
-  return (await getCollection(fixture.yard, collection).get()).docs.map((record) => record.data());
-}
-
 async function shipChannelOrder() {
   queuePage({ orders: [buildOrder("1001")] });
   await fixture.runSweep();
-  const [order] = await listRecords(ORDERS);
+  const [order] = await listRecords(fixture.yard, ORDERS);
   const shipment = { orderId: order.id, carrier: "DHL", trackingNumber: "JD0146" };
   await fixture.yard.sales.call("orders", "shipOrder", shipment);
 }
@@ -81,7 +77,9 @@ test("a cancellation releases stock for an order on the same page", async () => 
   queuePage({ orders: [buildOrder("1001"), buildOrder("1002")], hasMore: true });
   queuePage({ orders: [buildOrder("1003")], cancellations: [CANCELLATION] });
   await fixture.runSweep();
-  const states = (await listRecords(ORDERS)).map((order) => `${order.externalId} ${order.state}`);
+  const states = (await listRecords(fixture.yard, ORDERS)).map(
+    (order) => `${order.externalId} ${order.state}`,
+  );
   expect(states.sort()).toEqual(["1001 cancelled", "1002 confirmed", "1003 confirmed"]);
 });
 
@@ -106,7 +104,7 @@ test("an order from a slow poll is not stored after its cancellation", async () 
   await fixture.runSweep();
   resolveSlowPoll({ orders: [buildOrder("1001")], cancellations: [], cursor: "placed" });
   await slowSweep;
-  expect(await listRecords(ORDERS)).toEqual([]);
+  expect(await listRecords(fixture.yard, ORDERS)).toEqual([]);
 });
 
 test("an edit between a sale and the next poll does not relist the part", async () => {
@@ -132,8 +130,8 @@ test("a withdrawal does not wait for the channel's orders", async () => {
 test("an order in another currency becomes a failed job and does not block the next", async () => {
   queuePage({ orders: [buildOrder("1001", { currency: "GBP" }), buildOrder("1002")] });
   await fixture.runSweep();
-  expect(await listRecords(ORDERS)).toMatchObject([{ externalId: "1002" }]);
-  expect(await listRecords(ORDER_SYNC_JOBS)).toMatchObject([
+  expect(await listRecords(fixture.yard, ORDERS)).toMatchObject([{ externalId: "1002" }]);
+  expect(await listRecords(fixture.yard, ORDER_SYNC_JOBS)).toMatchObject([
     { externalOrderId: "1001", state: "failed", error: { code: "order-currency-mismatch" } },
   ]);
 });
@@ -142,11 +140,11 @@ test("a dismissed order stays dismissed when the provider repeats it", async () 
   const page = { orders: [buildOrder("1001", { currency: "GBP" })] };
   queuePage(page);
   await fixture.runSweep();
-  const [job] = await listRecords(ORDER_SYNC_JOBS);
+  const [job] = await listRecords(fixture.yard, ORDER_SYNC_JOBS);
   await fixture.callChannels("dismissOrderSyncJob", { jobId: job.id });
   queuePage(page);
   await fixture.runSweep();
-  expect(await listRecords(ORDER_SYNC_JOBS)).toMatchObject([{ state: "dismissed" }]);
+  expect(await listRecords(fixture.yard, ORDER_SYNC_JOBS)).toMatchObject([{ state: "dismissed" }]);
 });
 
 test("shipping a channel's order sends its tracking number once", async () => {
@@ -164,23 +162,23 @@ test("a failed shipment notice can be retried", async () => {
   await shipChannelOrder();
   channel.connector.sendShipment.mockRejectedValueOnce(new ProviderError("provider-rejected"));
   await fixture.runSweep();
-  const [job] = await listRecords(ORDER_SYNC_JOBS);
+  const [job] = await listRecords(fixture.yard, ORDER_SYNC_JOBS);
   expect(job.state).toBe("failed");
   await fixture.callChannels("retryOrderSyncJob", { jobId: job.id });
   await fixture.runSweep();
-  expect(await listRecords(ORDER_SYNC_JOBS)).toMatchObject([{ state: "sent" }]);
+  expect(await listRecords(fixture.yard, ORDER_SYNC_JOBS)).toMatchObject([{ state: "sent" }]);
 });
 
 test("a verified webhook imports the orders at once", async () => {
   queuePage({ orders: [buildOrder("1001")] });
   expect((await postWebhook("signed")).status).toBe(200);
-  expect(await listRecords(ORDERS)).toHaveLength(1);
+  expect(await listRecords(fixture.yard, ORDERS)).toHaveLength(1);
 });
 
 test("an unverified webhook is refused", async () => {
   queuePage({ orders: [buildOrder("1001")] });
   expect((await postWebhook("unsigned")).status).toBe(401);
-  expect(await listRecords(ORDERS)).toEqual([]);
+  expect(await listRecords(fixture.yard, ORDERS)).toEqual([]);
 });
 
 test.each(["/channels/a%2Fb/c", `/channels/company/${randomUUID()}`, "/providers/unknown"])(
@@ -203,6 +201,9 @@ test("an account deletion erases the buyer from that provider's orders only", as
     deletedBuyerIds: [externalBuyerId],
   });
   await fetch(`${webhookUrl}/providers/${channel.connector.descriptor.id}`, { method: "POST" });
-  const names = (await listRecords(ORDERS)).map((order) => [order.externalId, order.customerName]);
+  const names = (await listRecords(fixture.yard, ORDERS)).map((order) => [
+    order.externalId,
+    order.customerName,
+  ]);
   expect(Object.fromEntries(names)).toEqual({ own: "", other: "Lakeside Motors" });
 });

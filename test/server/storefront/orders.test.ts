@@ -15,7 +15,7 @@ import { startStore } from "./support";
 import { insertOrder } from "../../../dev/seed/records/orders";
 import { insertPart } from "../../../dev/seed/records/parts";
 import { creditInvoice, readInvoice } from "../../support/invoices";
-import { listRecords } from "../../support/transfer";
+import { listRecords } from "../../support/records";
 
 const SHIPPING = {
   delivery: "shipping",

@@ -10,7 +10,8 @@ import { insertCustomer } from "../../../dev/seed/records/customers";
 import { insertPart } from "../../../dev/seed/records/parts";
 import { insertVehicle } from "../../../dev/seed/records/vehicles";
 import { createTestCompany } from "../../support/backend";
-import { exportCsv, importCsv, listRecords } from "../../support/transfer";
+import { listRecords } from "../../support/records";
+import { exportCsv, importCsv } from "../../support/transfer";
 
 const VIN = "WVWZZZ1JZ3W386752";
 const VEHICLE_CSV = `plate;vin;make;model;year;fuel;massKg;entryDate\nB-AB 1;${VIN};VW;Golf;2003;diesel;1250;2024-03-14`;

@@ -10,7 +10,7 @@ import { REGISTER_TOTALS, WASTE_REGISTER } from "@bielora/core/waste/register";
 import { getSellerAccountId } from "../../../dev/fakes/channels";
 import type { SeededCompany } from "../../../dev/seed/accounts";
 import { openMarketplaceStore } from "../../support/marketplace";
-import { listRecords } from "../../support/transfer";
+import { listRecords } from "../../support/records";
 
 /** What a success reply promised about one record, whatever operations follow. */
 export interface Acknowledgement {

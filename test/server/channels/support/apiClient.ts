@@ -1,9 +1,9 @@
 import { createApiApp } from "@bielora/backend/api/channels/apiApp";
 import type { ApiKeyFields } from "@bielora/core/channels/apiKey";
 
-import { startHttpFunction } from "./httpServer";
 import type { SeededCompany } from "../../../../dev/seed/accounts";
 import { createTestDependencies } from "../../../support/backend";
+import { startHttpFunction } from "../../../support/httpFunction";
 
 export const API_URL = await startHttpFunction(createApiApp(createTestDependencies));
 
