@@ -5,6 +5,7 @@ import { createInstanceRateLimiter } from "../auth/instanceRateLimit";
 import { getClientIpAddress } from "../auth/ipAddress";
 import type { DependenciesProvider } from "../dependencies";
 import type { ScheduledTask } from "./scheduledTask";
+import { getPhotoMimeType } from "../domains/photos/getPhotoMimeType";
 import { readPhotoBytes } from "../domains/photos/readPhotoBytes";
 import { sweepOrphanedPhotos } from "../domains/photos/sweepOrphanedPhotos";
 
@@ -19,7 +20,6 @@ const PHOTO_PATH = /^\/([A-Za-z0-9-]{1,64})\/(full|thumbnail)\/([A-Za-z0-9-]{1,6
 const PHOTO_RATE_LIMIT = { maxCount: 6000, windowMs: 60_000 };
 
 const PHOTO_HEADERS = {
-  "Content-Type": "image/jpeg",
   "Cache-Control": "public, max-age=31536000, immutable",
   // A member chooses the bytes, so a browser must never treat them as anything but an image.
   "X-Content-Type-Options": "nosniff",
@@ -47,7 +47,7 @@ export function createPhotoFunctions(
         companyId &&
         photoId &&
         (await readPhotoBytes({ ...dependencies, companyId }, photoId, size as PhotoSize));
-      if (bytes) response.set(PHOTO_HEADERS).send(bytes);
+      if (bytes) response.set(PHOTO_HEADERS).type(getPhotoMimeType(bytes)).send(bytes);
       else response.set("Cache-Control", "no-store").sendStatus(404);
     }),
   };

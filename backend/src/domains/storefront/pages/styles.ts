@@ -40,6 +40,7 @@ main.container { flex: 1; display: grid; align-content: start; gap: 24px; paddin
 
 input, select { width: 100%; min-height: 48px; padding: 0 12px; border: 1px solid var(--hint); border-radius: 8px;
   background: var(--card); color: var(--text); font: inherit; }
+::placeholder { color: var(--hint); opacity: 1; }
 input[type="radio"] { flex: none; width: 20px; min-height: 20px; accent-color: var(--primary); }
 [aria-invalid="true"] { border: 2px solid var(--danger); }
 fieldset { padding: 0; border: 0; }
@@ -55,7 +56,7 @@ form:has([value="collection"]:checked) .address { display: none; }
 header { border-bottom: 1px solid var(--divider); background: var(--card); }
 header .container { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 24px; padding-block: 8px; }
 .brand { display: flex; flex: 1; align-items: center; gap: 12px; min-height: 48px; color: inherit; font-weight: 700; line-height: 1.2; }
-.brand img { flex: none; max-width: 96px; height: 40px; border-radius: 8px; object-fit: contain; }
+.brand img { flex: none; max-width: 96px; height: 40px; border-radius: 8px; background: #fff; object-fit: contain; }
 .search { display: flex; gap: 8px; width: 100%; max-width: 640px; }
 .search .button { width: 48px; padding: 12px; }
 header .search { order: 1; margin-bottom: 4px; }

@@ -29,6 +29,7 @@ interface PhotosFieldProps<Values extends FieldValues> extends Pick<
 > {
   label?: string;
   maxCount?: number;
+  isLogo?: boolean;
 }
 
 /** Edits a list of photo ids. New photos stay on the device until the form's command is sent. */
@@ -38,11 +39,12 @@ export function PhotosField<Values extends FieldValues>({
   label,
   hint,
   maxCount = MAX_PHOTOS_PER_RECORD,
+  isLogo = false,
 }: PhotosFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const photoIds: string[] = field.value;
-  const photoList = usePhotoList(photoIds, maxCount, field.onChange);
+  const photoList = usePhotoList(photoIds, { maxCount, isLogo }, field.onChange);
   const [editedIndex, setEditedIndex] = useState(-1);
   const editedId = photoIds[editedIndex];
   const adding = useAsyncAction(async (pickImages: () => Promise<PhotoSource[]>) =>

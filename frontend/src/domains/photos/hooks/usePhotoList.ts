@@ -17,7 +17,7 @@ interface PhotoList {
 /** The operations on a form's list of photo ids. */
 export function usePhotoList(
   photoIds: string[],
-  maxCount: number,
+  { maxCount, isLogo }: { maxCount: number; isLogo: boolean },
   onChange: (photoIds: string[]) => void,
 ): PhotoList {
   const { company } = useSession();
@@ -40,7 +40,7 @@ export function usePhotoList(
         if (latestIds.current.length >= maxCount) {
           throw new DomainError("too-many-photos", { maximum: maxCount });
         }
-        const photoId = await saveLocalPhoto(await encodePhoto(source));
+        const photoId = await saveLocalPhoto(await encodePhoto(source, {}, isLogo));
         originalById.current.set(photoId, source);
         setIds([...latestIds.current, photoId]);
       }
@@ -49,7 +49,7 @@ export function usePhotoList(
       const source = originalById.current.get(photoId) ?? {
         uri: getPhotoUri(company.id, photoId, "full"),
       };
-      const editedId = await saveLocalPhoto(await encodePhoto(source, edit));
+      const editedId = await saveLocalPhoto(await encodePhoto(source, edit, isLogo));
       setIds(latestIds.current.map((id) => (id === photoId ? editedId : id)));
     },
     movePhoto(photoId, targetIndex) {

@@ -12,7 +12,7 @@ import { Bytes } from "firebase/firestore";
 import { Platform } from "react-native";
 
 /** Tried in order until the file fits its size limit. */
-const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.05];
+const QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.05];
 
 /** Camera originals are scaled to this width first, which still leaves detail for a crop. */
 const MAX_SOURCE_WIDTH = 2048;
@@ -47,7 +47,20 @@ async function openSource(uri: string): Promise<ImageManipulatorContext> {
   }
 }
 
-async function encodeJpeg(source: ImageRef, area: CropArea, size: PhotoSize): Promise<Uint8Array> {
+/**
+ * Android encodes transparent pixels as black in a JPEG and offers no background color, so a logo
+ * keeps its alpha channel there. Other photos go to marketplaces, which expect JPEG.
+ */
+function selectFormat(isLogo: boolean): SaveFormat {
+  return isLogo && Platform.OS === "android" ? SaveFormat.WEBP : SaveFormat.JPEG;
+}
+
+async function encodeImage(
+  source: ImageRef,
+  area: CropArea,
+  size: PhotoSize,
+  format: SaveFormat,
+): Promise<Uint8Array> {
   const { maxEdge, maxBytes } = PHOTO_SIZES[size];
   const rectangle = getCropRectangle(area, source);
   const outputSize = fitSize(rectangle, { width: maxEdge, height: maxEdge });
@@ -56,8 +69,8 @@ async function encodeJpeg(source: ImageRef, area: CropArea, size: PhotoSize): Pr
   if (Platform.OS === "web") context.extent({ ...outputSize, backgroundColor: "white" });
   const image = await renderImage(context);
   try {
-    for (const compress of JPEG_QUALITIES) {
-      const result = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    for (const compress of QUALITIES) {
+      const result = await image.saveAsync({ format, compress, base64: true });
       const bytes = Bytes.fromBase64String(result.base64 ?? "").toUint8Array();
       if (bytes.length <= maxBytes) return bytes;
     }
@@ -71,15 +84,17 @@ async function encodeJpeg(source: ImageRef, area: CropArea, size: PhotoSize): Pr
 export async function encodePhoto(
   { uri, width = 0 }: PhotoSource,
   { cropArea = FULL_AREA, rotationDegrees }: PhotoEdit = {},
+  isLogo = false,
 ): Promise<Record<PhotoSize, Uint8Array>> {
+  const format = selectFormat(isLogo);
   const context = await openSource(uri);
   if (width > MAX_SOURCE_WIDTH) context.resize({ width: MAX_SOURCE_WIDTH });
   if (rotationDegrees) context.rotate(rotationDegrees);
   const image = await renderImage(context);
   try {
     return {
-      full: await encodeJpeg(image, cropArea, "full"),
-      thumbnail: await encodeJpeg(image, cropArea, "thumbnail"),
+      full: await encodeImage(image, cropArea, "full", format),
+      thumbnail: await encodeImage(image, cropArea, "thumbnail", format),
     };
   } finally {
     image.release();

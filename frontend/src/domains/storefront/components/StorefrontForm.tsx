@@ -80,6 +80,7 @@ export function StorefrontForm({ settings, onSaved }: StorefrontFormProps): Reac
           />
         </Columns>
         <PhotosField
+          isLogo
           control={control}
           name="photos"
           maxCount={1}
