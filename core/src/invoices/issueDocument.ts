@@ -2,7 +2,11 @@ import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 import type { ChainInput, FiscalConfiguration } from "./countries/countryRules";
-import { getCountryRules, getSimplifiedInvoiceTitle } from "./countries/getCountryRules";
+import {
+  getCountryRules,
+  getSimplifiedInvoiceTitle,
+  isWalkInSalesRecord,
+} from "./countries/getCountryRules";
 import type { ChainLink, InvoiceContent, IssuedInvoice } from "./invoice";
 import { createMissingDetailsError, findContentError } from "./issueChecks";
 import { type AllocatedNumber, allocateNumber, type Counters } from "./numbering";
@@ -31,7 +35,9 @@ export function formatLocalTime(instant: Date, timeZone: string): string {
 }
 
 export function isSalesRecord(content: InvoiceContent, { fiscalServices }: IssuerState): boolean {
-  return getCountryRules(content.seller.country).isSalesRecord?.(content, fiscalServices) ?? false;
+  const { country } = content.seller;
+  if (isWalkInSalesRecord(country, content.buyer)) return true;
+  return getCountryRules(country).isSalesRecord?.(content, fiscalServices) ?? false;
 }
 
 function allocateDocumentNumber(content: InvoiceContent, state: IssuerState): AllocatedNumber {

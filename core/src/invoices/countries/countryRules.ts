@@ -43,6 +43,8 @@ export interface CountryRules {
   simplifiedInvoiceTitle?: string;
   /** True if a line without VAT must use a special treatment, which supplies its reason code. */
   requiresExemptionCode?: boolean;
+  /** True if a sale without a buyer gets a sales record instead of an invoice. */
+  usesWalkInSalesRecords?: boolean;
   /** True if `content` has no fiscal effect, and so must not use a number of a fiscal series. */
   isSalesRecord?(content: InvoiceContent, fiscalServices: FiscalServices): boolean;
   requiresBuyer?(content: InvoiceContent): boolean;

@@ -19,6 +19,11 @@ export function getCountryRules(country: CompanyCountry): CountryRules {
   return RULES_BY_COUNTRY[country] ?? { formats: isEuCountry(country) ? ["ubl"] : [] };
 }
 
+/** The case of `isSalesRecord` that the app can evaluate before the document is built. */
+export function isWalkInSalesRecord(sellerCountry: CompanyCountry, buyer: object | null): boolean {
+  return buyer === null && getCountryRules(sellerCountry).usesWalkInSalesRecords === true;
+}
+
 /** Returns undefined unless the document is a simplified invoice. */
 export function getSimplifiedInvoiceTitle({
   kind,

@@ -44,7 +44,7 @@ export const ITALY: CountryRules = {
   formats: ["fatturapa"],
   requiresExemptionCode: true,
   // FatturaPA has no anonymous buyer. A cash register's receipt documents a walk-in sale.
-  isSalesRecord: ({ buyer }) => buyer === null,
+  usesWalkInSalesRecords: true,
   findMissingDetails: ({ seller, buyer }) => ({
     sellerAddress: !hasValidAddress(seller),
     sellerTaxId: getVatNumber(seller) === null,

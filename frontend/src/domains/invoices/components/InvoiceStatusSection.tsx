@@ -51,7 +51,7 @@ export function InvoiceStatusSection({ invoice }: { invoice: Invoice }): ReactNo
       <DetailRow isMonospace label="ATCUD" value={invoice.fiscalRecord?.signature?.atcud} />
       {invoice.state !== "draft" && (
         <AppText variant="bodySmall" color="hintText">
-          {t(`invoices.view.locked.${invoice.kind}`)}
+          {t(`invoices.view.locked.${invoice.isFiscal ? invoice.kind : "record"}`)}
         </AppText>
       )}
       {invoice.state === "paid" && (

@@ -4,6 +4,8 @@ import { useRequest } from "../../../hooks/useRequest";
 import { type RemoteData } from "../../../hooks/useSubscription";
 import { callOperation } from "../../../services/callOperation";
 
-export function useInvoicingStatus(): RemoteData<InvoicingStatus> {
-  return useRequest("invoicingStatus", () => callOperation("invoices", "getInvoicingStatus", null));
+export function useInvoicingStatus(isEnabled = true): RemoteData<InvoicingStatus> {
+  return useRequest(isEnabled ? "invoicingStatus" : null, () =>
+    callOperation("invoices", "getInvoicingStatus", null),
+  );
 }

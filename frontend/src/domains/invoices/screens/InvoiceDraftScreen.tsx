@@ -1,6 +1,7 @@
 import { withErrorCode } from "@bielora/core/common/validation";
 import type { IdentifiedCustomer } from "@bielora/core/customers/customer";
 import { type InvoicePreview, type InvoiceTarget } from "@bielora/core/invoices/contract";
+import { isWalkInSalesRecord } from "@bielora/core/invoices/countries/getCountryRules";
 import { invoiceTermsSchema } from "@bielora/core/invoices/invoiceContent";
 import { getOrderReference, type Order, ORDERS } from "@bielora/core/orders/order";
 import { Redirect, useLocalSearchParams } from "expo-router";
@@ -101,7 +102,7 @@ function DraftForm({ order, target, preview, onReload, buyerPicker }: DraftFormP
       onDetailsSaved={onReload}
       onIssue={(terms) => callOperation("invoices", "issueInvoice", { ...target, ...terms })}
     >
-      {content.seller.country === "IT" && !content.buyer ? (
+      {isWalkInSalesRecord(content.seller.country, content.buyer) ? (
         <ItalianWalkInNotice />
       ) : (
         <IssuerNotice status={preview.status} />

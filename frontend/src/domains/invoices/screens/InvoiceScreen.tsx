@@ -1,3 +1,4 @@
+import { isWalkInSalesRecord } from "@bielora/core/invoices/countries/getCountryRules";
 import { type Invoice, INVOICES } from "@bielora/core/invoices/invoice";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode } from "react";
@@ -43,7 +44,9 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
     >
       <SubmissionNotice invoice={invoice} />
       {!invoice.isFiscal && invoice.seller.country === "PT" && <NotFiscalNotice />}
-      {!invoice.isFiscal && invoice.seller.country === "IT" && <ItalianWalkInNotice />}
+      {!invoice.isFiscal && isWalkInSalesRecord(invoice.seller.country, invoice.buyer) && (
+        <ItalianWalkInNotice />
+      )}
       {!isWide && status}
       <Columns minColumnWidth={COLUMN_MIN_WIDTH}>
         <>

@@ -1,3 +1,5 @@
+import type { IdentifiedCustomer } from "@bielora/core/customers/customer";
+import { isWalkInSalesRecord } from "@bielora/core/invoices/countries/getCountryRules";
 import type { CounterSale, CounterSaleResult } from "@bielora/core/orders/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,7 +19,7 @@ import { MissingDetailsDialog } from "../../invoices/components/MissingDetailsDi
 
 interface CounterSaleDialogProps {
   sale: CounterSale;
-  customerName: string;
+  customer: IdentifiedCustomer | null;
   onCompleted(result: CounterSaleResult): void;
   onClose(): void;
 }
@@ -25,7 +27,7 @@ interface CounterSaleDialogProps {
 /** Summarizes `sale` and completes it, first asking for any detail that its invoice lacks. */
 export function CounterSaleDialog({
   sale,
-  customerName,
+  customer,
   onCompleted,
   onClose,
 }: CounterSaleDialogProps): ReactNode {
@@ -64,13 +66,13 @@ export function CounterSaleDialog({
       }
     >
       <ErrorNotice error={completion.error} />
-      {company.country === "IT" && sale.fields.customerId === null ? (
+      {isWalkInSalesRecord(company.country, customer) ? (
         <ItalianWalkInNotice />
       ) : (
         <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
       )}
       <OrderLineSummary lines={sale.fields.lines} />
-      <DetailRow label={t("customers.title")} value={customerName} />
+      <DetailRow label={t("customers.title")} value={customer?.name ?? t("customers.walkIn")} />
       <DetailRow
         label={t("orders.counterSale.paymentMethod")}
         value={t(`invoices.paymentMethods.${sale.paymentMethod}`)}

@@ -29,7 +29,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { SPACING } from "../../../theme/tokens";
 import { CustomerPicker } from "../../customers/components/CustomerPicker";
 import { IssuerNotice } from "../../invoices/components/IssuerNotice";
-import { useInvoicingStatus } from "../../invoices/hooks/useInvoicingStatus";
+import { useIssuerNoticeStatus } from "../../invoices/hooks/useIssuerNoticeStatus";
 import { type OrderEditorValues, useOrderEditor } from "../hooks/useOrderEditor";
 
 interface CounterSaleFormProps {
@@ -47,7 +47,7 @@ export function CounterSaleForm({ initialValues, onCompleted }: CounterSaleFormP
   const { control, handleSubmit } = editor.form;
   const { isDirty, errors } = useFormState({ control });
   const currentFields = useWatch({ control });
-  const invoicingStatus = useInvoicingStatus().data;
+  const invoicingStatus = useIssuerNoticeStatus();
   const totals = previewTotals(currentFields);
 
   const footer = (
@@ -93,7 +93,7 @@ export function CounterSaleForm({ initialValues, onCompleted }: CounterSaleFormP
       {submittedFields && (
         <CounterSaleDialog
           sale={{ orderId, fields: submittedFields, paymentMethod }}
-          customerName={editor.customer?.name ?? t("customers.walkIn")}
+          customer={editor.customer}
           onCompleted={onCompleted}
           onClose={() => setSubmittedFields(null)}
         />
