@@ -1,11 +1,29 @@
+import { omit } from "es-toolkit";
 import { create } from "zustand";
 
-export const useToastStore = create<{ message: string; isVisible: boolean }>(() => ({
+interface ToastState {
+  message: string;
+  isVisible: boolean;
+  /** Keyed per footer, because one screen can gain focus before the previous one loses it. */
+  footerHeightById: Record<string, number>;
+}
+
+export const useToastStore = create<ToastState>(() => ({
   message: "",
   isVisible: false,
+  footerHeightById: {},
 }));
 
 /** Briefly confirms a completed action. Errors are shown beside their cause instead. */
 export function showToast(message: string): void {
   useToastStore.setState({ message, isVisible: true });
+}
+
+/** Keeps the toast above a footer of `height` until the returned function is called. */
+export function registerFooter(id: string, height: number): () => void {
+  useToastStore.setState((state) => ({
+    footerHeightById: { ...state.footerHeightById, [id]: height },
+  }));
+  return () =>
+    useToastStore.setState((state) => ({ footerHeightById: omit(state.footerHeightById, [id]) }));
 }

@@ -4,6 +4,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { control: 8, card: 12, dialog: 16, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
+
+export const TAB_BAR_HEIGHT = 60;
 export const WIDE_LAYOUT_MIN_WIDTH = 1024;
 export const SIDEBAR_WIDTH = 280;
 export const CONTENT_WIDTH = { auth: 400, dialog: 520, form: 760, page: 1200 } as const;

@@ -1,16 +1,17 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useId, useState } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { Snackbar } from "react-native-paper";
 
-import { useToastStore } from "../../store/toast";
-import { CONTENT_WIDTH, RADIUS } from "../../theme/tokens";
+import { registerFooter, useToastStore } from "../../store/toast";
+import { CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from "../../theme/tokens";
 
 const TOAST_DURATION_MS = 4000;
-/** Clears the tab bar and a screen's action bar. */
-const BOTTOM_OFFSET = 76;
 
 export function Toast(): ReactNode {
-  const { message, isVisible } = useToastStore();
+  const { message, isVisible, footerHeightById } = useToastStore();
+  // Snackbar adds the safe-area inset itself.
+  const bottom = Math.max(TAB_BAR_HEIGHT, ...Object.values(footerHeightById));
   return (
     <Snackbar
       key={message}
@@ -18,7 +19,7 @@ export function Toast(): ReactNode {
       duration={TOAST_DURATION_MS}
       onDismiss={() => useToastStore.setState({ isVisible: false })}
       pointerEvents="none"
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
       {message}
@@ -26,7 +27,23 @@ export function Toast(): ReactNode {
   );
 }
 
+interface ToastAnchorProps extends Pick<ViewProps, "style" | "children"> {
+  /** The distance from the bottom of the safe area. */
+  bottomOffset: number;
+}
+
+/** A `View` at the bottom of a screen. The toast appears above it while that screen has focus. */
+export function ToastAnchor({ bottomOffset, ...viewProps }: ToastAnchorProps): ReactNode {
+  const id = useId();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (isFocused) return registerFooter(id, bottomOffset + height);
+  }, [id, isFocused, bottomOffset, height]);
+  return <View {...viewProps} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />;
+}
+
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, alignSelf: "center", maxWidth: CONTENT_WIDTH.dialog },
+  wrapper: { alignSelf: "center", maxWidth: CONTENT_WIDTH.dialog },
   toast: { borderRadius: RADIUS.control },
 });

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { usePalette } from "../../theme/theme";
-import { CONTENT_WIDTH, SPACING } from "../../theme/tokens";
+import { CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT } from "../../theme/tokens";
+import { ToastAnchor } from "../feedback/Toast";
 import { TabScreenContext } from "../navigation/TabScreenContext";
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -27,7 +28,8 @@ export function Screen({
   const palette = usePalette();
   const isWide = useIsWideLayout();
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(TabScreenContext) && !isWide ? 0 : insets.bottom;
+  const hasTabBar = useContext(TabScreenContext) && !isWide;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const column = [
     styles.column,
     { maxWidth: CONTENT_WIDTH[width], paddingHorizontal: isWide ? SPACING.xl : SPACING.lg },
@@ -63,7 +65,12 @@ export function Screen({
             },
           ]}
         >
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <ToastAnchor
+            bottomOffset={hasTabBar ? TAB_BAR_HEIGHT : 0}
+            style={[column, styles.footerContent]}
+          >
+            {footer}
+          </ToastAnchor>
         </View>
       ) : null}
     </View>

@@ -11,10 +11,8 @@ import { TabScreenContext } from "./TabScreenContext";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useSession } from "../../hooks/useSession";
 import { usePalette } from "../../theme/theme";
-import { FONT_FAMILY } from "../../theme/tokens";
+import { FONT_FAMILY, TAB_BAR_HEIGHT } from "../../theme/tokens";
 import type { IconName } from "../ui/icons";
-
-const TAB_BAR_HEIGHT = 60;
 
 type TabOptions = ComponentProps<typeof Tabs.Screen>["options"];
 
