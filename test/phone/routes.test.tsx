@@ -51,6 +51,12 @@ const ACTIVE_SESSION = {
   company: SAMPLE_COMPANY,
 } as Session;
 
+const SESSIONS_WITHOUT_COMPANY: [pathname: string, session: Session][] = [
+  ["/sign-in", { status: "signedOut" }],
+  ["/setup", { status: "noCompany", email: SAMPLE_MEMBER.email }],
+  ["/unreachable", { status: "unreachable" }],
+];
+
 const consoleError = jest.spyOn(console, "error");
 
 // Imported before the tests, so that compiling the app does not count toward the first one's timeout.
@@ -106,15 +112,22 @@ test.each(listSignedInPathnames())("%s renders on a phone", async (pathname) => 
   expectRenderedRoute(pathname);
 });
 
-test.each<[string, Session]>([
-  ["/sign-in", { status: "signedOut" }],
-  ["/setup", { status: "noCompany", email: SAMPLE_MEMBER.email }],
-  ["/unreachable", { status: "unreachable" }],
-])("%s renders on a phone", async (pathname, session) => {
+test.each(SESSIONS_WITHOUT_COMPANY)("%s renders on a phone", async (pathname, session) => {
   await openRoute(pathname, session);
 
   expectRenderedRoute(pathname);
 });
+
+test.each(SESSIONS_WITHOUT_COMPANY)(
+  "an unknown path offers a way to %s",
+  async (pathname, session) => {
+    await openRoute("/no-such-page", session);
+
+    await act(async () => fireEvent.press(screen.getByText("Go to the start")));
+
+    expect(screen).toHavePathname(pathname);
+  },
+);
 
 test("a double tap on a part opens its screen once", async () => {
   await openRoute("/stock");
@@ -127,6 +140,16 @@ test("a double tap on a part opens its screen once", async () => {
   testRouter.back();
 
   expect(screen).toHavePathname("/stock");
+});
+
+test("typing a bin's name on the Scan screen lists that bin", async () => {
+  await openRoute("/scan");
+  const field = screen.getByLabelText("Scan or type a code");
+
+  fireEvent.changeText(field, "a-1");
+  await act(async () => fireEvent(field, "submitEditing", { nativeEvent: { text: "a-1" } }));
+
+  expect(screen).toHavePathnameWithParams("/stock?location=A-1");
 });
 
 test("a screen far back in the history is unmounted", async () => {

@@ -7,6 +7,7 @@ import { ScanField } from "./ScanField";
 import { Notice } from "../../../components/feedback/Notice";
 import { Screen } from "../../../components/layout/Screen";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
+import { usePartFacets } from "../../../hooks/usePartSearch";
 import { translateError } from "../../../i18n/i18n";
 import { toDomainError } from "../../../services/errors";
 import { playScanFeedback, resolveScan, type ScanResult } from "../services/resolveScan";
@@ -25,9 +26,18 @@ interface ScanLayoutProps extends ScanTaskProps {
   children: ReactNode;
 }
 
+/** A bin's label prints only its name, so that is what a user types instead of scanning. */
+function findBinByName(locations: string[], name: string): ScanResult | null {
+  const location = locations.find(
+    (candidate) => candidate.toUpperCase() === name.trim().toUpperCase(),
+  );
+  return location ? { kind: "bin", location } : null;
+}
+
 export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayoutProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
+  const { locations } = usePartFacets();
   const [text, setText] = useState("");
   const [errorMessage, setErrorMessage] = useState("");
 
@@ -35,7 +45,7 @@ export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayou
   async function handleScan(code: string): Promise<void> {
     setText("");
     try {
-      const result = await resolveScan(code);
+      const result = (await resolveScan(code)) ?? findBinByName(locations, code);
       if (!result)
         throw new DomainError("unknown-code", { code: code.slice(0, MAX_SHOWN_CODE_LENGTH) });
       await onResult(result);
