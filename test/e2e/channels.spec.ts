@@ -29,13 +29,13 @@ test("an admin connects a marketplace by OAuth and lists the stock", async ({ pa
   await selectOption(page, "Shipping profile", "Parcel");
   await getButton(page, "Test and save").click();
 
-  await getButton(page, /^Categories/).click();
+  await getButton(page, "Choose categories").click();
   await getButton(page, "Match by name").click();
   await getButton(page, "Save").click();
   await getButton(page, "Switch on").click();
   await expect(getDialog(page)).toContainText("€123.00");
   await getButton(getDialog(page), "Switch on").click();
-  await expect(getText(page, "0 of 1 parts checked")).toBeVisible();
+  await expect(getText(page, "Parts checked: 0 of 1")).toBeVisible();
 
   await sendDueJobs(yard, new URL(page.url()).pathname.split("/")[2], new AbortController().signal);
   await expect(getButton(page, /^Alternator/)).toContainText("Listed");

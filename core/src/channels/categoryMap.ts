@@ -2,6 +2,7 @@ import { deburr, groupBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { ChannelCategory } from "./connector";
+import type { ListingRequirement } from "./connectorListing";
 import { LANGUAGES } from "../common/language";
 import { createTextSchema } from "../common/validation";
 import { getPartTypeName } from "../stock/partNames";
@@ -21,6 +22,14 @@ export function findCategoryId(categories: CategoryMap, partTypeId: string | nul
   const partType = findPartType(partTypeId);
   const category = (partType && categories[partType.id]) ?? categories[FALLBACK_CATEGORY_KEY];
   return category?.id ?? null;
+}
+
+/** True if every listing would fail because the provider requires a category and none is mapped. */
+export function lacksRequiredCategories(
+  categories: CategoryMap,
+  requirements: readonly ListingRequirement[],
+): boolean {
+  return requirements.includes("category") && Object.keys(categories).length === 0;
 }
 
 /** Returns the last segment of a category path such as "Lighting › Headlights". */

@@ -1,3 +1,4 @@
+import { lacksRequiredCategories } from "@bielora/core/channels/categoryMap";
 import {
   type Channel,
   CHANNELS,
@@ -67,13 +68,11 @@ export function saveChannelSettings(
   });
 }
 
-/** True if every listing would fail because the provider requires a category and none is mapped. */
 async function lacksCategories(context: CompanyContext, channelId: string): Promise<boolean> {
   const record = (await getConnectionReference(context, channelId).get()).data();
-  if (!record || Object.keys(record.categories).length > 0) return false;
-  return (
-    findChannelConnector(context, record.providerId)?.requirements.includes("category") ?? false
-  );
+  if (!record) return false;
+  const requirements = findChannelConnector(context, record.providerId)?.requirements ?? [];
+  return lacksRequiredCategories(record.categories, requirements);
 }
 
 export async function enableChannel(

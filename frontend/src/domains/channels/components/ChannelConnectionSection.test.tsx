@@ -7,7 +7,6 @@ import { LIGHT_THEME } from "../../../theme/theme";
 
 jest.mock("@react-native-community/netinfo", () => ({}));
 jest.mock("expo-router", () => ({}));
-jest.mock("../hooks/useConnection", () => ({ useConnection: () => ({ data: undefined }) }));
 jest.mock("../../../hooks/useQueryCount", () => ({}));
 jest.mock("../../../services/callOperation", () => ({}));
 jest.useFakeTimers();
@@ -18,7 +17,7 @@ test("a channel can be removed while refused credentials stall its withdrawals",
 
   await renderAsync(
     <ThemeProvider theme={LIGHT_THEME}>
-      <ChannelConnectionSection channel={channel} />
+      <ChannelConnectionSection channel={channel} source={{ data: undefined }} />
     </ThemeProvider>,
   );
 

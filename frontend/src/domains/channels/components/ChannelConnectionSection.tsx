@@ -1,3 +1,4 @@
+import { lacksRequiredCategories } from "@bielora/core/channels/categoryMap";
 import { type Channel, hasListings } from "@bielora/core/channels/channel";
 import type { ConnectionSummary } from "@bielora/core/channels/connectionForm";
 import { SYNC_JOBS } from "@bielora/core/channels/syncJob";
@@ -14,8 +15,8 @@ import { LinkItem } from "../../../components/navigation/LinkItem";
 import { Badge } from "../../../components/ui/Badge";
 import { Button } from "../../../components/ui/Button";
 import { useQueryCount } from "../../../hooks/useQueryCount";
+import type { RemoteData } from "../../../hooks/useSubscription";
 import { callOperation } from "../../../services/callOperation";
-import { useConnection } from "../hooks/useConnection";
 
 function ConnectionLinks({ connection }: { connection: ConnectionSummary }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function ConnectionLinks({ connection }: { connection: ConnectionSummary }): Rea
           description={t("channels.categories.count", { count: categoryCount })}
         />
       )}
-      {hasCategories && categoryCount === 0 && provider.requirements.includes("category") && (
+      {hasCategories && lacksRequiredCategories(categories, provider.requirements) && (
         <Notice tone="warning" message={t("channels.errors.channel-categories-required")} />
       )}
     </>
@@ -58,9 +59,16 @@ function RemainingListingsNotice({ channelId }: { channelId: string }): ReactNod
   return <Notice tone="warning" message={t("channels.remove.remainingListings", { count })} />;
 }
 
-export function ChannelConnectionSection({ channel }: { channel: Channel }): ReactNode {
+interface ChannelConnectionSectionProps {
+  channel: Channel;
+  source: RemoteData<ConnectionSummary | null>;
+}
+
+export function ChannelConnectionSection({
+  channel,
+  source,
+}: ChannelConnectionSectionProps): ReactNode {
   const { t } = useTranslation();
-  const source = useConnection(channel.id);
   const [openDialog, setOpenDialog] = useState<"resend" | "remove" | null>(null);
   const input = { channelId: channel.id };
 

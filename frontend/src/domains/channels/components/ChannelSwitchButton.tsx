@@ -1,4 +1,6 @@
+import { lacksRequiredCategories } from "@bielora/core/channels/categoryMap";
 import { type Channel, hasListings } from "@bielora/core/channels/channel";
+import type { ConnectionSummary } from "@bielora/core/channels/connectionForm";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -66,8 +68,13 @@ function DisableDialog({ channel, onClose }: SwitchDialogProps): ReactNode {
   );
 }
 
-/** The channel's next step: connect it, switch it on, or switch it off. */
-export function ChannelSwitchButton({ channel }: { channel: Channel }): ReactNode {
+interface ChannelSwitchButtonProps {
+  channel: Channel;
+  connection: ConnectionSummary | null | undefined;
+}
+
+/** The channel's next step: connect it, map its categories, switch it on, or switch it off. */
+export function ChannelSwitchButton({ channel, connection }: ChannelSwitchButtonProps): ReactNode {
   const { t } = useTranslation();
   const [openDialog, setOpenDialog] = useState<"enable" | "disable" | null>(null);
   if (channel.providerId !== null && !channel.isConnected) {
@@ -75,6 +82,16 @@ export function ChannelSwitchButton({ channel }: { channel: Channel }): ReactNod
       <Button
         label={t("channels.connection.connect")}
         onPress={() => router.navigate(`/channels/${channel.id}/connection`)}
+      />
+    );
+  }
+  const needsCategories =
+    connection && lacksRequiredCategories(connection.categories, connection.provider.requirements);
+  if (needsCategories && !channel.enabled) {
+    return (
+      <Button
+        label={t("channels.categories.choose")}
+        onPress={() => router.navigate(`/channels/${channel.id}/categories`)}
       />
     );
   }

@@ -25,10 +25,11 @@ export function ProviderField({
 }: ProviderFieldProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const label = field.label[language];
   const props = {
     control,
     name: field.key,
-    label: field.label[language],
+    label: field.isRequired ? label : t("channels.connection.optionalField", { label }),
     hint: field.hint?.[language],
   };
   switch (field.type) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
 
 import { ICON_BY_KIND } from "./channelIcons";
+import { Chevron } from "./Chevron";
 import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
 import { AppText } from "../../../components/ui/AppText";
@@ -33,6 +34,7 @@ export function ProviderList({ kind, onSelect }: ProviderListProps): ReactNode {
         key={provider.id}
         title={provider.name}
         leading={<IconTile icon={ICON_BY_KIND[kind]} />}
+        trailing={<Chevron />}
         onPress={() => selection.run(provider.id)}
       >
         <AppText color="secondaryText">{provider.summary[language]}</AppText>

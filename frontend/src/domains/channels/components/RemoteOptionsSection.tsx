@@ -49,7 +49,7 @@ export function RemoteOptionsSection({ form, connection }: RemoteOptionsSectionP
       <Button
         variant="secondary"
         icon="cloud-download-outline"
-        label={t("channels.connection.loadOptions")}
+        label={t(options.data ? "common.reload" : "channels.connection.loadOptions")}
         isLoading={requestKey !== null && !options.data && !options.error}
         onPress={requestOptions}
       />

@@ -19,6 +19,7 @@ import { ChannelConnectionSection } from "../components/ChannelConnectionSection
 import { ChannelStatusBadge } from "../components/ChannelStatusBadge";
 import { ChannelSwitchButton } from "../components/ChannelSwitchButton";
 import { ChannelTermsSummary } from "../components/ChannelTermsSummary";
+import { useConnection } from "../hooks/useConnection";
 import { useRouteChannel } from "../hooks/useRouteChannel";
 
 function StatusSection({ channel }: { channel: Channel }): ReactNode {
@@ -59,6 +60,8 @@ function TermsSection({ channel }: { channel: Channel }): ReactNode {
 
 function ChannelDetails({ channel }: { channel: Channel }): ReactNode {
   const { t } = useTranslation();
+  const hasProvider = channel.providerId !== null;
+  const connection = useConnection(channel.id, hasProvider);
   const canList = hasListings(channel) && channel.isConnected;
   return (
     <Screen
@@ -67,7 +70,7 @@ function ChannelDetails({ channel }: { channel: Channel }): ReactNode {
       width={canList ? "page" : "form"}
       footer={
         <ButtonRow>
-          <ChannelSwitchButton channel={channel} />
+          <ChannelSwitchButton channel={channel} connection={connection.data} />
         </ButtonRow>
       }
     >
@@ -75,7 +78,7 @@ function ChannelDetails({ channel }: { channel: Channel }): ReactNode {
         <>
           <StatusSection channel={channel} />
           {(canList || channel.kind === "website") && <TermsSection channel={channel} />}
-          {channel.providerId !== null && <ChannelConnectionSection channel={channel} />}
+          {hasProvider && <ChannelConnectionSection channel={channel} source={connection} />}
         </>
         {canList && <ChannelActivitySection channel={channel} />}
       </Columns>
