@@ -13,7 +13,7 @@ export function getPartPath({ sku }: Pick<PublicPart, "sku">): string {
   return `/parts/${getPartId(sku)}`;
 }
 
-/** Renders the part's first photo, or a drawn brake disc if it has none. */
+/** Renders the part's first photo, or a crossed-out camera if it has none. */
 export function renderCover(store: Store, { photos: [photoId] }: PublicPart): Markup {
   if (photoId) {
     const url = getPhotoUrl(store.functionsUrl, store.companyId, photoId, "thumbnail");
@@ -26,10 +26,9 @@ export function renderCover(store: Store, { photos: [photoId] }: PublicPart): Ma
     aria-label="${store.t("noPhoto")}"
   >
     <g fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" opacity="0.5">
-      <circle r="26" />
-      <circle r="18" stroke-width="3" pathLength="10" stroke-dasharray="0 1" />
-      <circle r="10" />
-      <circle r="3" />
+      <path d="M-18-10h8l4-5h12l4 5h8v24h-36z" stroke-linejoin="round" />
+      <circle cy="1" r="7" />
+      <path d="m-21-20 42 40" />
     </g>
   </svg>`;
 }

@@ -32,10 +32,10 @@ export function ColumnChart({ label, columns }: ColumnChartProps): ReactNode {
     PLOT_TOP + ((PLOT_BOTTOM - PLOT_TOP) * (maxCents - cents)) / (maxCents - minCents);
 
   const plotLeft = estimateMaxWidth(ticks.map(formatTick)) + SPACING.sm;
-  const slotWidth = (width - plotLeft) / columns.length;
+  const slotWidth = (width - plotLeft - SPACING.xs) / columns.length;
   const columnWidth = slotWidth * COLUMN_FILL_RATIO;
   const labelInterval = Math.ceil(
-    estimateMaxWidth(columns.map((column) => column.label)) / slotWidth,
+    (estimateMaxWidth(columns.map((column) => column.label)) + SPACING.xs) / slotWidth,
   );
   const textProps = {
     fontSize: FONT_SIZE,
@@ -74,6 +74,8 @@ export function ColumnChart({ label, columns }: ColumnChartProps): ReactNode {
           ))}
           {columns.map((column, index) => {
             const centerX = plotLeft + slotWidth * (index + 0.5);
+            // Counted from the end, so that the latest column always has its label.
+            const hasLabel = (columns.length - 1 - index) % labelInterval === 0;
             return (
               <G key={index}>
                 <Rect
@@ -84,7 +86,7 @@ export function ColumnChart({ label, columns }: ColumnChartProps): ReactNode {
                   rx={2}
                   fill={column.cents < 0 ? palette.error : palette.primary}
                 />
-                {index % labelInterval === 0 && (
+                {hasLabel && (
                   <Text {...textProps} x={centerX} y={HEIGHT - SPACING.xs} textAnchor="middle">
                     {column.label}
                   </Text>

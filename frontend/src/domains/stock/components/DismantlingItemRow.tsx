@@ -63,7 +63,7 @@ export const DismantlingItemRow = memo(function DismantlingItemRow({
 });
 
 const styles = StyleSheet.create({
-  item: { borderTopWidth: 1 },
+  item: { borderTopWidth: 1, paddingTop: SPACING.xs },
   fields: { flexDirection: "row", gap: SPACING.md },
   price: { flex: 1 },
 });

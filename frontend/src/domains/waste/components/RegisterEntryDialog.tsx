@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Dialog } from "../../../components/feedback/Dialog";
+import { Notice } from "../../../components/feedback/Notice";
 import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
 import { DetailRow } from "../../../components/ui/DetailRow";
@@ -20,13 +21,14 @@ import { formatMass } from "../services/formatWaste";
 
 interface RegisterEntryDialogProps {
   entry: RegisterEntry;
-  isReplaced: boolean;
+  /** The number of the entry that replaces this one. */
+  correctionNumber: number | undefined;
   onClose(): void;
 }
 
 export function RegisterEntryDialog({
   entry,
-  isReplaced,
+  correctionNumber,
   onClose,
 }: RegisterEntryDialogProps): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ export function RegisterEntryDialog({
   const formatters = useFormatters();
   const author = useDocument(MEMBERS, entry.recordedBy).data;
   const vehicle = useLocalRecord(VEHICLES, entry.vehicleId);
+  const isReplaced = correctionNumber !== undefined;
   const canCorrect = !isReplaced && canCorrectInRegister(entry, vehicle?.state);
   const { fields } = texts;
 
@@ -65,6 +68,9 @@ export function RegisterEntryDialog({
       onClose={onClose}
       actions={(canCorrect || entry.vehicleId) && actions}
     >
+      {isReplaced && (
+        <Notice message={t("waste.correction.replacedBy", { number: correctionNumber })} />
+      )}
       <DetailRow label={fields.kind} value={texts.kinds[entry.kind]} />
       <DetailRow label={fields.eventDate} value={formatters.formatDate(entry.eventDate)} />
       <DetailRow label={formatWasteCode(entry.wasteCode)} value={texts.codes[entry.wasteCode]} />

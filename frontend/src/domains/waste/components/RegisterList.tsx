@@ -65,7 +65,7 @@ export function RegisterList(): ReactNode {
       {selectedEntry && (
         <RegisterEntryDialog
           entry={selectedEntry}
-          isReplaced={correctionNumbers.has(selectedEntry.number)}
+          correctionNumber={correctionNumbers.get(selectedEntry.number)}
           onClose={() => setSelectedEntry(null)}
         />
       )}
