@@ -1,5 +1,6 @@
+import { filetypemime } from "magic-bytes.js";
+
 /** A logo uploaded from Android is WebP. Every other photo is JPEG. */
-export function getPhotoMimeType(bytes: Buffer): "image/jpeg" | "image/webp" {
-  const riffFormType = bytes.toString("latin1", 8, 12);
-  return riffFormType === "WEBP" ? "image/webp" : "image/jpeg";
+export function getPhotoMimeType(bytes: Uint8Array): "image/jpeg" | "image/webp" {
+  return filetypemime(bytes).includes("image/webp") ? "image/webp" : "image/jpeg";
 }
