@@ -9,6 +9,7 @@ const emulatorProject = {
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    silent: "passed-only",
     projects: [
       {
         test: {
