@@ -16,6 +16,7 @@ export function InvoiceStatusSection({ invoice }: { invoice: Invoice }): ReactNo
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const { payment, external, submissionStatus } = invoice;
+  const isIssued = invoice.state !== "draft";
   const isPartlyCredited = isUnpaid(invoice) && invoice.creditedCents > 0;
   return (
     <Section>
@@ -29,7 +30,9 @@ export function InvoiceStatusSection({ invoice }: { invoice: Invoice }): ReactNo
           value={formatMoney(getOutstandingAmount(invoice))}
         />
       )}
-      <DetailRow label={t("invoices.fields.issueDate")} value={formatDate(invoice.issueDate)} />
+      {isIssued && (
+        <DetailRow label={t("invoices.fields.issueDate")} value={formatDate(invoice.issueDate)} />
+      )}
       <DetailRow label={t("invoices.fields.supplyDate")} value={formatDate(invoice.supplyDate)} />
       {isUnpaid(invoice) && (
         <DetailRow label={t("invoices.fields.dueDate")} value={formatDate(invoice.dueDate)} />
@@ -49,7 +52,7 @@ export function InvoiceStatusSection({ invoice }: { invoice: Invoice }): ReactNo
         value={submissionStatus && t(`invoices.submission.${submissionStatus}`)}
       />
       <DetailRow isMonospace label="ATCUD" value={invoice.fiscalRecord?.signature?.atcud} />
-      {invoice.state !== "draft" && (
+      {isIssued && (
         <AppText variant="bodySmall" color="hintText">
           {t(`invoices.view.locked.${invoice.isFiscal ? invoice.kind : "record"}`)}
         </AppText>

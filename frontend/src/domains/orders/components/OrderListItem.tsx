@@ -46,7 +46,7 @@ export function OrderListItem({
         </AppText>
       )}
       <AppText variant="bodySmall" color="hintText" numberOfLines={1}>
-        {[formatDate(order.createdAt), channelName, getOrderReference(order)].join(" · ")}
+        {[formatDate(order.createdAt), getOrderReference(order), channelName].join(" · ")}
       </AppText>
       {!isDense && <OrderBadges order={order} />}
     </ListItem>
