@@ -33,6 +33,11 @@ export class LocalView {
     return records.filter((record) => !isTombstone(record));
   }
 
+  /** Returns the replica's record, which can be a tombstone, without the queued commands. */
+  getServerRecord(collectionName: string, id: string): CompanyRecord | null {
+    return this.getReplica(collectionName)?.getRecord(id) ?? null;
+  }
+
   setCommands(commands: readonly QueuedCommand[]): void {
     const changedWrites = xor(this.commands, commands).flatMap((command) => command.writes);
     this.commands = commands;
@@ -85,10 +90,6 @@ export class LocalView {
       overlay.addCommand(queued);
       return queued;
     });
-  }
-
-  private getServerRecord(collectionName: string, id: string): CompanyRecord | null {
-    return this.getReplica(collectionName)?.getRecord(id) ?? null;
   }
 
   private indexPart(id: string): void {

@@ -17,13 +17,15 @@ import { usePalette } from "../../../theme/theme";
 import { SPACING } from "../../../theme/tokens";
 import { PhotoThumbnail } from "../../photos/components/PhotoThumbnail";
 import { useCommandDescription } from "../hooks/useCommandDescription";
+import { useCommandSubject } from "../hooks/useCommandSubject";
 
 /** A waiting command shows its values on request. A rejected one adds the reason and its actions. */
 export function CommandCard({ command }: { command: QueuedCommand }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDateTime } = useFormatters();
-  const { title, subject, values, href } = useCommandDescription(command);
+  const { title, values, href } = useCommandDescription(command);
+  const subject = useCommandSubject(command);
   const [isExpanded, setIsExpanded] = useState(false);
   const isRejected = command.status === "rejected";
   const chevron = isExpanded ? "chevron-up" : "chevron-down";
@@ -32,7 +34,7 @@ export function CommandCard({ command }: { command: QueuedCommand }): ReactNode 
       <ListItem
         variant="plain"
         title={title}
-        description={subject}
+        description={subject.name}
         trailing={!isRejected && <Icon source={chevron} size={24} color={palette.hintText} />}
         onPress={isRejected ? undefined : () => setIsExpanded(!isExpanded)}
       >
@@ -56,7 +58,9 @@ export function CommandCard({ command }: { command: QueuedCommand }): ReactNode 
           <CommandPhotos photoIds={getCommandPhotoIds(command)} />
         </>
       )}
-      {isRejected && <RejectedCommandActions command={command} href={href} />}
+      {isRejected && (
+        <RejectedCommandActions command={command} href={href} canReopen={subject.isAvailable} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { isOrphaned } from "@bielora/core/offline/commandDependencies";
 import type { QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { getCommandReads } from "@bielora/core/offline/runCommand";
 import { router } from "expo-router";
@@ -17,13 +16,17 @@ import { getReopenHref } from "../hooks/useReopenedCommand";
 interface RejectedCommandActionsProps {
   command: QueuedCommand;
   href: string;
+  canReopen: boolean;
 }
 
-export function RejectedCommandActions({ command, href }: RejectedCommandActionsProps): ReactNode {
+export function RejectedCommandActions({
+  command,
+  href,
+  canReopen,
+}: RejectedCommandActionsProps): ReactNode {
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const retry = useAsyncAction(() => retryCommand(command));
-  const canReopen = !isOrphaned(command);
   // A form's values must be reviewed against the current record instead of being sent blindly.
   const canRetry =
     canReopen && getCommandReads(command).every((read) => read.expectedVersion === undefined);
