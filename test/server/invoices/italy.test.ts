@@ -21,14 +21,22 @@ function createYard() {
   });
 }
 
-async function completeWalkInSale(yard: SeededCompany) {
-  const { invoiceId } = await yard.sales.call("orders", "completeCounterSale", {
+function requestWalkInSale(yard: SeededCompany) {
+  return yard.sales.call("orders", "completeCounterSale", {
     orderId: randomUUID(),
     fields: { ...buildEmptyOrderFields(yard.company), lines: [buildOrderLine(null)] },
     paymentMethod: "cash",
   });
+}
+
+async function completeWalkInSale(yard: SeededCompany) {
+  const { invoiceId } = await requestWalkInSale(yard);
   return readInvoice(yard, invoiceId);
 }
+
+test("the result of a walk-in counter sale says that it is a sales record", async () => {
+  expect(await requestWalkInSale(await createYard())).toMatchObject({ isSalesRecord: true });
+});
 
 test("a walk-in counter sale gets a paid sales record", async () => {
   expect(await completeWalkInSale(await createYard())).toMatchObject({

@@ -63,5 +63,6 @@ export async function completeCounterSale(
     invoiceId: invoice.id,
     invoiceNumber: invoice.legalNumber,
     totalCents: invoice.totalCents,
+    isSalesRecord: !invoice.isFiscal,
   };
 }

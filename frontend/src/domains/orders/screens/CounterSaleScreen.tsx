@@ -23,7 +23,7 @@ function CompletedSale({ result }: { result: CounterSaleResult }): ReactNode {
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t("orders.counterSale.openInvoice")}
+            label={t(`orders.counterSale.${result.isSalesRecord ? "openRecord" : "openInvoice"}`)}
             onPress={() => router.navigate(`/invoices/${result.invoiceId}`)}
           />
           <Button
