@@ -7,7 +7,7 @@ export interface SoftwareProducer {
   taxId: string;
 }
 
-export const SOFTWARE = { name: "Bielora", verifactuId: "BL", version: "1.1.0" };
+export const SOFTWARE = { name: "Bielora", verifactuId: "BL", version: "1.2.0" };
 
 /** Present only if the Portuguese tax authority has certified this deployment's software. */
 export interface PortugueseCertification {
