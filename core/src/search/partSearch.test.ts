@@ -151,6 +151,13 @@ test("an updated part is found by its new text only", () => {
   expect(findIds(search, "tdi")).toEqual([]);
 });
 
+test("letters inside a reference are found after it replaces a numeric one", () => {
+  const search = createSearch([buildPart("pump", { oeRef: "123456" })]);
+  const part = buildPart("pump", { oeRef: "12-XQZW-34" });
+  search.setPart(part);
+  expect(search.search("xqzw").getItems()).toEqual([part]);
+});
+
 test("editing a donor updates its parts", () => {
   const search = createSearch();
   search.setVehicle({ ...CLIO, model: "Captur" });

@@ -1,11 +1,15 @@
 import { Bitset } from "./bitset";
 import { compactText } from "./normalizeText";
+import { PostingList } from "./postingList";
 
 /** A row within a block fits in one byte. */
 const ROWS_PER_BLOCK = 256;
 
 /** Up to this many candidates, testing each is faster than scanning every block. */
 const MAX_TESTED_CANDIDATES = 3000;
+
+/** Most words of a query match this, and few references do. */
+const LETTER_RUN = /[a-z]{4}/;
 
 interface Block {
   text: string;
@@ -30,9 +34,14 @@ export class ReferenceIndex {
   private readonly rowTexts: string[] = [];
   /** Built on demand, and dropped when one of its rows changes. */
   private readonly blocks: (Block | undefined)[] = [];
+  /** The rows that have, or once had, a reference that matches `LETTER_RUN`. */
+  private readonly letterRunRows = new PostingList();
 
   setRow(row: number, references: string[]): void {
-    this.rowTexts[row] = compactText(`\n${references.join("\n")}\n`);
+    const text = compactText(`\n${references.join("\n")}\n`);
+    if (text === this.rowTexts[row]) return;
+    if (LETTER_RUN.test(text)) this.letterRunRows.addRow(row);
+    this.rowTexts[row] = text;
     this.blocks[Math.floor(row / ROWS_PER_BLOCK)] = undefined;
   }
 
@@ -41,8 +50,11 @@ export class ReferenceIndex {
     return this.filterRows(`\n${reference}\n`, candidates);
   }
 
-  /** Finds the `candidates` with a reference that contains `needle`. */
-  findPartialMatches(needle: string, candidates: Bitset): ReferenceMatches {
+  /** Finds the `searchedRows` with a reference that contains `needle`. */
+  findPartialMatches(needle: string, searchedRows: Bitset): ReferenceMatches {
+    const candidates = LETTER_RUN.test(needle)
+      ? this.letterRunRows.getBitset(this.rowTexts.length).getIntersection(searchedRows)
+      : searchedRows;
     if (candidates.getSize(MAX_TESTED_CANDIDATES) <= MAX_TESTED_CANDIDATES) {
       const rows = this.filterRows(needle, candidates);
       return { rows, exactCandidates: rows };

@@ -43,10 +43,10 @@ export class Vocabulary {
 
   /** Makes each word of `text` match the rows of `list`. */
   registerText(text: string, list: PostingList): void {
-    for (const word of getIndexedWords(text)) {
-      this.registerWord(word).push(list);
-      this.registerPrefixes(word, list);
-    }
+    const words = getIndexedWords(text);
+    for (const word of words) this.registerWord(word).push(list);
+    // In one run, so that `appendList` drops a prefix that two of the words share.
+    for (const word of words) this.registerPrefixes(word, list);
   }
 
   findExactMatches(token: string): PostingList[] {
