@@ -9,9 +9,12 @@ const emulatorProject = {
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    isolate: false,
+    setupFiles: "test/support/resetWorker.ts",
     silent: "passed-only",
     projects: [
       {
+        extends: true,
         test: {
           name: "unit",
           include: [
@@ -20,9 +23,16 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      { test: { ...emulatorProject, name: "rules", include: ["test/rules/**/*.test.ts"] } },
-      { test: { ...emulatorProject, name: "server", include: ["test/server/**/*.test.ts"] } },
       {
+        extends: true,
+        test: { ...emulatorProject, name: "rules", include: ["test/rules/**/*.test.ts"] },
+      },
+      {
+        extends: true,
+        test: { ...emulatorProject, name: "server", include: ["test/server/**/*.test.ts"] },
+      },
+      {
+        extends: true,
         test: {
           name: "conformance",
           include: ["test/conformance/**/*.test.ts"],

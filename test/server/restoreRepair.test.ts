@@ -27,7 +27,7 @@ import { FIRESTORE_PROJECT_ID } from "../support/stack";
 const SOURCE_DATABASE_ID = "before-restore";
 
 function getDatabase(databaseId: string) {
-  return getFirestore(getApp("test"), databaseId);
+  return getFirestore(getApp(FIRESTORE_PROJECT_ID), databaseId);
 }
 
 async function replaceCompany(companyId: string, source: Firestore, target: Firestore) {

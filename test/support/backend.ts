@@ -12,7 +12,7 @@ import { seedCompany, type SeededCompany } from "../../dev/seed/accounts";
 import { SAMPLE_COMPANIES } from "../../dev/seed/sampleCompanies";
 
 const getTestFirestore = once(() =>
-  getFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, "test")),
+  getFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, FIRESTORE_PROJECT_ID)),
 );
 
 export function createTestDependencies(overrides: Partial<Dependencies> = {}): Dependencies {
