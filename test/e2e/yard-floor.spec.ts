@@ -24,6 +24,7 @@ test.use({
     args: [
       ...BROWSER_LAUNCH_OPTIONS.args,
       "--use-fake-device-for-media-stream",
+      "--use-fake-ui-for-media-stream",
       `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`,
     ],
   },
@@ -112,7 +113,7 @@ test("the next dismantling starts with the last bin and price", async ({ page })
   await expect(getField(page, "Price")).toHaveValue("18.50");
 });
 
-test("a printed label scanned through the camera opens its part", async ({ page, context }) => {
+test("a printed label scanned through the camera opens its part", async ({ page }) => {
   const yard = await createTestCompany();
   const part = await insertPart(yard, { title: "Door mirror" });
   await signIn(page, yard.operator, `/stock/${part.id}`);
@@ -121,7 +122,6 @@ test("a printed label scanned through the camera opens its part", async ({ page,
   await getButton(page, "Print").click();
   await writeCameraFeed(page);
 
-  await context.grantPermissions(["camera"]);
   await page.goto("/scan");
 
   await expect(page.getByRole("heading", { name: "Door mirror" })).toBeVisible();

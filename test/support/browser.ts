@@ -4,12 +4,14 @@ import path from "node:path";
 export const PHONE_VIEWPORT = { width: 360, height: 780 };
 export const DESKTOP_VIEWPORT = { width: 1366, height: 860 };
 
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(directory, name)),
-    );
+export const FULL_BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns `CHROMIUM_PATH`, or else the path of the first of `names` that is on `PATH`. */
+export function findChromium(names: string[]): string {
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const candidates = names.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error("Chromium was not found on PATH. Install it or set CHROMIUM_PATH.");
@@ -17,7 +19,8 @@ function findChromium(): string {
 }
 
 export const BROWSER_LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
+  // The headless shell opens a context with much less CPU time.
+  executablePath: findChromium(["chromium-headless-shell", ...FULL_BROWSER_NAMES]),
   args: [
     "--disable-gpu",
     "--disable-quic",
