@@ -190,6 +190,13 @@ test("facets list the values in use in natural order", () => {
   });
 });
 
+test("facets follow a word that moves from a donor's model to its make", () => {
+  const search = createSearch([buildPart("door", { vehicleId: "clio" })]);
+  search.setVehicle({ ...CLIO, make: "Alfa", model: "Romeo 147" });
+  search.setVehicle({ ...CLIO, make: "Alfa Romeo", model: "147" });
+  expect(search.getFacets()).toMatchObject({ makes: ["Alfa Romeo"], models: ["147"] });
+});
+
 test("facets drop the values of a deleted part", () => {
   const search = createSearch();
   search.getFacets();

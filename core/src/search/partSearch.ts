@@ -107,7 +107,8 @@ export class PartSearch {
   setVehicle({ id, plate, make, model, year }: Vehicle): void {
     const titleText = ` ${make} ${model} ${year} `;
     const text = titleText + plate;
-    if (this.donorById.get(id)?.text === text) return;
+    const previous = this.donorById.get(id);
+    if (previous?.text === text && previous.make === make) return;
     const tags = getTags({ vehicleId: id, make, model });
     const group = this.index.createGroup(text, tags);
     this.donorById.set(id, { plate, make, model, text, titleText, tags, group });
