@@ -7,6 +7,9 @@ import { SPACING } from "../../theme/tokens";
 import { ErrorState } from "../feedback/ErrorState";
 import { Skeleton } from "../feedback/Skeleton";
 
+/** FlashList's default on phones. Its web default is 500, and a search renders all of those rows. */
+const DRAW_DISTANCE = 250;
+
 interface RecordListProps<T> {
   /** A `usePagedQuery` result, or any object of this shape. `data` is undefined while loading. */
   source: {
@@ -50,6 +53,7 @@ export function RecordList<T extends { id: string }>({
     <FlashList
       ref={listRef}
       data={source.data}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => renderRecord(item)}
       ItemSeparatorComponent={isDense ? undefined : RowGap}
