@@ -6,7 +6,7 @@ import { PostingList } from "./postingList";
 const ROWS_PER_BLOCK = 256;
 
 /** Up to this many candidates, testing each is faster than scanning every block. */
-const MAX_TESTED_CANDIDATES = 3000;
+const MAX_TESTED_CANDIDATES = 5000;
 
 /** Most words of a query match this, and few references do. */
 const LETTER_RUN = /[a-z]{4}/;
