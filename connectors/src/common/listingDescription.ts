@@ -8,6 +8,7 @@ import { getRequiredLicence } from "@bielora/core/channels/requiredLicence";
 import type { Language } from "@bielora/core/common/language";
 import { getConditionName, getSideName } from "@bielora/core/stock/partNames";
 import { STORE_TEXTS } from "@bielora/core/storefront/storeTexts";
+import { getVehicleName } from "@bielora/core/vehicles/vehicle";
 import { html } from "hono/html";
 
 import { findManufacturer } from "./productSafety";
@@ -95,7 +96,7 @@ function buildLines(
     [LABELS.condition[language], joinNonEmpty([condition, grade && `(${grade})`], " ")],
     [LABELS.brand[language], getListingBrand(listing)],
     [LABELS.oeRef[language], listing.oeRef],
-    [LABELS.vehicle[language], vehicle && `${vehicle.make} ${vehicle.model} ${vehicle.year}`],
+    [LABELS.vehicle[language], vehicle && getVehicleName(vehicle)],
     [LABELS.side[language], side && getSideName(side, language)],
     [STORE_TEXTS[language].wasteLicence, getRequiredLicence(listing, company)],
     [LABELS.manufacturer[language], formatManufacturer(listing, settings)],

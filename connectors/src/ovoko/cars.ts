@@ -1,6 +1,7 @@
 import type { ChannelConnection } from "@bielora/core/channels/connector";
 import type { Listing } from "@bielora/core/channels/connectorListing";
 import { ProviderError } from "@bielora/core/channels/providerError";
+import { getVehicleName } from "@bielora/core/vehicles/vehicle";
 import { z } from "zod";
 
 import type { OvokoClient } from "./api";
@@ -19,7 +20,7 @@ async function fetchModelId(
   { settings }: ChannelConnection,
   donor: DonorVehicle,
 ): Promise<string> {
-  const vehicleName = `${donor.make} ${donor.model} ${donor.year}`;
+  const vehicleName = getVehicleName(donor);
   const vehicle = { ...donor, ...findModelAlias(settings.modelAliases ?? "", vehicleName) };
   const brands = await client.fetchRows({ path: "/get/car_brands" }, brandSchema);
   const brand = brands.find(({ name }) => isSameBrand(name, vehicle.make));

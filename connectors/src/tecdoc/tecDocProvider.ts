@@ -1,5 +1,6 @@
 import type { CatalogueProvider, CatalogueQuery } from "@bielora/core/catalogue/provider";
 import type { ProviderConnection } from "@bielora/core/channels/provider";
+import { getVehicleName } from "@bielora/core/vehicles/vehicle";
 import { difference, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
@@ -90,7 +91,7 @@ function removeVehicleWords({
   vehicle,
 }: Extract<CatalogueQuery, { kind: "vehicle" }>): string {
   const split = (phrase: string): string[] => phrase.toLowerCase().split(/\s+/);
-  return difference(split(text), split(`${vehicle.make} ${vehicle.model} ${vehicle.year}`))
+  return difference(split(text), split(getVehicleName(vehicle)))
     .join(" ")
     .trim();
 }

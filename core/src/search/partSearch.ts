@@ -4,7 +4,7 @@ import { compactText, tokenizeText } from "./normalizeText";
 import { createPartGrouper } from "./partGroups";
 import { type ItemGroup, SearchIndex, type SearchResult } from "./searchIndex";
 import { getAvailableQuantity, type Part, type PartCondition } from "../stock/part";
-import type { Vehicle } from "../vehicles/vehicle";
+import { getVehicleName, type Vehicle } from "../vehicles/vehicle";
 
 /** An empty or false value does not filter. */
 export interface PartFilters {
@@ -29,7 +29,6 @@ export interface PartFacets {
 }
 
 interface Donor extends Pick<Vehicle, "plate" | "make" | "model"> {
-  text: string;
   /** The donor's name in a part's title, between spaces. */
   titleText: string;
   tags: string[];
@@ -104,14 +103,15 @@ export class PartSearch {
     this.index.deleteItem(partId);
   }
 
-  setVehicle({ id, plate, make, model, year }: Vehicle): void {
-    const titleText = ` ${make} ${model} ${year} `;
-    const text = titleText + plate;
+  setVehicle(vehicle: Vehicle): void {
+    const { id, plate, make, model } = vehicle;
+    const titleText = ` ${getVehicleName(vehicle)} `;
     const previous = this.donorById.get(id);
-    if (previous?.text === text && previous.make === make) return;
+    if (previous?.titleText === titleText && previous.make === make && previous.plate === plate)
+      return;
     const tags = getTags({ vehicleId: id, make, model });
-    const group = this.index.createGroup(text, tags);
-    this.donorById.set(id, { plate, make, model, text, titleText, tags, group });
+    const group = this.index.createGroup(titleText + plate, tags);
+    this.donorById.set(id, { plate, make, model, titleText, tags, group });
     this.facetCache = null;
     for (const part of this.index.getTaggedItems(getVehicleTag(id))) this.setPart(part);
   }

@@ -7,7 +7,7 @@ import pt from "./locales/pt.json";
 import type { PartCondition, PartFields, PartSide } from "./part";
 import { findPartType, type PartGroup } from "./partTypes";
 import type { Language } from "../common/language";
-import type { VehicleFields } from "../vehicles/vehicle";
+import { getVehicleName, type VehicleFields } from "../vehicles/vehicle";
 
 const NAMES: Record<Language, typeof en> = { de, en, es, fr, it, pt };
 
@@ -41,7 +41,7 @@ export function buildPartTitle(
   return [
     getPartTypeName(partType, language),
     side && NAMES[language].titleSides[side],
-    vehicle && `${vehicle.make} ${vehicle.model} ${vehicle.year}`,
+    vehicle && getVehicleName(vehicle),
   ]
     .filter(Boolean)
     .join(" ");

@@ -7,6 +7,7 @@ import { createPartGrouper } from "../search/partGroups";
 import { type ItemGroup, SearchIndex, type SearchResult } from "../search/searchIndex";
 import { getAvailableQuantity } from "../stock/part";
 import { findPartType } from "../stock/partTypes";
+import { getVehicleName } from "../vehicles/vehicle";
 
 export interface StorePart extends ChannelPart {
   id: string;
@@ -97,8 +98,8 @@ export class StoreSearch {
 
   setVehicle(vehicleId: string, vehicle: PublicVehicle): void {
     if (isEqual(vehicle, this.vehiclesById.get(vehicleId))) return;
-    const { make, model, year, engineCode } = vehicle;
-    const text = `${make} ${model} ${year} ${engineCode}`;
+    const { make, model, engineCode } = vehicle;
+    const text = `${getVehicleName(vehicle)} ${engineCode}`;
     const group = this.index.createGroup(text, getTags({ make, model, vehicleId }));
     this.vehiclesById.set(vehicleId, vehicle);
     this.groupByVehicleId.set(vehicleId, group);
