@@ -30,11 +30,16 @@ function expectEqualToServer(device: Device): void {
   );
 }
 
-/** Returns a new device that was restarted after it stored the first page of its download. */
-async function interruptFirstDownload(): Promise<Device> {
+async function downloadFirstPage(): Promise<Device> {
   const device = new Device(server);
   await device.setOnline(true);
   while (!getStatus(device)?.progress) await vi.advanceTimersToNextTimerAsync();
+  return device;
+}
+
+/** Returns a new device that was restarted after it stored the first page of its download. */
+async function interruptFirstDownload(): Promise<Device> {
+  const device = await downloadFirstPage();
   await device.setOnline(false);
   await waitUntilIdle();
   await device.restartApp();
@@ -51,9 +56,7 @@ beforeEach(async () => {
 afterEach(() => vi.useRealTimers());
 
 test("the first download reports progress and is usable as it arrives", async () => {
-  const device = new Device(server);
-  await device.setOnline(true);
-  while (!getStatus(device)?.progress) await vi.advanceTimersToNextTimerAsync();
+  const device = await downloadFirstPage();
 
   expect(getStatus(device)).toMatchObject({
     isComplete: false,
