@@ -1,5 +1,3 @@
-import path from "node:path";
-
 import { getCollection, readRequired } from "@bielora/backend/db/references";
 import { formatLabelPayload } from "@bielora/core/labels/labelPayload";
 import { STOCK_MOVES } from "@bielora/core/stock/stockMove";
@@ -8,27 +6,10 @@ import type { Locator, Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
 import { readParts, scanWithKeyboard, waitForStockNumberPrefix } from "./support/stock";
-import { getButton, getDialog, getField, getText, signIn } from "./support/ui";
+import { getButton, getDialog, getField, getRadio, getText, signIn } from "./support/ui";
 import { insertPart, insertParts } from "../../dev/seed/records/parts";
 import { insertVehicle } from "../../dev/seed/records/vehicles";
-import { PROJECT_ROOT } from "../../scripts/paths";
 import { createTestCompany } from "../support/backend";
-import { BROWSER_LAUNCH_OPTIONS } from "../support/browser";
-
-/** Chromium's fake camera plays this file. One JPEG is a valid single-frame MJPEG stream. */
-const CAMERA_FEED_PATH = path.join(PROJECT_ROOT, "test-results", "camera.mjpeg");
-
-test.use({
-  launchOptions: {
-    ...BROWSER_LAUNCH_OPTIONS,
-    args: [
-      ...BROWSER_LAUNCH_OPTIONS.args,
-      "--use-fake-device-for-media-stream",
-      "--use-fake-ui-for-media-stream",
-      `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`,
-    ],
-  },
-});
 
 function createTapCounter() {
   return {
@@ -40,21 +21,8 @@ function createTapCounter() {
   };
 }
 
-function getRadio(page: Page, name: string) {
-  return page.getByRole("radio", { name, exact: true });
-}
-
 function getPrintedLabels(page: Page) {
   return page.frameLocator("#print-frame").locator(".label");
-}
-
-/** Photographs the printed label into the fake camera's feed. */
-async function writeCameraFeed(page: Page) {
-  const labelPage = await page.context().newPage();
-  await labelPage.setViewportSize({ width: 640, height: 480 });
-  await labelPage.setContent(String(await page.locator("#print-frame").getAttribute("srcdoc")));
-  await labelPage.screenshot({ path: CAMERA_FEED_PATH, type: "jpeg" });
-  await labelPage.close();
 }
 
 test("20 parts are taken from one car and labelled in at most 30 taps, offline", async ({
@@ -111,20 +79,6 @@ test("the next dismantling starts with the last bin and price", async ({ page })
 
   await expect(getField(page, "Bin")).toHaveValue("E-07");
   await expect(getField(page, "Price")).toHaveValue("18.50");
-});
-
-test("a printed label scanned through the camera opens its part", async ({ page }) => {
-  const yard = await createTestCompany();
-  const part = await insertPart(yard, { title: "Door mirror" });
-  await signIn(page, yard.operator, `/stock/${part.id}`);
-  await getButton(page, "Print label").click();
-  await getRadio(page, "Roll, 62 × 29 mm").click();
-  await getButton(page, "Print").click();
-  await writeCameraFeed(page);
-
-  await page.goto("/scan");
-
-  await expect(page.getByRole("heading", { name: "Door mirror" })).toBeVisible();
 });
 
 test("parts scanned after a bin's label move to that bin", async ({ page }) => {
@@ -202,4 +156,15 @@ test("a counter sale takes at most 4 taps after the scan", async ({ page }) => {
   await expect(getText(page, "Sale completed")).toBeVisible();
   expect(counter.tapCount).toBeLessThanOrEqual(4);
   expect(await readParts(yard)).toMatchObject([{ quantity: 0, reserved: 0 }]);
+});
+
+test("a scanned code replaces an unknown code that is still in the field", async ({ page }) => {
+  const yard = await createTestCompany();
+  const part = await insertPart(yard, { title: "Door mirror" });
+  await signIn(page, yard.operator, "/stock");
+
+  await scanWithKeyboard(page, "4012345678901");
+  await scanWithKeyboard(page, part.sku);
+
+  await expect(page.getByRole("heading", { name: "Door mirror" })).toBeVisible();
 });

@@ -12,6 +12,10 @@ export function getField(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole("textbox", { name, exact: true });
 }
 
+export function getRadio(scope: Scope, name: string): Locator {
+  return scope.getByRole("radio", { name, exact: true });
+}
+
 /** Finds text on the current screen. A string must match an element's whole text. */
 export function getText(scope: Scope, text: string | RegExp): Locator {
   const page = "page" in scope ? scope.page() : scope;
@@ -40,7 +44,7 @@ export async function selectOption(page: Page, label: string, option: string): P
   await expect(dialog.getByRole("heading", { name: label })).toBeVisible();
   if (await dialog.getByRole("searchbox").isVisible())
     await dialog.getByRole("searchbox").fill(option);
-  await dialog.getByRole("radio", { name: option, exact: true }).click();
+  await getRadio(dialog, option).click();
 }
 
 /** Signs in by password, then loads `path` if given. */

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { Icon } from "react-native-paper";
 
 import { IconButton } from "./IconButton";
@@ -30,7 +30,16 @@ export function SearchField({
   const { t } = useTranslation();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const [selection, setSelection] = useState<TextInputProps["selection"]>();
   const borderColor = isFocused ? palette.primary : palette.hintText;
+
+  function submitText(text: string): void {
+    if (!onSubmit) return;
+    // A keyboard scanner's next code replaces the selected text instead of extending it.
+    setSelection({ start: 0, end: text.length });
+    onSubmit(text);
+  }
+
   return (
     <View style={[styles.field, { backgroundColor: palette.card, borderColor }]}>
       <Icon source="magnify" size={22} color={borderColor} />
@@ -41,7 +50,9 @@ export function SearchField({
         placeholderTextColor={palette.hintText}
         value={value}
         onChangeText={onChange}
-        onSubmitEditing={(event) => onSubmit?.(event.nativeEvent.text)}
+        onSubmitEditing={(event) => submitText(event.nativeEvent.text)}
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         blurOnSubmit={!onSubmit}

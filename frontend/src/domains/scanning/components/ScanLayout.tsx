@@ -10,6 +10,7 @@ import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { usePartFacets } from "../../../hooks/usePartSearch";
 import { translateError } from "../../../i18n/i18n";
 import { toDomainError } from "../../../services/errors";
+import { useScanQueue } from "../hooks/useScanQueue";
 import { playScanFeedback, resolveScan, type ScanResult } from "../services/resolveScan";
 
 const MAX_SHOWN_CODE_LENGTH = 50;
@@ -41,9 +42,7 @@ export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayou
   const [text, setText] = useState("");
   const [errorMessage, setErrorMessage] = useState("");
 
-  // Not a `useAsyncAction`, which would drop a scan that arrives while the previous one is saved.
-  async function handleScan(code: string): Promise<void> {
-    setText("");
+  const enqueueScan = useScanQueue(async (code) => {
     try {
       const result = (await resolveScan(code)) ?? findBinByName(locations, code);
       if (!result)
@@ -55,6 +54,12 @@ export function ScanLayout({ taskSwitch, onResult, footer, children }: ScanLayou
       setErrorMessage(translateError(toDomainError(error)));
       playScanFeedback(false);
     }
+  });
+
+  function handleScan(code: string): void {
+    // A camera scan can arrive while another code is being typed.
+    setText((current) => (current === code ? "" : current));
+    enqueueScan(code);
   }
 
   return (

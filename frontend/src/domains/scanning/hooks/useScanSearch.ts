@@ -1,11 +1,12 @@
 import { useState } from "react";
 
+import { useScanQueue } from "./useScanQueue";
 import { playScanFeedback, resolveScan, type ScanResult } from "../services/resolveScan";
 
 interface ScanSearch {
   value: string;
   onChange(value: string): void;
-  onScan(code: string): Promise<void>;
+  onScan(code: string): void;
 }
 
 /**
@@ -15,14 +16,19 @@ interface ScanSearch {
 export function useScanSearch(onResult: (result: ScanResult) => void): ScanSearch {
   const [value, setValue] = useState("");
 
-  async function handleScan(code: string): Promise<void> {
-    setValue(code);
+  const enqueueScan = useScanQueue(async (code) => {
     // The lookup rejects only when it needs the server; the search then covers the device's copy.
     const result = await resolveScan(code).catch(() => null);
     if (!result) return;
-    setValue("");
+    // The field may already hold the start of the next code.
+    setValue((current) => (current === code ? "" : current));
     playScanFeedback(true);
     onResult(result);
+  });
+
+  function handleScan(code: string): void {
+    setValue(code);
+    enqueueScan(code);
   }
 
   return { value, onChange: setValue, onScan: handleScan };
