@@ -1,9 +1,10 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useIsFocused } from "expo-router";
 import { StyleSheet, Text } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { Toast, ToastAnchor } from "./Toast";
+import { showToast } from "../../store/toast";
 import { TAB_BAR_HEIGHT } from "../../theme/tokens";
 
 jest.mock("expo-router", () => ({ useIsFocused: jest.fn() }));
@@ -48,4 +49,16 @@ test("the footer of a screen that lost focus does not move the toast", () => {
   screen.rerender(<ScreenWithFooter />);
 
   expect(getToastOffset()).toBe(TAB_BAR_HEIGHT);
+});
+
+test("a repeated message restarts the timeout", async () => {
+  act(() => showToast("Saved"));
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  act(() => showToast("Saved"));
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.UNSAFE_getByType(Snackbar).props.visible).toBe(true);
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.UNSAFE_getByType(Snackbar).props.visible).toBe(false);
 });

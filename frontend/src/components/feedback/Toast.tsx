@@ -9,12 +9,12 @@ import { CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from "../../theme/tokens";
 const TOAST_DURATION_MS = 4000;
 
 export function Toast(): ReactNode {
-  const { message, isVisible, footerHeightById } = useToastStore();
+  const { message, isVisible, toastId, footerHeightById } = useToastStore();
   // Snackbar adds the safe-area inset itself.
   const bottom = Math.max(TAB_BAR_HEIGHT, ...Object.values(footerHeightById));
   return (
     <Snackbar
-      key={message}
+      key={toastId}
       visible={isVisible}
       duration={TOAST_DURATION_MS}
       onDismiss={() => useToastStore.setState({ isVisible: false })}
