@@ -1,3 +1,4 @@
+import type { ErrorDetails } from "@bielora/core/common/errors";
 import { getCommandPhotoIds, type QueuedCommand } from "@bielora/core/offline/queuedCommand";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +19,9 @@ import { SPACING } from "../../../theme/tokens";
 import { PhotoThumbnail } from "../../photos/components/PhotoThumbnail";
 import { useCommandDescription } from "../hooks/useCommandDescription";
 import { useCommandSubject } from "../hooks/useCommandSubject";
+
+/** Replaces the stored reason, whose advice no longer applies once the record is deleted. */
+const DELETED_RECORD_ERROR: ErrorDetails = { code: "not-found", params: {} };
 
 /** A waiting command shows its values on request. A rejected one adds the reason and its actions. */
 export function CommandCard({ command }: { command: QueuedCommand }): ReactNode {
@@ -49,7 +53,9 @@ export function CommandCard({ command }: { command: QueuedCommand }): ReactNode 
           </AppText>
         </Row>
       </ListItem>
-      {isRejected && <ErrorNotice error={command.error} />}
+      {isRejected && (
+        <ErrorNotice error={subject.status === "deleted" ? DELETED_RECORD_ERROR : command.error} />
+      )}
       {(isRejected || isExpanded) && (
         <>
           {values.map((row) => (
@@ -59,7 +65,11 @@ export function CommandCard({ command }: { command: QueuedCommand }): ReactNode 
         </>
       )}
       {isRejected && (
-        <RejectedCommandActions command={command} href={href} canReopen={subject.isAvailable} />
+        <RejectedCommandActions
+          command={command}
+          href={href}
+          canReopen={subject.status === "available"}
+        />
       )}
     </Card>
   );

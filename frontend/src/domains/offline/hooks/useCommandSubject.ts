@@ -10,8 +10,8 @@ import { useOfflineStore } from "../../../store/offlineState";
 
 interface CommandSubject {
   name: string | undefined;
-  /** False if the record was deleted or never created, so that the command cannot succeed. */
-  isAvailable: boolean;
+  /** The command can succeed only while its record is `available`. */
+  status: "available" | "deleted" | "neverCreated";
 }
 
 function getRecordName(record: Part | Vehicle): string {
@@ -28,15 +28,15 @@ export function useCommandSubject(command: QueuedCommand): CommandSubject {
     ({ database }) => read && database?.view.getServerRecord(read.collection.name, read.id),
   );
   // The stored record with this id, if any, is a different part.
-  if (isOrphaned(command)) return { name: undefined, isAvailable: false };
+  if (isOrphaned(command)) return { name: undefined, status: "neverCreated" };
   const creation = command.writes.find(
     (write) => write.type === "set" && isReplicated(write.collectionName),
   );
   const record = (creation?.fields as Part | Vehicle | undefined) ?? localRecord;
-  if (record) return { name: getRecordName(record), isAvailable: true };
+  if (record) return { name: getRecordName(record), status: "available" };
   // A record that is in the replica but not in the local view is deleted.
   if (serverRecord)
-    return { name: getRecordName(serverRecord as Part | Vehicle), isAvailable: false };
+    return { name: getRecordName(serverRecord as Part | Vehicle), status: "deleted" };
   // The replica is partial.
-  return { name: undefined, isAvailable: true };
+  return { name: undefined, status: "available" };
 }
