@@ -11,6 +11,7 @@ import {
   screen,
   testRouter,
 } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 import type { ReactTestRendererJSON } from "react-test-renderer";
 
 import { SAMPLE_COMPANY, SAMPLE_ID, SAMPLE_MEMBER } from "./sampleRecords";
@@ -29,6 +30,9 @@ jest.mock("firebase/auth", () => ({}));
 jest.mock("firebase/firestore", () => jest.requireActual("./fakeFirestore").fakeFirestore);
 // Callables never answer, so the parts of a screen that need one stay in their loading state.
 jest.mock("firebase/functions", () => ({ httpsCallable: () => () => new Promise(() => {}) }));
+jest.mock("@bielora/frontend/src/domains/access/hooks/useIsSmsAvailable", () => ({
+  useIsSmsAvailable: () => true,
+}));
 
 const ROUTES_DIRECTORY = path.resolve(__dirname, "../../frontend/app");
 
@@ -43,6 +47,9 @@ const OTHER_SECTION_PATHNAMES = [
   "/profile",
   "/sync",
 ];
+
+const NARROW_WINDOW_WIDTH = 750;
+const WIDE_WINDOW_WIDTH = 1200;
 
 const ACTIVE_SESSION = {
   status: "active",
@@ -92,6 +99,10 @@ async function navigateThrough(pathnames: string[]): Promise<void> {
   }
 }
 
+function setWindowWidth(width: number): void {
+  Dimensions.set({ window: { ...Dimensions.get("window"), width } });
+}
+
 function expectRenderedRoute(pathname: string): void {
   expect(screen).toHavePathname(pathname);
   expect(screen.getAllByRole("heading")).not.toHaveLength(0);
@@ -101,10 +112,14 @@ function expectRenderedRoute(pathname: string): void {
 }
 
 beforeEach(() => {
+  setWindowWidth(NARROW_WINDOW_WIDTH);
   consoleError.mockClear();
   jest.mocked(TZDate).mockClear();
   registerServices({ auth: {}, functionsUrl: "https://functions.example" });
 });
+
+// An unmounted `AppModal` releases its presentation lock after a timeout.
+afterEach(() => jest.advanceTimersByTimeAsync(100));
 
 test.each(listSignedInPathnames())("%s renders on a phone", async (pathname) => {
   await openRoute(pathname);
@@ -167,4 +182,26 @@ test("a form far back in the history keeps its unsaved changes", async () => {
   await navigateThrough(OTHER_SECTION_PATHNAMES);
 
   expect(screen.getByDisplayValue("Bonnet", { includeHiddenElements: true })).toBeTruthy();
+});
+
+test.each([
+  { pathname: "/waste", button: /DO-AB 123/, title: "Entry no. 1" },
+  { pathname: "/stock", button: "Condition", title: "Condition" },
+])(
+  "a dialog on $pathname stays open when the window narrows",
+  async ({ pathname, button, title }) => {
+    setWindowWidth(WIDE_WINDOW_WIDTH);
+    await openRoute(pathname);
+    await act(async () => fireEvent.press(screen.getByRole("button", { name: button })));
+
+    await act(async () => setWindowWidth(NARROW_WINDOW_WIDTH));
+
+    expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+  },
+);
+
+test("the profile's SMS section, which loads late, follows the account buttons", async () => {
+  await openRoute("/profile");
+
+  expect(screen.getAllByRole("heading").at(-1)).toHaveTextContent("Codes by SMS");
 });

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SPACING } from "../../theme/tokens";
-import { Row } from "../layout/Row";
 
 interface ChipScrollerProps {
   children: ReactNode;
@@ -14,7 +13,7 @@ interface ChipScrollerProps {
 
 /** One scrolling line of chips on a phone. They wrap on a desktop, where a mouse cannot swipe. */
 export function ChipScroller({ children, isEdgeToEdge, ref }: ChipScrollerProps): ReactNode {
-  if (useIsWideLayout()) return <Row>{children}</Row>;
+  const isWide = useIsWideLayout();
   const inset = isEdgeToEdge ? SPACING.lg : 0;
   return (
     <ScrollView
@@ -23,7 +22,11 @@ export function ChipScroller({ children, isEdgeToEdge, ref }: ChipScrollerProps)
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, { marginHorizontal: -inset }]}
-      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
+      contentContainerStyle={[
+        styles.content,
+        isWide && styles.wrappingContent,
+        { paddingHorizontal: inset },
+      ]}
     >
       {children}
     </ScrollView>
@@ -33,4 +36,5 @@ export function ChipScroller({ children, isEdgeToEdge, ref }: ChipScrollerProps)
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   content: { gap: SPACING.sm },
+  wrappingContent: { width: "100%", flexWrap: "wrap", alignItems: "center" },
 });

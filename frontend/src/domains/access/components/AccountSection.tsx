@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DeleteAccountButton } from "./DeleteAccountButton";
 import { ConfirmButton } from "../../../components/feedback/ConfirmButton";
-import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
+import { ErrorNotice } from "../../../components/feedback/Notice";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
 import { Columns } from "../../../components/layout/Columns";
 import { Section } from "../../../components/layout/Section";
@@ -15,7 +15,6 @@ import { callOperation } from "../../../services/callOperation";
 import { refreshSession } from "../../../store/sessionSync";
 import { showToast } from "../../../store/toast";
 import { SignOutButton } from "../../offline/components/SignOutButton";
-import { useAccessRequest } from "../hooks/useAccessRequest";
 import { requestPasswordReset } from "../services/passwordReset";
 
 async function closeCompany(): Promise<void> {
@@ -28,15 +27,12 @@ export function AccountSection(): ReactNode {
   const language = useLanguage();
   const { member, company } = useSession();
   const canCloseCompany = usePermission("company.manage");
-  const invitationCount =
-    useAccessRequest(() => callOperation("access", "listInvitations", {})).data?.count ?? 0;
   const passwordReset = useAsyncAction(async () => {
     await requestPasswordReset(member.email, language);
     showToast(t("access.profile.passwordLinkSent", { email: member.email }));
   });
   return (
     <Section title={t("access.profile.account")}>
-      {invitationCount > 0 && <Notice message={t("access.invitation.otherCompany")} />}
       <ErrorNotice error={passwordReset.error} />
       <Columns>
         <Button

@@ -2,7 +2,7 @@ import type { Language } from "@bielora/core/common/language";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ErrorNotice } from "../../../components/feedback/Notice";
+import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { Select } from "../../../components/forms/SelectField";
 import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
@@ -13,9 +13,11 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListItem } from "../../../components/ui/ListItem";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSession } from "../../../hooks/useSession";
+import { callOperation } from "../../../services/callOperation";
 import { AccountSection } from "../components/AccountSection";
 import { NameDialog } from "../components/NameDialog";
 import { PhoneSection } from "../components/PhoneSection";
+import { useAccessRequest } from "../hooks/useAccessRequest";
 import { useIsSmsAvailable } from "../hooks/useIsSmsAvailable";
 import { useLanguageOptions } from "../hooks/useLanguageOptions";
 import { saveProfile } from "../services/saveProfile";
@@ -25,6 +27,8 @@ export function ProfileScreen(): ReactNode {
   const { member, company } = useSession();
   const languageOptions = useLanguageOptions();
   const isSmsAvailable = useIsSmsAvailable();
+  const invitationCount =
+    useAccessRequest(() => callOperation("access", "listInvitations", {})).data?.count ?? 0;
   const [isEditingName, setIsEditingName] = useState(false);
   const languageChange = useAsyncAction((language: Language | null) => saveProfile({ language }));
   return (
@@ -56,8 +60,10 @@ export function ProfileScreen(): ReactNode {
       <Section>
         <LinkItem href="/sync" icon="cloud-sync-outline" title={t("offline.title")} />
       </Section>
-      {isSmsAvailable && <PhoneSection />}
       <AccountSection />
+      {/* These appear after a server response, so they come last and shift no control. */}
+      {isSmsAvailable && <PhoneSection />}
+      {invitationCount > 0 && <Notice message={t("access.invitation.otherCompany")} />}
       {isEditingName && <NameDialog onClose={() => setIsEditingName(false)} />}
     </Screen>
   );

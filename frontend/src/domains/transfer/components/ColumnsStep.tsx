@@ -1,15 +1,14 @@
 import { type ColumnMap, listMissingFields } from "@bielora/core/transfer/import/columnMap";
 import { type FieldName, IMPORT_FIELDS } from "@bielora/core/transfer/import/importFields";
 import { getCellText } from "@bielora/core/transfer/import/table";
-import { chunk, compact, omitBy, uniq } from "es-toolkit";
+import { compact, omitBy, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { Select } from "../../../components/forms/SelectField";
 import { ButtonRow } from "../../../components/layout/ButtonRow";
-import { Columns } from "../../../components/layout/Columns";
 import { Screen } from "../../../components/layout/Screen";
 import { Section } from "../../../components/layout/Section";
 import { Button } from "../../../components/ui/Button";
@@ -18,6 +17,7 @@ import { ListItem } from "../../../components/ui/ListItem";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { translateError } from "../../../i18n/i18n";
+import { SPACING } from "../../../theme/tokens";
 import { type ImportSource, readImportSource } from "../services/importSource";
 
 const SAMPLE_ROW_COUNT = 50;
@@ -75,7 +75,7 @@ function ColumnSelect({
 
 function ColumnMapSection(props: ColumnMapProps): ReactNode {
   const { t } = useTranslation();
-  const selectsPerRow = useIsWideLayout() ? 2 : 1;
+  const isWide = useIsWideLayout();
   const columnIndexes = [...props.source.header.names.keys()];
   return (
     <Section
@@ -85,14 +85,13 @@ function ColumnMapSection(props: ColumnMapProps): ReactNode {
       })}
       description={t("transfer.import.columnsHint")}
     >
-      {chunk(columnIndexes, selectsPerRow).map((indexes) => (
-        <Columns key={indexes[0]}>
-          {indexes.map((index) => (
-            <ColumnSelect key={index} {...props} columnIndex={index} />
-          ))}
-          {indexes.length < selectsPerRow && <View />}
-        </Columns>
-      ))}
+      <View style={styles.grid}>
+        {columnIndexes.map((index) => (
+          <View key={index} style={isWide ? styles.halfWidth : styles.fullWidth}>
+            <ColumnSelect {...props} columnIndex={index} />
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }
@@ -168,3 +167,14 @@ export function ColumnsStep({ onBack, onConfirm, ...mapProps }: ColumnsStepProps
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: SPACING.lg,
+  },
+  halfWidth: { width: "49%" },
+  fullWidth: { width: "100%" },
+});

@@ -13,8 +13,13 @@ import { useWasteTexts } from "../hooks/useWasteTexts";
 
 const DIRECTION_FILTERS: Direction[] = ["in", "out", "produced", "treated"];
 
+interface RegisterListProps {
+  /** Called when the user changes the filter or opens an entry. */
+  onInteraction(): void;
+}
+
 /** The register, newest entry first. */
-export function RegisterList(): ReactNode {
+export function RegisterList({ onInteraction }: RegisterListProps): ReactNode {
   const { t } = useTranslation();
   const texts = useWasteTexts();
   const [direction, setDirection] = useState<Direction | null>(null);
@@ -38,7 +43,10 @@ export function RegisterList(): ReactNode {
           ...DIRECTION_FILTERS.map((value) => ({ value, label: texts.columns[value] })),
         ]}
         value={direction}
-        onChange={setDirection}
+        onChange={(value) => {
+          setDirection(value);
+          onInteraction();
+        }}
       />
       <RecordList
         resetKey={String(direction)}
@@ -47,7 +55,10 @@ export function RegisterList(): ReactNode {
           <RegisterEntryItem
             entry={entry}
             correctionNumber={correctionNumbers.get(entry.number)}
-            onPress={() => setSelectedEntry(entry)}
+            onPress={() => {
+              setSelectedEntry(entry);
+              onInteraction();
+            }}
           />
         )}
         emptyState={

@@ -21,6 +21,7 @@ type Pane = (typeof PANES)[number];
 export function WasteRegisterScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
+  // Also set in the wide layout, so that the pane in use stays mounted when the window narrows.
   const [selectedPane, setSelectedPane] = useState<Pane>("balance");
   // Enters any vehicle change that its trigger missed; the lists below then update live.
   useRequest("waste/updateRegister", () => callOperation("waste", "updateRegister", {}));
@@ -56,7 +57,11 @@ export function WasteRegisterScreen(): ReactNode {
                 {t(`waste.${pane}.title`)}
               </AppText>
             )}
-            {pane === "balance" ? <BalanceList /> : <RegisterList />}
+            {pane === "balance" ? (
+              <BalanceList />
+            ) : (
+              <RegisterList onInteraction={() => setSelectedPane("register")} />
+            )}
           </View>
         ))}
       </View>
