@@ -120,7 +120,7 @@ test("waste on a car that a colleague closed is listed as not saved, and later e
   }
   await getButton(entry, "Discard").click();
   await getButton(getDialog(page), "Discard").click();
-  await expect(getText(page, "Everything is saved")).toBeVisible();
+  await expect(getText(page, "All changes are saved")).toBeVisible();
 });
 
 test("a conflicting edit is reopened with its values and saved", async ({ page }) => {
@@ -139,7 +139,7 @@ test("a conflicting edit is reopened with its values and saved", async ({ page }
   await expect(getField(page, "Title")).toHaveValue("Alternator 120 A");
   await getButton(page, "Save").click();
 
-  await expect(getText(page, "Everything is saved")).toBeVisible();
+  await expect(getText(page, "All changes are saved")).toBeVisible();
   expect(await readParts(yard)).toMatchObject([{ title: "Alternator 120 A", version: 3 }]);
 });
 
@@ -208,6 +208,6 @@ test("sign-out warns of unsent work, and the next person sees nothing of that co
   await signIn(page, secondYard.operator, "/stock");
   await expect(getText(page, "No parts yet")).toBeVisible();
   await page.goto("/sync");
-  await expect(getText(page, "Everything is saved")).toBeVisible();
+  await expect(getText(page, "All changes are saved")).toBeVisible();
   expect(await readParts(firstYard)).toMatchObject([{ quantity: 5 }]);
 });

@@ -34,13 +34,14 @@ export function VerifactuSection({ settings, canSend }: VerifactuSectionProps): 
   const picking = useAsyncAction(async () => setFile(await pickCertificateFile()));
   const isSending = hasValidCertificate(settings, useToday());
   const { certificate } = settings;
+  const warningKey = certificate ? "invoices.verifactu.expired" : "invoices.verifactu.notSending";
   if (!canSend)
     return <Section title="Verifactu" description={t("invoices.verifactu.unavailable")} />;
   return (
     <Section title="Verifactu">
       <Notice
         tone={isSending ? "success" : "warning"}
-        message={t(isSending ? "invoices.verifactu.sending" : "invoices.verifactu.notSending")}
+        message={t(isSending ? "invoices.verifactu.sending" : warningKey)}
       />
       <DetailRow label={t("invoices.verifactu.certificate")} value={certificate?.subject} />
       <DetailRow

@@ -48,7 +48,7 @@ function useReplicaMessage(isOnline: boolean): string | null {
   }
   if (isPartial && !isOnline) return t("offline.bar.partial");
   if (isStillPartial) return t("offline.bar.downloading");
-  return statuses.some((status) => status.isStorageFull) ? t("offline.bar.storageFull") : null;
+  return null;
 }
 
 /** What the sync bar says, or null when all is saved and current. */
@@ -60,15 +60,19 @@ export function useSyncSummary(): SyncSummary | null {
   const isStillPending = useIsSustained(pendingCount > 0);
   const showsPending = isOnline ? isStillPending : pendingCount > 0;
   const replicaMessage = useReplicaMessage(isOnline);
+  const isStorageFull = useOfflineStore((state) =>
+    Object.values(state.statuses).some((status) => status.isStorageFull),
+  );
 
   const message = compact([
     !isOnline && t("offline.bar.offline"),
     rejectedCount > 0 && t("offline.bar.rejected", { count: rejectedCount }),
     showsPending && t("offline.bar.pending", { count: pendingCount }),
-    replicaMessage,
+    replicaMessage ?? (isStorageFull && t("offline.bar.storageFull")),
   ]).join(" · ");
   if (!message) return null;
   if (rejectedCount > 0) return { message, tone: "danger", icon: "alert-circle-outline" };
   if (!isOnline) return { message, tone: "warning", icon: "cloud-off-outline" };
+  if (isStorageFull && !replicaMessage) return { message, tone: "warning", icon: "alert-outline" };
   return { message, tone: "info", icon: "cloud-sync-outline" };
 }

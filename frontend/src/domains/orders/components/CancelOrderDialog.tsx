@@ -1,3 +1,4 @@
+import { STORE_CHANNEL_ID } from "@bielora/core/channels/channel";
 import type { Order } from "@bielora/core/orders/order";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +17,7 @@ export function CancelOrderDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const isBuyerUnaware = order.externalId !== null && order.flag !== "cancellation-requested";
+  const noticeKey = order.channel === STORE_CHANNEL_ID ? "storeNotice" : "channelNotice";
   return (
     <ConfirmDialog
       isDestructive
@@ -27,7 +29,7 @@ export function CancelOrderDialog({
       onClose={onClose}
     >
       <OrderLineSummary lines={order.lines} />
-      {isBuyerUnaware && <Notice tone="warning" message={t("orders.cancel.channelNotice")} />}
+      {isBuyerUnaware && <Notice tone="warning" message={t(`orders.cancel.${noticeKey}`)} />}
     </ConfirmDialog>
   );
 }
