@@ -1,6 +1,6 @@
 import type { CatalogueProvider, CatalogueQuery } from "@bielora/core/catalogue/provider";
 import type { ProviderConnection } from "@bielora/core/channels/provider";
-import { getVehicleName } from "@bielora/core/vehicles/vehicle";
+import { getVehicleName, vinSchema } from "@bielora/core/vehicles/vehicle";
 import { difference, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
@@ -16,7 +16,6 @@ const SEARCH_TYPE = { anyNumber: 10, freeText: 99 };
 const ARTICLES_PER_SEARCH = 100;
 /** A VIN can decode to several engine variants, and each costs one search. */
 const MAX_VEHICLE_VARIANTS = 3;
-const VIN_LENGTH = 17;
 
 const envelopeSchema = z.looseObject({ status: z.int(), statusText: textSchema });
 
@@ -106,7 +105,7 @@ async function searchArticles(client: TecDocClient, query: CatalogueQuery): Prom
     });
   }
   // An imported donor vehicle may have no VIN to decode.
-  if (query.vehicle.vin.length !== VIN_LENGTH) return [];
+  if (!vinSchema.safeParse(query.vehicle.vin).success) return [];
   const searchQuery = removeVehicleWords(query);
   const textSearch = searchQuery ? { searchQuery, searchType: SEARCH_TYPE.freeText } : {};
   const vehicleIds = await client.fetchVehicleIds(query.vehicle.vin, lang);
