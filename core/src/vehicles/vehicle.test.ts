@@ -11,6 +11,10 @@ test.each(["WVWZZZ1JZ3W38625O", "WVWZZZIJZ3W386250", "WVWZZZ1JZ3W38625Q", VIN.sl
   (vin) => expect(vinSchema.safeParse(vin).error?.issues[0]?.message).toBe("invalid-vin"),
 );
 
+test("accepts a VIN that is written in groups", () => {
+  expect(vinSchema.parse("WVW ZZZ 1JZ 3W 386250")).toBe(VIN);
+});
+
 test("normalizes a VIN's case and padding", () => {
   expect(vinSchema.parse(` ${VIN.toLowerCase()} `)).toBe(VIN);
 });

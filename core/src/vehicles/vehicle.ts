@@ -24,7 +24,7 @@ export type PapersStatus = (typeof PAPERS_STATUSES)[number];
 
 export const vinSchema = z
   .string()
-  .trim()
+  .overwrite((vin) => vin.replace(/\s/g, ""))
   .toUpperCase()
   .regex(/^[A-HJ-NPR-Z0-9]{17}$/, withErrorCode("invalid-vin"));
 
