@@ -20,10 +20,14 @@ import { Button } from "../../../components/ui/Button";
 import { LabelledProgress } from "../../../components/ui/LabelledProgress";
 import { useAbortableAction } from "../../../hooks/useAbortableAction";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useHasElapsed } from "../../../hooks/useHasElapsed";
 import { useSession } from "../../../hooks/useSession";
 import { runBulkWrite } from "../../../store/offline";
 import type { ImportSource } from "../services/importSource";
 import { runImport } from "../services/runImport";
+
+/** The start button replaces the previous step's, so a double tap there would skip the review. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface ReviewStepProps {
   source: ImportSource;
@@ -47,6 +51,7 @@ export function ReviewStep({
   const { company } = useSession();
   const [settings, setSettings] = useState(DEFAULT_IMPORT_SETTINGS);
   const [sentCount, setSentCount] = useState(0);
+  const canStart = useHasElapsed(DOUBLE_TAP_INTERVAL_MS) && rows.length > 0;
   const rechecking = useAsyncAction(onOptionsChange);
   const importing = useAbortableAction(async (signal) => {
     const job = { companyId: company.id, source, options, settings, rows };
@@ -95,7 +100,7 @@ export function ReviewStep({
             />
             <Button
               label={t(sentCount > 0 ? "transfer.import.resume" : "transfer.import.start")}
-              isDisabled={rows.length === 0}
+              isDisabled={!canStart}
               isLoading={rechecking.isRunning}
               onPress={importing.run}
             />
