@@ -37,7 +37,8 @@ test("the browser's back button asks before it discards typed text", async ({ pa
 });
 
 test("Discard completes the browser's back navigation", async ({ page }) => {
-  await signIn(page, (await createTestCompany()).operator);
+  // A return to the first page loaded is also intercepted by the router, which must not ask again.
+  await signIn(page, (await createTestCompany()).operator, "/");
   await getButton(page, "Add a part").click();
   await getField(page, "Title").fill("Alternator");
 
@@ -45,6 +46,20 @@ test("Discard completes the browser's back navigation", async ({ page }) => {
   await getButton(page, "Discard").click();
 
   await expect(page.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+});
+
+test("the browser's back button closes only the topmost dialog", async ({ page }) => {
+  await signIn(page, (await createTestCompany()).sales);
+  await getButton(page, "New order").click();
+  await getButton(page, "New customer").click();
+  await getButton(page, /^Country:/).click();
+  const countryOption = page.getByRole("radio", { name: "Austria" });
+  await expect(countryOption).toBeVisible();
+
+  await pressBrowserBack(page);
+
+  await expect(countryOption).toBeHidden();
+  await expect(page.getByRole("dialog", { name: "New customer" })).toBeVisible();
 });
 
 test("a link to a filtered list scrolls that filter into view", async ({ page }) => {

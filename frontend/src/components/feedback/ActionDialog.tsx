@@ -16,6 +16,8 @@ export interface ActionDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   onClose(): void;
+  /** Replaces `onClose` for the close icon, Escape and the back button. */
+  onDismiss?(): void;
 }
 
 /** A dialog whose main button runs `action`, and which shows its progress and error. */
@@ -28,12 +30,13 @@ export function ActionDialog({
   cancelLabel,
   isDestructive,
   onClose,
+  onDismiss = onClose,
 }: ActionDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Dialog
       title={title}
-      onClose={onClose}
+      onClose={onDismiss}
       actions={
         <>
           <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />

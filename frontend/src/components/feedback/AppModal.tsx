@@ -2,6 +2,8 @@ import { delay, Mutex } from "es-toolkit";
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { Modal, type ModalProps, Platform } from "react-native";
 
+import { useBrowserBackHandler } from "../../hooks/useBrowserBackHandler";
+
 /** An unmounted Modal gets no `onDismiss`, so its dismissal is given this long to complete. */
 const DISMISSAL_DURATION_MS = 100;
 
@@ -22,10 +24,16 @@ function useCanPresent(): boolean {
   return canPresent;
 }
 
+interface AppModalProps extends ModalProps {
+  /** Called for Escape, and for the back button of Android and of the browser. */
+  onRequestClose(): void;
+}
+
 /** The platform's Modal, drawn edge to edge. Mount it to open it. One may replace or contain another. */
-export function AppModal({ children, ...modalProps }: ModalProps): ReactNode {
+export function AppModal({ children, ...modalProps }: AppModalProps): ReactNode {
   const canPresent = useCanPresent();
   const [childLock] = useState(() => new Mutex());
+  useBrowserBackHandler(true, () => modalProps.onRequestClose());
   return (
     <Modal
       {...modalProps}

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
-import { ConfirmDialog } from "../feedback/ConfirmDialog";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
+import { useBrowserBackHandler } from "../../hooks/useBrowserBackHandler";
 
 /** Asks before the screen is left while `hasUnsavedChanges` is true. */
 export function DiscardChangesGuard({
@@ -12,28 +12,31 @@ export function DiscardChangesGuard({
 }: {
   hasUnsavedChanges: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [blockedNavigation, setBlockedNavigation] = useState<{ resume(): void } | null>(null);
+  const isDiscardConfirmedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedNavigation({ resume: () => navigation.dispatch(data.action) }),
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    const resume = (): void => navigation.dispatch(data.action);
+    if (isDiscardConfirmedRef.current) resume();
+    else setBlockedNavigation({ resume });
+  });
+
+  // `usePreventRemove` intercepts the browser's back button only on a return to the first page loaded.
+  useBrowserBackHandler(hasUnsavedChanges && isFocused, (resumeNavigation) =>
+    setBlockedNavigation({
+      resume() {
+        isDiscardConfirmedRef.current = true;
+        resumeNavigation();
+      },
+    }),
   );
 
-  // The browser's back button resets the root state, which `usePreventRemove` does not intercept.
+  // The forward button leaves this screen mounted, with its changes.
   useEffect(() => {
-    if (Platform.OS !== "web" || !hasUnsavedChanges || !isFocused) return;
-    function blockTraversal(event: NavigateEvent): void {
-      if (event.navigationType !== "traverse" || !event.userInitiated || !event.cancelable) return;
-      event.preventDefault();
-      const { key } = event.destination;
-      setBlockedNavigation({ resume: () => window.navigation.traverseTo(key) });
-    }
-    // Older browsers lack the Navigation API.
-    window.navigation?.addEventListener("navigate", blockTraversal);
-    return () => window.navigation?.removeEventListener("navigate", blockTraversal);
-  }, [hasUnsavedChanges, isFocused]);
+    if (isFocused) isDiscardConfirmedRef.current = false;
+  }, [isFocused]);
 
   useEffect(() => {
     if (Platform.OS !== "web" || !hasUnsavedChanges) return;
@@ -44,13 +47,8 @@ export function DiscardChangesGuard({
 
   if (!blockedNavigation) return null;
   return (
-    <ConfirmDialog
-      isDestructive
-      title={t("common.discard.title")}
-      message={t("common.discard.message")}
-      confirmLabel={t("common.discard.confirm")}
-      cancelLabel={t("common.discard.cancel")}
-      onConfirm={blockedNavigation.resume}
+    <DiscardChangesDialog
+      onDiscard={blockedNavigation.resume}
       onClose={() => setBlockedNavigation(null)}
     />
   );
