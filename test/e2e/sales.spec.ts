@@ -9,6 +9,7 @@ import { insertCustomer } from "../../dev/seed/records/customers";
 import { buildOrderLine, insertOrder } from "../../dev/seed/records/orders";
 import { insertPart } from "../../dev/seed/records/parts";
 import { createTestCompany } from "../support/backend";
+import { DESKTOP_VIEWPORT } from "../support/browser";
 
 test("an order that was confirmed meanwhile cannot be saved from an open form", async ({
   page,
@@ -82,6 +83,31 @@ test("the sale after a prefilled counter sale starts empty", async ({ page }) =>
 
   await expect(page.getByRole("searchbox")).toBeFocused();
   await expect(getField(page, "Quantity")).toBeHidden();
+});
+
+test.describe("with a keyboard", () => {
+  test.use({ viewport: DESKTOP_VIEWPORT });
+
+  test("a scanner adds its part while a button has the focus", async ({ page }) => {
+    const yard = await createTestCompany();
+    const part = await insertPart(yard, { quantity: 5 });
+    await signIn(page, yard.sales, `/counter-sale?partIds=${part.id}`);
+    await expect(getField(page, "Quantity")).toHaveValue("1");
+    await page.getByRole("radio", { name: "Card" }).click();
+
+    await page.keyboard.type(`${part.id}\n`);
+
+    await expect(getField(page, "Quantity")).toHaveValue("2");
+  });
+
+  test("a form dialog opens with its first field focused", async ({ page }) => {
+    await signIn(page, (await createTestCompany()).sales);
+    await getButton(page, "New order").click();
+
+    await getButton(page, "New customer").click();
+
+    await expect(getField(page, "Name")).toBeFocused();
+  });
 });
 
 test("deleting a customer who has an order archives the customer", async ({ page }) => {

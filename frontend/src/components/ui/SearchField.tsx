@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { Icon } from "react-native-paper";
 
 import { IconButton } from "./IconButton";
+import { useFocusOnTyping } from "../../hooks/useFocusOnTyping";
 import { usePalette } from "../../theme/theme";
 import { FONT_FAMILY, MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../theme/tokens";
 
@@ -32,6 +33,8 @@ export function SearchField({
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState<TextInputProps["selection"]>();
   const borderColor = isFocused ? palette.primary : palette.hintText;
+  const inputRef = useRef<TextInput>(null);
+  useFocusOnTyping(inputRef, onSubmit !== undefined);
 
   function submitText(text: string): void {
     if (!onSubmit) return;
@@ -44,6 +47,7 @@ export function SearchField({
     <View style={[styles.field, { backgroundColor: palette.card, borderColor }]}>
       <Icon source="magnify" size={22} color={borderColor} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -6,6 +6,7 @@ import { RoleField } from "./RoleField";
 import { FormDialog } from "../../../components/forms/FormDialog";
 import { SelectField } from "../../../components/forms/SelectField";
 import { TextField } from "../../../components/forms/TextField";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { useLanguageOptions } from "../hooks/useLanguageOptions";
 import { sendInvitation } from "../services/sendInvitation";
@@ -14,6 +15,7 @@ const DEFAULT_INVITATION: Invitation = { email: "", role: "operator", language: 
 
 export function InviteDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const languageOptions = useLanguageOptions();
   const form = useZodForm(invitationSchema, DEFAULT_INVITATION);
   return (
@@ -27,6 +29,7 @@ export function InviteDialog({ onClose }: { onClose(): void }): ReactNode {
       <TextField
         control={form.control}
         name="email"
+        autoFocus={isWide}
         kind="email"
         label={t("common.fields.email")}
       />

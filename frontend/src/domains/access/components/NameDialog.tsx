@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormDialog } from "../../../components/forms/FormDialog";
 import { TextField } from "../../../components/forms/TextField";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useSession } from "../../../hooks/useSession";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { saveProfile } from "../services/saveProfile";
@@ -12,6 +13,7 @@ const nameSchema = profileSchema.pick({ displayName: true });
 
 export function NameDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const form = useZodForm(nameSchema, useSession().member);
   return (
     <FormDialog
@@ -23,6 +25,7 @@ export function NameDialog({ onClose }: { onClose(): void }): ReactNode {
       <TextField
         control={form.control}
         name="displayName"
+        autoFocus={isWide}
         label={t("access.yourName")}
         autoComplete="name"
       />

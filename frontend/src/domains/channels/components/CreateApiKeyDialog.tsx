@@ -7,6 +7,7 @@ import { ChoiceField } from "../../../components/forms/ChoiceField";
 import { FormDialog } from "../../../components/forms/FormDialog";
 import { SwitchField } from "../../../components/forms/SwitchField";
 import { TextField } from "../../../components/forms/TextField";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 
@@ -17,6 +18,7 @@ interface CreateApiKeyDialogProps {
 
 export function CreateApiKeyDialog({ onCreated, onClose }: CreateApiKeyDialogProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const form = useZodForm(apiKeyFieldsSchema, { label: "", scope: "stock", allowsChanges: false });
   const { control } = form;
   const scope = useWatch({ control, name: "scope" });
@@ -34,6 +36,7 @@ export function CreateApiKeyDialog({ onCreated, onClose }: CreateApiKeyDialogPro
       <TextField
         control={control}
         name="label"
+        autoFocus={isWide}
         label={t("channels.apiKeys.label")}
         hint={t("channels.apiKeys.labelHint")}
       />

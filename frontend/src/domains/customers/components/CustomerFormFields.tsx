@@ -9,6 +9,7 @@ import { CountryField } from "../../../components/forms/CountryField";
 import { TaxIdField } from "../../../components/forms/TaxIdField";
 import { TextField } from "../../../components/forms/TextField";
 import { Columns } from "../../../components/layout/Columns";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useSession } from "../../../hooks/useSession";
 
 interface CustomerFieldsProps {
@@ -17,11 +18,13 @@ interface CustomerFieldsProps {
 
 export function CustomerContactFields({ control }: CustomerFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   return (
     <>
       <TextField
         control={control}
         name="name"
+        autoFocus={isWide}
         label={t("common.fields.name")}
         autoCapitalize="words"
       />

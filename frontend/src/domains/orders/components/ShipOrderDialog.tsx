@@ -6,11 +6,13 @@ import { OrderLineSummary } from "./OrderLineSummary";
 import { FormDialog } from "../../../components/forms/FormDialog";
 import { TextField } from "../../../components/forms/TextField";
 import { AppText } from "../../../components/ui/AppText";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
 
 export function ShipOrderDialog({ order, onClose }: { order: Order; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const form = useZodForm(shipmentSchema, { carrier: "", trackingNumber: "" });
   return (
     <FormDialog
@@ -27,6 +29,7 @@ export function ShipOrderDialog({ order, onClose }: { order: Order; onClose(): v
       <TextField
         control={form.control}
         name="carrier"
+        autoFocus={isWide}
         label={t("orders.fields.carrier")}
         autoCorrect={false}
       />
