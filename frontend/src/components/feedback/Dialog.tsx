@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppModal } from "./AppModal";
 import { CONTENT_WIDTH, RADIUS, SPACING } from "../../theme/tokens";
 import { ButtonRow } from "../layout/ButtonRow";
+import { ScrollArea } from "../layout/ScrollArea";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 
@@ -58,13 +59,12 @@ export function Dialog({
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </View>
           {body === "scroll" ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <ScrollArea
               style={styles.scrollBody}
-              contentContainerStyle={styles.body}
+              contentStyle={[styles.body, styles.scrollContent]}
             >
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View
               style={[styles.body, body === "static" ? styles.staticBody : styles.fullHeightBody]}
@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: SPACING.sm },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   // Unlike a browser, React Native stretches a content-sized parent whose child has `flexGrow`.
-  scrollBody: { flexGrow: 0 },
+  scrollBody: { flexGrow: 0, marginBottom: SPACING.md },
+  scrollContent: { paddingBottom: SPACING.xs },
   staticBody: { flexShrink: 1 },
   fullHeightBody: { flex: 1 },
 });

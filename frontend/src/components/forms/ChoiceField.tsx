@@ -13,15 +13,13 @@ export function ChoiceField<Values extends FieldValues>({
   options,
   ...frameProps
 }: FieldProps<Values> & { options: readonly Option<unknown>[] }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame {...frameProps} error={fieldState.error}>
-      <ChipGroup
-        label={frameProps.label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <FieldFrame {...frameProps} ref={ref} error={fieldState.error}>
+      <ChipGroup label={frameProps.label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

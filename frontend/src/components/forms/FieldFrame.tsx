@@ -1,24 +1,41 @@
-import type { ReactNode } from "react";
+import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from "react";
 import type { FieldError } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { translateFieldError } from "../../i18n/fieldErrors";
 import { SPACING } from "../../theme/tokens";
 import { Notice } from "../feedback/Notice";
+import { ScrollToViewContext } from "../layout/ScrollArea";
 import { AppText } from "../ui/AppText";
 
-interface FieldFrameProps {
+export interface FieldFrameProps {
   label: string;
   hint?: string;
   warning?: string;
   error?: FieldError;
   children: ReactNode;
+  /** `field.ref` of a control without a text input: the form then scrolls to it when invalid. */
+  ref?: Ref<{ focus(): void }>;
 }
 
 /** Puts the label above a control, and its error, warning or hint below it. */
-export function FieldFrame({ label, hint, warning, error, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  hint,
+  warning,
+  error,
+  children,
+  ref,
+}: FieldFrameProps): ReactNode {
+  const viewRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) scrollToView(viewRef.current);
+    },
+  }));
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <AppText variant="labelLarge" color="secondaryText">
         {label}
       </AppText>

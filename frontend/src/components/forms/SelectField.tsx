@@ -1,20 +1,16 @@
 import { type ReactNode, useState } from "react";
-import { type FieldError, type FieldValues, useController } from "react-hook-form";
+import { type FieldValues, useController } from "react-hook-form";
 
-import { FieldFrame } from "./FieldFrame";
+import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
 import type { FieldProps } from "./fieldProps";
 import { PickerBox } from "./PickerBox";
 import type { Option } from "../ui/option";
 import { OptionDialog } from "../ui/OptionDialog";
 
-interface SelectProps<Value> {
-  label: string;
+interface SelectProps<Value> extends Omit<FieldFrameProps, "children"> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
-  hint?: string;
-  warning?: string;
-  error?: FieldError;
 }
 
 /** A single choice from a searchable dialog, outside a form. */
@@ -52,13 +48,11 @@ export function SelectField<Values extends FieldValues>({
   name,
   ...selectProps
 }: FieldProps<Values> & { options: readonly Option<unknown>[] }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Select
-      {...selectProps}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error}
-    />
+    <Select {...selectProps} ref={ref} value={value} onChange={onChange} error={fieldState.error} />
   );
 }

@@ -1,8 +1,9 @@
 import { type ReactNode, useContext } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { ScrollArea } from "./ScrollArea";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { usePalette } from "../../theme/theme";
 import { CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT } from "../../theme/tokens";
@@ -45,12 +46,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
       </View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.scrollContent]}
-        >
-          {children}
-        </ScrollView>
+        <ScrollArea contentStyle={[column, styles.scrollContent]}>{children}</ScrollArea>
       ) : (
         <View style={[column, styles.fill, styles.staticContent]}>{children}</View>
       )}
