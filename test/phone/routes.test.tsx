@@ -10,11 +10,17 @@ import {
   renderRouter,
   screen,
   testRouter,
+  within,
 } from "expo-router/testing-library";
-import { Dimensions } from "react-native";
+import { Dimensions, Modal, ScrollView, View } from "react-native";
 import type { ReactTestRendererJSON } from "react-test-renderer";
 
-import { SAMPLE_COMPANY, SAMPLE_ID, SAMPLE_MEMBER } from "./sampleRecords";
+import {
+  SAMPLE_COMPANY,
+  SAMPLE_ID,
+  SAMPLE_MEMBER,
+  SAMPLE_RECORD_BY_COLLECTION,
+} from "./sampleRecords";
 
 // A spy: `TZDate` requires Intl polyfills on Hermes, so no screen may construct one.
 jest.mock("@date-fns/tz", () => {
@@ -29,7 +35,8 @@ jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("firebase/auth", () => ({}));
 jest.mock("firebase/firestore", () => jest.requireActual("./fakeFirestore").fakeFirestore);
 // Callables never answer, so the parts of a screen that need one stay in their loading state.
-jest.mock("firebase/functions", () => ({ httpsCallable: () => () => new Promise(() => {}) }));
+const mockCallable = jest.fn(() => new Promise(() => {}));
+jest.mock("firebase/functions", () => ({ httpsCallable: () => mockCallable }));
 jest.mock("@bielora/frontend/src/domains/access/hooks/useIsSmsAvailable", () => ({
   useIsSmsAvailable: () => true,
 }));
@@ -63,6 +70,8 @@ const SESSIONS_WITHOUT_COMPANY: [pathname: string, session: Session][] = [
   ["/setup", { status: "noCompany", email: SAMPLE_MEMBER.email }],
   ["/unreachable", { status: "unreachable" }],
 ];
+
+const INITIAL_RECORDS = { ...SAMPLE_RECORD_BY_COLLECTION };
 
 const consoleError = jest.spyOn(console, "error");
 
@@ -99,6 +108,16 @@ async function navigateThrough(pathnames: string[]): Promise<void> {
   }
 }
 
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function pressAndroidBack(): Promise<void> {
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
 function setWindowWidth(width: number): void {
   Dimensions.set({ window: { ...Dimensions.get("window"), width } });
 }
@@ -113,6 +132,7 @@ function expectRenderedRoute(pathname: string): void {
 
 beforeEach(() => {
   setWindowWidth(NARROW_WINDOW_WIDTH);
+  Object.assign(SAMPLE_RECORD_BY_COLLECTION, INITIAL_RECORDS);
   consoleError.mockClear();
   jest.mocked(TZDate).mockClear();
   registerServices({ auth: {}, functionsUrl: "https://functions.example" });
@@ -204,4 +224,78 @@ test("the profile's SMS section, which loads late, follows the account buttons",
   await openRoute("/profile");
 
   expect(screen.getAllByRole("heading").at(-1)).toHaveTextContent("Codes by SMS");
+});
+
+test("the back button asks before it discards a dialog's typed text", async () => {
+  await openRoute("/orders/new");
+  await pressButton("New customer");
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Name"), "Canal Motors"));
+
+  await pressAndroidBack();
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Canal Motors");
+});
+
+test("the back button closes an unchanged dialog at once", async () => {
+  await openRoute("/orders/new");
+  await pressButton("New customer");
+
+  await pressAndroidBack();
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test("a form scrolls to a required choice that was left empty", async () => {
+  await openRoute("/waste/load");
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 916, 300, 70));
+
+  await pressButton("Enter in register");
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 900 });
+});
+
+test("the summary of a counter sale names a part that has no price", async () => {
+  await openRoute("/");
+  await navigateThrough([`/counter-sale?partIds=${SAMPLE_ID}`]);
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Unit price"), ""));
+
+  await pressButton("Complete sale");
+
+  expect(screen.getByText("Alternator This part has no price yet.")).toBeOnTheScreen();
+});
+
+test("a shipped order offers its invoice outside the scrolling content", async () => {
+  SAMPLE_RECORD_BY_COLLECTION.orders = { ...INITIAL_RECORDS.orders, state: "shipped" };
+
+  await openRoute(`/orders/${SAMPLE_ID}`);
+
+  const scrollingButtons = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .flatMap((scrollView) => within(scrollView).queryAllByText("Create invoice"));
+  expect(screen.getByText("Create invoice")).toBeOnTheScreen();
+  expect(scrollingButtons).toHaveLength(0);
+});
+
+test("a draft invoice is checked again when the company's details change", async () => {
+  await openRoute("/invoices/new");
+  mockCallable.mockClear();
+  const company = { ...SAMPLE_COMPANY, phone: "+49 231 5550199" };
+
+  await act(async () => setSession({ ...ACTIVE_SESSION, company }));
+
+  expect(mockCallable).toHaveBeenCalledWith(
+    expect.objectContaining({ operation: "previewInvoice" }),
+  );
+});
+
+test("a stock list that a filter has emptied offers to clear it", async () => {
+  await openRoute("/");
+  await navigateThrough(["/stock?unlisted=true"]);
+
+  fireEvent.press(screen.getByText("Clear filters"));
+
+  expect(await screen.findByText("Alternator")).toBeOnTheScreen();
 });

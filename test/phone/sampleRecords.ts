@@ -22,7 +22,7 @@ const origin = {
 
 const issuer = createSampleIssuer("DE");
 
-export const SAMPLE_COMPANY = { ...issuer.company, ...origin };
+export const SAMPLE_COMPANY = { ...issuer.company, ...origin, pricesIncludeVat: false };
 
 export const SAMPLE_MEMBER = {
   ...origin,

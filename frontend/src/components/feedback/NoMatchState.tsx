@@ -3,8 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "./EmptyState";
 
-/** With `isSearching` false, only a filter empties the list, so there are no words to change. */
-export function NoMatchState({ isSearching = true }: { isSearching?: boolean }): ReactNode {
+interface NoMatchStateProps {
+  /** False when only a filter empties the list, so that there are no words to change. */
+  isSearching?: boolean;
+  action?: ReactNode;
+}
+
+export function NoMatchState({ isSearching = true, action }: NoMatchStateProps): ReactNode {
   const { t } = useTranslation();
   const textKey = isSearching ? "noMatch" : "emptyFilter";
   return (
@@ -13,6 +18,7 @@ export function NoMatchState({ isSearching = true }: { isSearching?: boolean }):
       tone="neutral"
       title={t(`common.${textKey}.title`)}
       description={t(`common.${textKey}.description`)}
+      action={action}
     />
   );
 }

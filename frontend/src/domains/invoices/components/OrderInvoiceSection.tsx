@@ -1,21 +1,20 @@
-import { isInvoiceable } from "@bielora/core/invoices/invoiceContent";
 import { type Order } from "@bielora/core/orders/order";
-import { router } from "expo-router";
 import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CreateInvoiceButton } from "./CreateInvoiceButton";
 import { InvoiceListItem } from "./InvoiceListItem";
 import { RemoteContent } from "../../../components/feedback/RemoteContent";
 import { Section } from "../../../components/layout/Section";
-import { Button } from "../../../components/ui/Button";
 import { usePagedQuery } from "../../../hooks/usePagedQuery";
 import { buildOrderQuery } from "../services/invoiceQueries";
 
-/** An order's invoices and credit notes, and the way to its draft invoice. */
+/** An order's invoices and credit notes. After shipping, Create invoice is in the screen's footer. */
 export function OrderInvoiceSection({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const documents = usePagedQuery(buildOrderQuery(order.id));
-  if (!isInvoiceable(order) && !documents.data?.length) return null;
+  const canInvoiceBeforeShipping = order.state === "confirmed" && !order.invoiceId;
+  if (!canInvoiceBeforeShipping && !order.invoiceId && !documents.data?.length) return null;
   return (
     <Section title={t("invoices.kinds.invoice")}>
       <RemoteContent source={documents} skeletonRowCount={1}>
@@ -25,14 +24,7 @@ export function OrderInvoiceSection({ order }: { order: Order }): ReactNode {
           ))
         }
       </RemoteContent>
-      {isInvoiceable(order) && !order.invoiceId && (
-        <Button
-          variant={order.state === "shipped" ? "primary" : "secondary"}
-          icon="file-document-plus-outline"
-          label={t("invoices.draft.create")}
-          onPress={() => router.navigate(`/invoices/new?orderId=${order.id}`)}
-        />
-      )}
+      {canInvoiceBeforeShipping && <CreateInvoiceButton orderId={order.id} variant="secondary" />}
     </Section>
   );
 }

@@ -18,6 +18,7 @@ import { Section } from "../../../components/layout/Section";
 import { useDocument } from "../../../hooks/useDocument";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRequest } from "../../../hooks/useRequest";
+import { useSession } from "../../../hooks/useSession";
 import { useToday } from "../../../hooks/useToday";
 import { useZodForm } from "../../../hooks/useZodForm";
 import { callOperation } from "../../../services/callOperation";
@@ -34,13 +35,15 @@ const COLUMN_MIN_WIDTH = 340;
 export function InvoiceDraftScreen(): ReactNode {
   const { t } = useTranslation();
   const { orderId } = useLocalSearchParams<{ orderId?: string }>();
+  const { company } = useSession();
   const order = useDocument(ORDERS, orderId ?? null);
   const [customer, setCustomer] = useState<IdentifiedCustomer | null>(null);
   const target = { orderId: orderId ?? "", customerId: customer?.id ?? null };
   const preview = useRequest(
     orderId ? `invoicePreview/${orderId}` : null,
     () => callOperation("invoices", "previewInvoice", target),
-    customer?.id,
+    // An admin may add a missing company detail while this screen is open.
+    JSON.stringify([customer?.id, company.address, company.taxId, company.email, company.phone]),
   );
   if (!orderId) return <Redirect href="/invoices" />;
   if (order.data?.invoiceId) return <Redirect href={`/invoices/${order.data.invoiceId}`} />;

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { OrderLineSummary } from "./OrderLineSummary";
 import { OrderTotals } from "./OrderTotals";
 import { Dialog } from "../../../components/feedback/Dialog";
-import { ErrorNotice } from "../../../components/feedback/Notice";
+import { ErrorNotice, Notice } from "../../../components/feedback/Notice";
 import { AppText } from "../../../components/ui/AppText";
 import { Button } from "../../../components/ui/Button";
 import { DetailRow } from "../../../components/ui/DetailRow";
@@ -45,6 +45,9 @@ export function CounterSaleDialog({
       />
     );
   }
+  const unpricedLines = sale.fields.lines.filter(
+    (line) => line.partId && line.unitPriceCents === 0,
+  );
   return (
     <Dialog
       title={t("orders.counterSale.summaryTitle")}
@@ -72,6 +75,13 @@ export function CounterSaleDialog({
         <AppText color="secondaryText">{t("orders.counterSale.summaryMessage")}</AppText>
       )}
       <OrderLineSummary lines={sale.fields.lines} />
+      {unpricedLines.map((line, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          message={`${line.title}\n${t("orders.lines.unpriced")}`}
+        />
+      ))}
       <DetailRow label={t("customers.title")} value={customer?.name ?? t("customers.walkIn")} />
       <DetailRow
         label={t("orders.counterSale.paymentMethod")}

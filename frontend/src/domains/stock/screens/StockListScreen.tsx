@@ -29,8 +29,15 @@ function openPartForm(): void {
   router.navigate("/stock/new");
 }
 
-function EmptyStock(): ReactNode {
+function EmptyStock({ isSearching }: { isSearching: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { isFiltered, resetParameters } = useStockFilters();
+  if (isFiltered || isSearching) {
+    const clearButton = (
+      <Button variant="secondary" label={t("stock.list.clearFilters")} onPress={resetParameters} />
+    );
+    return <NoMatchState isSearching={isSearching} action={isFiltered && clearButton} />;
+  }
   return (
     <EmptyState
       icon="package-variant-closed"
@@ -44,7 +51,7 @@ function EmptyStock(): ReactNode {
 export function StockListScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const { searchFilters, isFiltered, resetParameters } = useStockFilters();
+  const { searchFilters, resetParameters } = useStockFilters();
   const [adjustedPart, setAdjustedPart] = useState<Part | null>(null);
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
@@ -140,7 +147,7 @@ export function StockListScreen(): ReactNode {
                 onAdjust={setAdjustedPart}
               />
             )}
-            emptyState={isFiltered || searchField.value ? <NoMatchState /> : <EmptyStock />}
+            emptyState={<EmptyStock isSearching={searchField.value !== ""} />}
           />
         </ChannelBadgesProvider>
       </View>
