@@ -11,7 +11,7 @@ import { OverdueVehiclesNotice } from "../../vehicles/components/OverdueVehicles
 import { VehicleStateBar } from "../../vehicles/components/VehicleStateBar";
 import { CountTiles } from "../components/CountTiles";
 import { FlaggedOrdersNotice } from "../components/FlaggedOrdersNotice";
-import { QuickActions } from "../components/QuickActions";
+import { ShortcutsSection } from "../components/ShortcutsSection";
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function DashboardScreen(): ReactNode {
           {canReadOrders && <FlaggedOrdersNotice />}
           <InvoiceFailuresNotice />
           <OverdueVehiclesNotice />
-          <QuickActions />
+          <ShortcutsSection />
           <VehicleStateBar />
         </>
         <>

@@ -16,8 +16,8 @@ import { ChannelBadgesProvider } from "../../channels/components/ChannelBadges";
 import { ScanField } from "../../scanning/components/ScanField";
 import { useScanSearch } from "../../scanning/hooks/useScanSearch";
 import { AdjustQuantityDialog } from "../components/AdjustQuantityDialog";
-import { BulkActionBar } from "../components/BulkActionBar";
 import { PartRow, PartTableHeader } from "../components/PartRow";
+import { SelectionToolbar } from "../components/SelectionToolbar";
 import { StockFilterBar } from "../components/StockFilterBar";
 import { useStockFilters } from "../hooks/useStockFilters";
 
@@ -117,7 +117,7 @@ export function StockListScreen(): ReactNode {
       isScrollable={false}
       footer={
         selectedIds && (
-          <BulkActionBar
+          <SelectionToolbar
             selectedIds={selectedIds}
             isArchiveShown={searchFilters.isArchived === true}
             onApplied={() => setSelectedIds(null)}

@@ -50,7 +50,7 @@ const ACTIONS = [
   },
 ] as const;
 
-export function QuickActions(): ReactNode {
+export function ShortcutsSection(): ReactNode {
   const { t } = useTranslation();
   const { role } = useSession().member;
   const actions = ACTIONS.filter((action) => hasPermission(role, action.permission));

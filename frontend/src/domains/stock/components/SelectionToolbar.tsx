@@ -21,17 +21,17 @@ const ACTION_ICONS = {
 
 type BulkAction = keyof typeof ACTION_ICONS;
 
-interface BulkActionBarProps {
+interface SelectionToolbarProps {
   selectedIds: ReadonlySet<string>;
   isArchiveShown: boolean;
   onApplied(): void;
 }
 
-export function BulkActionBar({
+export function SelectionToolbar({
   selectedIds,
   isArchiveShown,
   onApplied,
-}: BulkActionBarProps): ReactNode {
+}: SelectionToolbarProps): ReactNode {
   const { t } = useTranslation();
   const [dialog, setDialog] = useState<{ action: BulkAction; parts: Part[] } | null>(null);
   const actions: BulkAction[] = isArchiveShown
