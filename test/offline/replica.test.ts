@@ -65,6 +65,21 @@ test("the first download reports progress and is usable as it arrives", async ()
   expect(device.getPart("P0")).not.toBeNull();
 });
 
+test("the second page is requested before the first is indexed", async () => {
+  const device = new Device(server);
+  const listChanges = server.listChanges.bind(server);
+  const hasFirstPartByRequest: boolean[] = [];
+  vi.spyOn(server, "listChanges").mockImplementation(async (request) => {
+    // The Firebase SDK also yields before it sends a request.
+    await Promise.resolve();
+    hasFirstPartByRequest.push(device.getPart("P0") !== null);
+    return listChanges(request);
+  });
+  await reconnectDevice(device);
+
+  expect(hasFirstPartByRequest).toEqual([false, false, true]);
+});
+
 test("an interrupted first download continues as a full download after its last page", async () => {
   const device = await interruptFirstDownload();
   const listSpy = vi.spyOn(server, "listChanges");

@@ -105,6 +105,11 @@ export class ReplicaSync {
       // Requested first, so that the server reads the next page while the device indexes this one.
       const nextPage: Promise<ChangesPage> | null =
         pageToken && server.listChanges({ ...request, pageToken });
+      // An aborted download never awaits `nextPage`.
+      nextPage?.catch(noop);
+      // The request awaits its auth token, so it is sent only once this task yields.
+      await delay(0);
+      if (signal.aborted) return;
       const records = decodeRecords<ReplicatedRecord>(page.records);
       replica.mergeRecords(records);
       // Pages can hold several versions of one record.
