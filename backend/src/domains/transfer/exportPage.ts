@@ -16,6 +16,7 @@ import {
 } from "firebase-admin/firestore";
 
 import type { CompanyContext } from "../../auth/context";
+import { mapDocuments } from "../../db/mapDocuments";
 import { readRecordsById } from "../../db/readRecordsById";
 import { getCollection, getCompanyReference, readRequired } from "../../db/references";
 
@@ -87,17 +88,20 @@ export async function exportPage(
 ): Promise<ExportPage> {
   const table = EXPORT_TABLES[request.entity];
   const company = await readRequired(getCompanyReference(context));
-  const { docs } = await buildPageQuery(context, company.timeZone, request).get();
-  const records = docs.slice(0, EXPORT_PAGE_SIZE).map((document) => document.data());
+  const query = buildPageQuery(context, company.timeZone, request);
+  const entries = await mapDocuments(query, (document) => ({
+    record: document.data(),
+    cursor: createCursor(document, request),
+  }));
+  const records = entries.slice(0, EXPORT_PAGE_SIZE).map((entry) => entry.record);
   const lookups = await createLookups(
     context,
     request.entity === "parts" ? (records as Part[]) : [],
   );
   const rows = records.flatMap((record) => table.listRows(record, lookups));
-  const cursorDocument = docs.length > EXPORT_PAGE_SIZE && docs[EXPORT_PAGE_SIZE - 1];
   return {
     csv: formatExportRows(company, table.fields, rows, request.cursor === null),
     rowCount: rows.length,
-    nextCursor: cursorDocument ? createCursor(cursorDocument, request) : null,
+    nextCursor: entries.length > EXPORT_PAGE_SIZE ? entries[EXPORT_PAGE_SIZE - 1]!.cursor : null,
   };
 }
