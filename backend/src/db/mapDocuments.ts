@@ -2,7 +2,7 @@ import type { Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
 
 /**
  * Maps each document of a large query as it arrives. `query.get()` retains every snapshot until the
- * last one, and a snapshot takes several times the memory of its record.
+ * last one, and a snapshot takes about twice the memory of its record.
  */
 export async function mapDocuments<T, Result>(
   query: Query<T>,
