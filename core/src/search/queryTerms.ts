@@ -7,8 +7,8 @@ import type { Vocabulary } from "./vocabulary";
 /** Shorter substrings occur inside most references. */
 const MIN_NEEDLE_LENGTH = 3;
 
-/** Scanning all references for digits takes about as long as merging this many postings. */
-const REFERENCE_SCAN_COST = 20_000;
+/** In postings. A term with more leaves so many rows that a later needle still scans every block. */
+const REFERENCE_SCAN_COST = 10_000;
 
 /** One token of a query. A row matches it through any of `lists` or `needles`. */
 export interface QueryTerm {
@@ -52,7 +52,7 @@ export function buildQueryTerms(
 ): QueryTerm[] {
   const terms = tokens.map((token, index) => {
     const lists = vocabulary.findPartialMatches(token);
-    const isTypo = typos === "allWords" || countPostings(lists) === 0;
+    const isTypo = typos === "allWords" || lists.every(({ rows }) => rows.length === 0);
     return {
       token,
       lists: isTypo ? lists.concat(vocabulary.findTypoMatches(token)) : lists,
