@@ -174,6 +174,19 @@ test("a title that names its donor is still found by those words after the donor
   expect(search.search("door clio red").getItems()).toEqual([part]);
 });
 
+test.each(["headlight", "alternator", null])(
+  "a title that starts with a type's name is found by each word when the type is %s",
+  (partType) => {
+    const search = createSearch([buildPart("part", { title: "Headlight xenon", partType })]);
+    expect(findIds(search, "headlight xenon")).toEqual(["part"]);
+  },
+);
+
+test("a word that only starts with the type's name is found whole", () => {
+  const part = buildPart("part", { title: "Scheinwerferglas", partType: "headlight" });
+  expect(findIds(createSearch([part]), "scheinwerferglas")).toEqual(["part"]);
+});
+
 test("a part that arrives before its donor gets the donor's filters", () => {
   const part = buildPart("door", { vehicleId: "clio" });
   const search = new PartSearch();

@@ -3,7 +3,9 @@ import { isEqual, memoize, sortBy, uniqBy } from "es-toolkit";
 import { compactText, tokenizeText } from "./normalizeText";
 import { createPartGrouper } from "./partGroups";
 import { type ItemGroup, SearchIndex, type SearchResult } from "./searchIndex";
+import { LANGUAGES } from "../common/language";
 import { getAvailableQuantity, type Part, type PartCondition } from "../stock/part";
+import { getPartTypeName } from "../stock/partNames";
 import { getVehicleName, type Vehicle } from "../vehicles/vehicle";
 
 /** An empty or false value does not filter. */
@@ -56,6 +58,18 @@ function getVehicleTag(vehicleId: string): string {
   return `vehicle:${vehicleId}`;
 }
 
+/** Returns the name of `partType` in each language, followed by a space. */
+const getTitlePrefixes = memoize((partType: string | null) =>
+  LANGUAGES.map((language) => `${getPartTypeName(partType, language)} `),
+);
+
+/** Titles usually name the part type and the donor, whose groups already have those words. */
+function removeGroupedWords({ title, partType }: Part, donor: Donor | undefined): string {
+  const prefix = getTitlePrefixes(partType).find((text) => title.startsWith(text)) ?? "";
+  const remainder = title.slice(prefix.length);
+  return donor ? ` ${remainder} `.replace(donor.titleText, " ").trim() : remainder;
+}
+
 /** Orders "A-2" before "A-10". Intl.Collator would cross into native code per comparison on Hermes. */
 function sortNames(names: string[]): string[] {
   const entries = names.map((name) => {
@@ -91,8 +105,7 @@ export class PartSearch {
     groups.push(this.getLocationGroup(part.location));
     if (donor) groups.push(donor.group);
     this.index.setItem(part.id, part, {
-      // Titles usually name the donor, whose group already has those words.
-      text: donor ? `${part.title} `.replace(donor.titleText, " ") : part.title,
+      text: removeGroupedWords(part, donor),
       groups,
       references: [part.sku, part.oeRef, part.location, donor?.plate ?? "", ...part.iamRefs],
       sortKey: part.createdAt.getTime(),

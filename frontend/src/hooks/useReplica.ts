@@ -22,7 +22,9 @@ export function useReplicaData<T>({ name }: { name: string }, data: T | undefine
   const isLoaded = useOfflineStore((state) => name in state.statuses);
   const isComplete = useOfflineStore((state) => state.statuses[name]?.isComplete ?? false);
   const isUsable = useOfflineStore(
-    (state) => isComplete || (state.views[name]?.getRecords().length ?? 0) > 0,
+    // `getRecords` copies the replica, and the `isComplete` above is stale until the next render.
+    (state) =>
+      state.statuses[name]?.isComplete || (state.views[name]?.getRecords().length ?? 0) > 0,
   );
   return {
     data: isUsable ? data : undefined,
