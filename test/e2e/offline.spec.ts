@@ -130,8 +130,11 @@ test("a conflicting edit is reopened with its values and saved", async ({ page }
   await getField(page, "Title").fill("Alternator 120 A");
   await goOffline(page);
   await getButton(page, "Save").click();
-  await insertPart(yard, { ...part, version: 2 });
+  await expect(getSyncBar(page)).toContainText("1 change waiting");
+  await insertPart(yard, { ...part, title: "Generator", version: 2 });
   await goOnline(page);
+  // The rejection can arrive before the replica has version 2.
+  await expect.poll(() => readDeviceStorage(page)).toContain("Generator");
 
   await getSyncBar(page).filter({ hasText: "not saved" }).click();
   await expect(getText(page, "Changed by someone else – reload")).toBeVisible();

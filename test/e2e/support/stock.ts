@@ -2,6 +2,8 @@ import { type CompanyScope, getCollection } from "@bielora/backend/db/references
 import { PARTS } from "@bielora/core/stock/part";
 import { expect, type Page } from "@playwright/test";
 
+import { readDeviceStorage } from "./network";
+
 /** Reads every part of a company from the server, in stock number order. */
 export async function readParts(company: CompanyScope) {
   const snapshot = await getCollection(company, PARTS).get();
@@ -17,7 +19,5 @@ export async function scanWithKeyboard(page: Page, code: string) {
 
 /** A device can create parts offline only after it has stored its stock number prefix. */
 export async function waitForStockNumberPrefix(page: Page) {
-  await expect
-    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
-    .toContain("stockNumbers/");
+  await expect.poll(() => readDeviceStorage(page)).toContain("stockNumbers/");
 }
