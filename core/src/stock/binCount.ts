@@ -10,7 +10,7 @@ interface CountEntry {
 /** Count entries by part id. */
 export type BinCount = Record<string, CountEntry>;
 
-export interface CountLine extends CountEntry {
+export interface BinCountLine extends CountEntry {
   id: string;
   part: Part;
   /** The part was found here but is recorded in another bin. */
@@ -34,7 +34,7 @@ export function buildCountLines(
   location: string,
   parts: readonly Part[],
   count: BinCount,
-): CountLine[] {
+): BinCountLine[] {
   return parts.flatMap((part) => {
     const entry = count[part.id] ?? { countedQuantity: 0, expectedQuantity: part.quantity };
     const isMisplaced = part.location.toUpperCase() !== location.toUpperCase();
@@ -57,7 +57,7 @@ export function getCountOutcome({
   countedQuantity,
   expectedQuantity,
   isMisplaced,
-}: CountLine): CountOutcome {
+}: BinCountLine): CountOutcome {
   if (countedQuantity === expectedQuantity) return isMisplaced ? "move" : "match";
   if (part.quantity !== expectedQuantity) return "stale";
   if (isMisplaced) return countedQuantity > expectedQuantity ? "moveAndSet" : "stray";
@@ -67,7 +67,7 @@ export function getCountOutcome({
 /** Builds the commands that post the differences. The other outcomes change nothing. */
 export function buildCountCommands(
   location: string,
-  lines: readonly CountLine[],
+  lines: readonly BinCountLine[],
 ): CommandRequest[] {
   const commands: CommandRequest[] = [];
   for (const line of lines) {

@@ -1,4 +1,4 @@
-import type { CountLine } from "@bielora/core/stock/binCount";
+import type { BinCountLine } from "@bielora/core/stock/binCount";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,12 +10,12 @@ import { ListItem } from "../../../components/ui/ListItem";
 import type { Tone } from "../../../theme/tokens";
 
 interface CountLineItemProps {
-  line: CountLine;
+  line: BinCountLine;
   onChange(countedQuantity: number): void;
   onPress(): void;
 }
 
-function getCountTone({ countedQuantity, expectedQuantity }: CountLine): Tone {
+function getCountTone({ countedQuantity, expectedQuantity }: BinCountLine): Tone {
   if (countedQuantity === expectedQuantity) return "success";
   return countedQuantity === 0 ? "neutral" : "warning";
 }

@@ -1,6 +1,6 @@
 import {
   buildCountCommands,
-  type CountLine,
+  type BinCountLine,
   type CountOutcome,
   getCountOutcome,
 } from "@bielora/core/stock/binCount";
@@ -20,7 +20,7 @@ import { PartItem } from "../../stock/components/PartItem";
 
 interface CountReviewDialogProps {
   location: string;
-  lines: CountLine[];
+  lines: BinCountLine[];
   onPosted(): void;
   onClose(): void;
 }

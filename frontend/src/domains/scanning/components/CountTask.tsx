@@ -1,5 +1,5 @@
 import { DomainError } from "@bielora/core/common/errors";
-import type { CountLine } from "@bielora/core/stock/binCount";
+import type { BinCountLine } from "@bielora/core/stock/binCount";
 import { sumBy } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +25,7 @@ export function CountTask({ taskSwitch }: ScanTaskProps): ReactNode {
   const binCount = useBinCount();
   const { location, lines } = binCount;
   const [dialog, setDialog] = useState<"review" | "discard" | null>(null);
-  const [editedLine, setEditedLine] = useState<CountLine | null>(null);
+  const [editedLine, setEditedLine] = useState<BinCountLine | null>(null);
 
   function handleResult(result: ScanResult): void {
     if (result.kind === "bin") binCount.start(result.location);

@@ -1,4 +1,4 @@
-import type { CountLine } from "@bielora/core/stock/binCount";
+import type { BinCountLine } from "@bielora/core/stock/binCount";
 import { quantitySchema } from "@bielora/core/stock/part";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ import { PartItem } from "../../stock/components/PartItem";
 const countSchema = z.object({ quantity: quantitySchema });
 
 interface CountedQuantityDialogProps {
-  line: CountLine;
+  line: BinCountLine;
   onChange(countedQuantity: number): void;
   onClose(): void;
 }

@@ -3,7 +3,7 @@ import {
   addScannedUnit,
   type BinCount,
   buildCountLines,
-  type CountLine,
+  type BinCountLine,
   setCountedQuantity,
 } from "@bielora/core/stock/binCount";
 import { type Part, PARTS } from "@bielora/core/stock/part";
@@ -16,7 +16,7 @@ import { getLocalRecord } from "../../../store/offline";
 interface BinCountSession {
   /** Empty until a bin is chosen. */
   location: string;
-  lines: CountLine[];
+  lines: BinCountLine[];
   hasEntries: boolean;
   /** Throws `count-in-progress` if another bin has unposted entries. */
   start(location: string): void;
