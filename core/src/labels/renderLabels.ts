@@ -44,7 +44,8 @@ function buildStyles(format: LabelFormat): string {
     .main svg { flex: none; width: 6.8em; height: 6.8em; }
     .heading { font: bold 1.8em/1.1 monospace; }
     .heading.long { font-size: 1em; }
-    .description { max-height: 3.45em; overflow: hidden; }
+    .description { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3;
+      overflow: hidden; }
     .vin { font: 1em/1.3 monospace; }
     .yard { max-height: 3.45em; overflow: hidden; font-size: 0.65em; }
   `;

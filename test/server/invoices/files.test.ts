@@ -34,6 +34,12 @@ test("a buyer's name stays text in the printed invoice", () => {
   expect(renderInvoiceHtml(invoice)).toContain("R&amp;D; &lt;b&gt;");
 });
 
+test("a printed line separates its title from its stock number", () => {
+  const lines = [{ ...invoice.lines[0], title: "Golf 2015", sku: "1000" }];
+  const text = renderInvoiceHtml({ ...invoice, lines }).replace(/(<[^>]+>|\s)+/g, " ");
+  expect(text).toContain("Golf 2015 · 1000");
+});
+
 test("an invoice with VAT-inclusive prices states the unit price without VAT", async () => {
   const lines = [buildOrderLine(null, { unitPriceCents: 11_900, vatRateBps: 1900 })];
   const order = { customerId: customer.id, pricesIncludeVat: true, lines };

@@ -84,7 +84,9 @@ function renderTable(invoice: PrintedInvoice, page: PrintedPage): Markup {
   const rows = page.rows.map(
     (row) =>
       html`<tr>
-        <td>${row.title} <span class="secondary">${row.details}</span></td>
+        <td>
+          ${row.title} ${row.details && html`<span class="secondary">· ${row.details}</span>`}
+        </td>
         ${row.figures.map((figure) => html`<td class="numeric">${figure}</td>`)}
       </tr>`,
   );
