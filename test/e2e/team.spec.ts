@@ -5,12 +5,14 @@ import { createTestCompany, createUniqueEmail } from "../support/backend";
 import { readLatestCode, readLatestMessage } from "../support/inbox";
 import { expect, test } from "./support/fixtures";
 import { signUp } from "./support/onboarding";
+import { findLayoutDefects } from "./support/screenDefects";
 import { getButton, getDialog, getField, getText, signIn } from "./support/ui";
 import { fillVehicleForm } from "./support/vehicles";
 
 async function enterMailedCode(page, email: string) {
   await getButton(page, "Send code by e-mail").click();
   await expect(getField(page, "Code")).toBeVisible();
+  await expect.poll(() => findLayoutDefects(page)).toEqual([]);
   await getField(page, "Code").fill(await readLatestCode(email));
   await getButton(page, "Confirm code").click();
 }
@@ -20,7 +22,8 @@ test("an invitee joins, works as an operator, moves to sales and is removed", as
   openDevice,
 }) => {
   const yard = await createTestCompany();
-  const email = createUniqueEmail();
+  // The prefix is wider than a phone and has no line break opportunity.
+  const email = `accounts.receivable.and.purchasing.department.${createUniqueEmail()}`;
   const staffPage = await openDevice();
   const ordersTab = staffPage.getByRole("tab", { name: "Orders" });
 
@@ -30,6 +33,7 @@ test("an invitee joins, works as an operator, moves to sales and is removed", as
     await getField(adminPage, "E-mail").fill(email);
     await getButton(adminPage, "Send invitation").click();
     await expect(getText(adminPage, `Invitation sent to ${email}`)).toBeVisible();
+    expect(await findLayoutDefects(adminPage)).toEqual([]);
   });
 
   await test.step("the invitee follows the link and signs in by code", async () => {
@@ -52,8 +56,13 @@ test("an invitee joins, works as an operator, moves to sales and is removed", as
     await expect(getText(staffPage, "Your role cannot open this screen")).toBeVisible();
   });
 
-  await test.step("a role change applies without a restart", async () => {
+  await test.step("the member's dialog fits the long address", async () => {
     await adminPage.getByRole("button", { name: email }).click();
+    await expect(getDialog(adminPage).getByRole("heading")).toBeVisible();
+    await expect.poll(() => findLayoutDefects(adminPage)).toEqual([]);
+  });
+
+  await test.step("a role change applies without a restart", async () => {
     await adminPage.getByRole("radio", { name: "Sales" }).click();
     await getButton(adminPage, "Save").click();
     await ordersTab.click();

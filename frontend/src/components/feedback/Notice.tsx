@@ -40,7 +40,7 @@ export function Notice({ message, tone = "info", action }: NoticeProps): ReactNo
     >
       <View style={styles.message}>
         <Icon source={ICON_BY_TONE[tone]} size={20} color={colors.text} />
-        <AppText style={[styles.text, { color: colors.text }]}>{message}</AppText>
+        <AppText style={{ color: colors.text }}>{message}</AppText>
       </View>
       {action ? (
         <View style={styles.action}>
@@ -73,7 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   message: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: SPACING.sm },
-  // Without it, a browser does not break a long word such as an e-mail address.
-  text: { minWidth: 0 },
   action: { maxWidth: "100%" },
 });

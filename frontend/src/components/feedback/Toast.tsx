@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useId, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { Snackbar } from "react-native-paper";
+import { Snackbar, Text, useTheme } from "react-native-paper";
 
 import { registerFooter, useToastStore } from "../../store/toast";
 import { CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from "../../theme/tokens";
@@ -10,6 +10,7 @@ const TOAST_DURATION_MS = 4000;
 
 export function Toast(): ReactNode {
   const { message, isVisible, toastId, footerHeightById } = useToastStore();
+  const { colors } = useTheme();
   // Snackbar adds the safe-area inset itself.
   const bottom = Math.max(TAB_BAR_HEIGHT, ...Object.values(footerHeightById));
   return (
@@ -22,7 +23,10 @@ export function Toast(): ReactNode {
       wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
-      {message}
+      {/* In a browser, a plain string child overflows if it has a long word. */}
+      <Text variant="bodyMedium" style={{ color: colors.inverseOnSurface }}>
+        {message}
+      </Text>
     </Snackbar>
   );
 }

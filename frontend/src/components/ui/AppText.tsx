@@ -26,7 +26,8 @@ export function AppText({
       {...textProps}
       variant={variant}
       style={[
-        { color: palette[color], flexShrink: 1 },
+        // `minWidth` lets a browser break a long word, such as an e-mail address, as a phone does.
+        { color: palette[color], flexShrink: 1, minWidth: 0 },
         isMonospace && { fontFamily: FONT_FAMILY.monospace },
         style,
       ]}
