@@ -16,20 +16,23 @@ export function DateField<Values extends FieldValues>({
   ...frameProps
 }: FieldProps<Values> & { isClearable?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame {...frameProps} error={fieldState.error}>
+    <FieldFrame {...frameProps} ref={ref} error={fieldState.error}>
       <View style={styles.row}>
         <View style={styles.box}>
           <DateBox
             label={frameProps.label}
-            value={field.value}
-            onChange={field.onChange}
+            value={value}
+            onChange={onChange}
             isInvalid={fieldState.invalid}
           />
         </View>
-        {isClearable && field.value ? (
-          <IconButton icon="close" label={t("common.clear")} onPress={() => field.onChange(null)} />
+        {isClearable && value ? (
+          <IconButton icon="close" label={t("common.clear")} onPress={() => onChange(null)} />
         ) : null}
       </View>
     </FieldFrame>
