@@ -1,11 +1,11 @@
 import { compact, sumBy } from "es-toolkit";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCommandCount } from "./useCommandCount";
 import type { IconName } from "../../../components/ui/icons";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useIsSustained } from "../../../hooks/useIsSustained";
 import { useOfflineStore } from "../../../store/offlineState";
 import type { Tone } from "../../../theme/tokens";
 
@@ -18,27 +18,13 @@ interface SyncSummary {
   icon: IconName;
 }
 
-/** True once `condition` has held for `SLOW_SYNC_DELAY_MS`. */
-function useIsSustained(condition: boolean): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timeout = setTimeout(() => setHasElapsed(true), SLOW_SYNC_DELAY_MS);
-    return () => {
-      clearTimeout(timeout);
-      setHasElapsed(false);
-    };
-  }, [condition]);
-  return condition && hasElapsed;
-}
-
 /** Says that the lists are partial or still downloading, or returns null. */
 function useReplicaMessage(isOnline: boolean): string | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const statuses = Object.values(useOfflineStore((state) => state.statuses));
   const isPartial = statuses.some((status) => !status.isComplete);
-  const isStillPartial = useIsSustained(isPartial);
+  const isStillPartial = useIsSustained(isPartial, SLOW_SYNC_DELAY_MS);
   const downloads = compact(statuses.map((status) => status.progress));
   if (downloads.length > 0) {
     return t("offline.bar.progress", {
@@ -57,7 +43,7 @@ export function useSyncSummary(): SyncSummary | null {
   const isOnline = useIsOnline();
   const pendingCount = useCommandCount("pending");
   const rejectedCount = useCommandCount("rejected");
-  const isStillPending = useIsSustained(pendingCount > 0);
+  const isStillPending = useIsSustained(pendingCount > 0, SLOW_SYNC_DELAY_MS);
   const showsPending = isOnline ? isStillPending : pendingCount > 0;
   const replicaMessage = useReplicaMessage(isOnline);
   const isStorageFull = useOfflineStore((state) =>

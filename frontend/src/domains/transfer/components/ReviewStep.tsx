@@ -20,7 +20,7 @@ import { Button } from "../../../components/ui/Button";
 import { LabelledProgress } from "../../../components/ui/LabelledProgress";
 import { useAbortableAction } from "../../../hooks/useAbortableAction";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useHasElapsed } from "../../../hooks/useHasElapsed";
+import { useIsSustained } from "../../../hooks/useIsSustained";
 import { useSession } from "../../../hooks/useSession";
 import { runBulkWrite } from "../../../store/offline";
 import type { ImportSource } from "../services/importSource";
@@ -51,7 +51,7 @@ export function ReviewStep({
   const { company } = useSession();
   const [settings, setSettings] = useState(DEFAULT_IMPORT_SETTINGS);
   const [sentCount, setSentCount] = useState(0);
-  const canStart = useHasElapsed(DOUBLE_TAP_INTERVAL_MS) && rows.length > 0;
+  const canStart = useIsSustained(true, DOUBLE_TAP_INTERVAL_MS) && rows.length > 0;
   const rechecking = useAsyncAction(onOptionsChange);
   const importing = useAbortableAction(async (signal) => {
     const job = { companyId: company.id, source, options, settings, rows };
