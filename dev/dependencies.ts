@@ -1,8 +1,8 @@
 import type { Dependencies } from "@bielora/backend/dependencies";
 import { getApps, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
 
+import { getEmulatorFirestore } from "./emulatorFirestore";
 import { getEndpoints, LOOPBACK_HOST, PROJECT_ID } from "./endpoints";
 import { createFakeCatalogueProviders } from "./fakes/catalogue";
 import { createFakeChannelConnectors } from "./fakes/channels";
@@ -26,7 +26,7 @@ export function createLocalDependencies(
     getApps().find(({ name }) => name === PROJECT_ID) ??
     initializeApp({ projectId: PROJECT_ID }, PROJECT_ID);
   return {
-    firestore: getFirestore(app),
+    firestore: getEmulatorFirestore(app),
     auth: getAuth(app),
     getNow: () => new Date(),
     appUrl,

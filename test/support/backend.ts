@@ -4,15 +4,15 @@ import type { Dependencies } from "@bielora/backend/dependencies";
 import type { CompanySettings, CompanySetup } from "@bielora/core/company/company";
 import { once } from "es-toolkit";
 import { initializeApp } from "firebase-admin/app";
-import { getFirestore } from "firebase-admin/firestore";
 
 import { BASE_PORT, FIRESTORE_PROJECT_ID } from "./stack";
 import { createLocalDependencies } from "../../dev/dependencies";
+import { getEmulatorFirestore } from "../../dev/emulatorFirestore";
 import { seedCompany, type SeededCompany } from "../../dev/seed/accounts";
 import { SAMPLE_COMPANIES } from "../../dev/seed/sampleCompanies";
 
 const getTestFirestore = once(() =>
-  getFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, FIRESTORE_PROJECT_ID)),
+  getEmulatorFirestore(initializeApp({ projectId: FIRESTORE_PROJECT_ID }, FIRESTORE_PROJECT_ID)),
 );
 
 export function createTestDependencies(overrides: Partial<Dependencies> = {}): Dependencies {
